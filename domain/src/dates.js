@@ -1,0 +1,35 @@
+import moment from 'moment-timezone';
+
+// A day is a 'YYYY-MM-DD' string in the client's zone. Days compare and sort as strings, and their
+// arithmetic runs in UTC, where no clock change can stretch one.
+
+const DAY_MS = 86_400_000;
+
+export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
+
+export const toDayNumber = day => Date.parse(day) / DAY_MS;
+
+export const fromDayNumber = number => new Date(number * DAY_MS).toISOString().slice(0, 10);
+
+export const addDays = (day, count) => fromDayNumber(toDayNumber(day) + count);
+
+export const addMonths = (day, count) => moment.utc(day).add(count, 'months').format('YYYY-MM-DD');
+
+export const daysBetween = (from, to) => toDayNumber(to) - toDayNumber(from);
+
+/** 1 is Monday and 7 is Sunday. */
+export const weekdayOf = day => new Date(day).getUTCDay() || 7;
+
+export const mondayOf = day => addDays(day, 1 - weekdayOf(day));
+
+/** Every day from the first to the last, both included. */
+export const eachDay = (from, to) =>
+    Array.from({ length: daysBetween(from, to) + 1 }, (_, offset) => addDays(from, offset));
+
+export const dayIn = (timeZone, instant) => moment(instant).tz(timeZone).format('YYYY-MM-DD');
+
+export const timeIn = (timeZone, instant) => moment(instant).tz(timeZone).format('HH:mm');
+
+export const instantAt = (timeZone, day, time) => moment.tz(`${day} ${time}`, timeZone).toISOString();
+
+export const isTimeZone = name => moment.tz.zone(name) !== null;

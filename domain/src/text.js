@@ -1,0 +1,16 @@
+export const firstName = displayName => displayName?.split(/\s+/)[0] ?? '';
+
+const fold = text =>
+    text
+        .normalize('NFKD')
+        .replace(/[\u0300-\u036f'’]/g, '')
+        .replace(/-/g, ' ')
+        .toLowerCase();
+
+/** Whether `text` holds every word of `search`, in any order, whatever the case and accents. */
+export const matchesSearch = (text, search) => {
+    const folded = fold(text).replace(/\s/g, '');
+    return fold(search)
+        .split(/\s+/)
+        .every(word => folded.includes(word));
+};
