@@ -1,0 +1,13 @@
+// Addresses can hold a signed link or a sign-in token, and database errors quote their parameters.
+// The log therefore gets a request's route and an error's kind and frames, and nothing else of either.
+const serializers = {
+    req: request => ({ method: request.method, route: request.routeOptions?.url }),
+    err: error => ({
+        type: error.constructor.name,
+        code: error.cause?.code ?? error.code,
+        constraint: error.cause?.constraint,
+        stack: error.stack?.replace(error.message, ''),
+    }),
+};
+
+export const loggerOptions = level => ({ level, serializers });

@@ -1,0 +1,21 @@
+import { z } from 'zod';
+
+import { noContent } from '../../http/shapes.js';
+import { endSignIns, holdsToken, refreshSignIn } from '../../services/signIns.js';
+
+const config = { public: true };
+const body = z.object({ refreshToken: z.string().max(200) });
+const tokens = body.extend({ accessToken: z.string() });
+
+const tokenRoutes = async app => {
+    app.post('/refresh', { config, schema: { body, response: { 200: tokens } } }, request =>
+        refreshSignIn(app, request.body.refreshToken),
+    );
+
+    app.post('/logout', { config, schema: { body, response: noContent } }, async (request, reply) => {
+        await endSignIns(app, holdsToken(request.body.refreshToken));
+        return reply.code(204).send();
+    });
+};
+
+export default tokenRoutes;

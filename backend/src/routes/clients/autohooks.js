@@ -1,0 +1,50 @@
+import { dayIn } from '@damson/domain/dates';
+import { and, eq, sql } from 'drizzle-orm';
+
+import { users } from '../../db/schema/accounts.js';
+import { clientParams } from '../../http/shapes.js';
+import { notFound } from '../../refusals.js';
+
+/** Lets in the client and her current coach, and gives each request her `client` row and her `today`. */
+const clientAndHerCoach = async app => {
+    const coachedClient = app.db
+        .select()
+        .from(users)
+        .where(and(eq(users.id, sql.placeholder('clientId')), eq(users.coachId, sql.placeholder('coachId'))))
+        .prepare('coached_client');
+
+    const findClient = async (user, clientId) => {
+        if (user.role === 'client') {
+            return user.id === clientId ? user : undefined;
+        }
+        const [client] = await coachedClient.execute({ clientId, coachId: user.id });
+        return client;
+    };
+
+    app.decorateRequest('client', null);
+    app.decorateRequest('today', null);
+    app.decorateRequest('hiddenFromCoach', false);
+
+    app.addHook('preParsing', async request => {
+        const { data: params } = clientParams.safeParse(request.params);
+        request.client = params && (await findClient(request.user, params.clientId));
+        if (!request.client) {
+            throw notFound();
+        }
+        request.today = dayIn(request.client.timeZone, app.now());
+    });
+
+    // On sending rather than after it, since a write stands even when its reply is lost.
+    app.addHook('onSend', async (request, reply) => {
+        if (!['GET', 'HEAD'].includes(request.method) && reply.statusCode < 300) {
+            app.events.emit('recordsChanged', {
+                clientId: request.client.id,
+                coachId: request.hiddenFromCoach ? null : request.client.coachId,
+                resource: request.routeOptions.url.split('/')[3],
+                signInId: request.claims.signInId,
+            });
+        }
+    });
+};
+
+export default clientAndHerCoach;

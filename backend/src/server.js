@@ -1,0 +1,22 @@
+import closeWithGrace from 'close-with-grace';
+
+import { buildApp } from './app.js';
+import { loadSettings } from './config.js';
+import { requireDatabase } from './db/requireDatabase.js';
+import { startJobs } from './jobs/startJobs.js';
+
+const settings = loadSettings();
+await requireDatabase(settings.DATABASE_URL);
+
+const app = await buildApp({ settings });
+const jobs = await startJobs(app);
+
+closeWithGrace({ delay: 15_000, logger: app.log }, async ({ err }) => {
+    if (err) {
+        app.log.error({ err }, 'Stopping after a fault');
+    }
+    await jobs.stop();
+    await app.close();
+});
+
+await app.listen({ host: settings.HOST, port: settings.PORT });

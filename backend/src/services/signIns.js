@@ -1,0 +1,66 @@
+import { createHash, createHmac, randomBytes } from 'node:crypto';
+
+import { and, eq, gt, or } from 'drizzle-orm';
+
+import { signIns } from '../db/schema/accounts.js';
+import { signedOut } from '../refusals.js';
+
+const ACCESS_MS = 15 * 60_000;
+const REFRESH_MS = 180 * 86_400_000;
+
+const hash = token => createHash('sha256').update(token).digest('base64url');
+
+const expiry = now => new Date(now().getTime() + REFRESH_MS).toISOString();
+
+const accessTokenFor = ({ jwt, now }, signIn) =>
+    jwt.sign({ userId: signIn.userId, signInId: signIn.id, expiresAt: now().getTime() + ACCESS_MS });
+
+/** The claims of a good access token, and null for any other. Expiry goes by the app's own clock. */
+export const readAccessToken = ({ jwt, now }, token) => {
+    try {
+        const claims = token && jwt.verify(token);
+        return claims?.expiresAt > now().getTime() ? claims : null;
+    } catch {
+        return null;
+    }
+};
+
+export const holdsToken = refreshToken =>
+    or(eq(signIns.tokenHash, hash(refreshToken)), eq(signIns.previousTokenHash, hash(refreshToken)));
+
+export const startSignIn = async (app, userId) => {
+    const refreshToken = randomBytes(32).toString('base64url');
+    const [signIn] = await app.db
+        .insert(signIns)
+        .values({ userId, tokenHash: hash(refreshToken), expiresAt: expiry(app.now) })
+        .returning();
+    return { accessToken: accessTokenFor(app, signIn), refreshToken };
+};
+
+/**
+ * A token is good until its successor has been used. The successor is derived from it, so a repeat after
+ * a lost reply gets the same one, in whatever order the two requests arrive.
+ */
+export const refreshSignIn = async (app, refreshToken) => {
+    const successor = createHmac('sha256', app.settings.APP_SECRET)
+        .update(`refresh:${refreshToken}`)
+        .digest('base64url');
+    const [signIn] = await app.db
+        .update(signIns)
+        .set({
+            tokenHash: hash(successor),
+            previousTokenHash: hash(refreshToken),
+            expiresAt: expiry(app.now),
+        })
+        .where(and(holdsToken(refreshToken), gt(signIns.expiresAt, app.now().toISOString())))
+        .returning();
+    if (!signIn) {
+        throw signedOut();
+    }
+    return { accessToken: accessTokenFor(app, signIn), refreshToken: successor };
+};
+
+export const endSignIns = async ({ db, events }, where) => {
+    const ended = await db.delete(signIns).where(where).returning({ id: signIns.id });
+    events.emit('signInsEnded', { signInIds: ended.map(signIn => signIn.id) });
+};

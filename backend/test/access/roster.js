@@ -1,0 +1,1 @@
+export default ({ coach }) => [{ route: 'GET /coach/clients', as: coach }];
