@@ -1,0 +1,3 @@
+const Medal = () => null;
+
+export default Medal;

@@ -1,0 +1,34 @@
+import { View } from 'react-native';
+
+import { themedStyles, useTheme } from '../src/theme';
+import Button from './Button';
+import Icon from './Icon';
+import { Inline } from './layout';
+import Text from './Text';
+
+/** A tinted message, by default of a problem. Nothing shows without a `message`. `action` is a button's props. */
+const Notice = ({ message, tone = 'danger', icon = 'alert-circle-outline', action }) => {
+    const styles = useStyles();
+    const { tint } = useTheme();
+
+    return message ? (
+        <View style={[styles.notice, { backgroundColor: tint(tone) }]}>
+            <Inline align="flex-start" gap="md">
+                <Icon name={icon} tone={tone} />
+                <Text role={tone === 'danger' ? 'alert' : undefined}>{message}</Text>
+            </Inline>
+            {action ? (
+                <View style={styles.action}>
+                    <Button variant="plain" {...action} />
+                </View>
+            ) : null}
+        </View>
+    ) : null;
+};
+
+const useStyles = themedStyles(({ radius, space }) => ({
+    notice: { padding: space.md, borderRadius: radius.control },
+    action: { alignSelf: 'flex-end', marginBottom: -space.sm },
+}));
+
+export default Notice;

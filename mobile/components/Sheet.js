@@ -1,0 +1,112 @@
+import { useEffect, useImperativeHandle, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import ActionSheet, { ScrollView } from 'react-native-actions-sheet';
+
+import { useConfirmDiscard } from '../src/hooks/useConfirm';
+import { themedStyles } from '../src/theme';
+import IconButton from './IconButton';
+import { Inline } from './layout';
+import Text from './Text';
+
+/**
+ * Open while mounted: `onClose` must unmount it. `ref.current.close(then?)` slides it away first. With
+ * `hasChanges` it asks before she dismisses it. `scrolls={false}` is for children that are their own list.
+ */
+const Sheet = ({ ref, title, footer, hasChanges, scrolls = true, onClose, children }) => {
+    const styles = useStyles();
+    const { t } = useTranslation();
+    const confirmDiscard = useConfirmDiscard();
+    const sheet = useRef(null);
+    const afterClosing = useRef(null);
+
+    // The library keeps the first callbacks that it is given.
+    const latest = useRef(null);
+    useEffect(() => {
+        latest.current = { hasChanges, onClose };
+    });
+
+    useEffect(() => {
+        sheet.current.show();
+    }, []);
+
+    useImperativeHandle(ref, () => ({
+        close: then => {
+            afterClosing.current = then;
+            sheet.current.hide();
+        },
+    }));
+
+    const mayDismiss = () => {
+        if (latest.current.hasChanges) {
+            confirmDiscard().then(discard => discard && sheet.current?.hide());
+        }
+        return !latest.current.hasChanges;
+    };
+
+    const finishClosing = () => {
+        latest.current.onClose();
+        // iOS shows no picker or further sheet until this one's modal view has gone.
+        setTimeout(() => afterClosing.current?.(), 50);
+    };
+
+    return (
+        <ActionSheet
+            ref={sheet}
+            gestureEnabled
+            disableElevation
+            defaultOverlayOpacity={0.5}
+            containerStyle={styles.sheet}
+            indicatorStyle={styles.handle}
+            backdropProps={{ accessible: false, focusable: false }}
+            onRequestClose={mayDismiss}
+            onClose={finishClosing}
+        >
+            <Inline spread style={styles.header}>
+                <Text role="heading" variant="stat">
+                    {title}
+                </Text>
+                <IconButton
+                    icon="close"
+                    tone="soft"
+                    label={t('common.close')}
+                    onPress={() => mayDismiss() && sheet.current.hide()}
+                />
+            </Inline>
+            {scrolls ? (
+                <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+                    {children}
+                </ScrollView>
+            ) : (
+                children
+            )}
+            {footer ? <View style={styles.content}>{footer}</View> : null}
+        </ActionSheet>
+    );
+};
+
+const useStyles = themedStyles(({ colors, radius, size, space }) => ({
+    sheet: {
+        backgroundColor: colors.card,
+        borderTopLeftRadius: radius.sheet,
+        borderTopRightRadius: radius.sheet,
+    },
+    handle: { width: 36, height: 4, marginTop: space.sm, backgroundColor: colors.outline },
+    header: {
+        width: '100%',
+        maxWidth: size.content,
+        alignSelf: 'center',
+        paddingLeft: space.lg,
+        paddingRight: space.xs,
+    },
+    content: {
+        width: '100%',
+        maxWidth: size.content,
+        alignSelf: 'center',
+        padding: space.lg,
+        paddingTop: space.sm,
+        gap: space.md,
+    },
+}));
+
+export default Sheet;

@@ -1,0 +1,16 @@
+import { Pressable, StyleSheet } from 'react-native';
+
+/** Anything that can be tapped. Without a `label`, a screen reader reads the text inside. */
+const Touchable = ({ role = 'button', label, disabled, style, ...props }) => (
+    <Pressable
+        role={role}
+        aria-label={label}
+        disabled={disabled}
+        style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+        {...props}
+    />
+);
+
+const styles = StyleSheet.create({ pressed: { opacity: 0.6 }, disabled: { opacity: 0.4 } });
+
+export default Touchable;

@@ -1,0 +1,3 @@
+const Demonstration = () => null;
+
+export default Demonstration;

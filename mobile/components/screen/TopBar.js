@@ -1,0 +1,68 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useMe } from '../../src/context/MeContext';
+import { themedStyles } from '../../src/theme';
+import Avatar from '../Avatar';
+import IconButton from '../IconButton';
+import Text from '../Text';
+import Touchable from '../Touchable';
+import useIsInTabs from './useIsInTabs';
+
+const DefaultLeading = () => {
+    const styles = useStyles();
+    const navigation = useNavigation();
+    const me = useMe();
+    const { t } = useTranslation();
+
+    return useIsInTabs() ? (
+        <Touchable
+            label={t('common.settings')}
+            onPress={() => navigation.navigate('Settings')}
+            style={styles.avatar}
+        >
+            <Avatar name={me.displayName} />
+        </Touchable>
+    ) : (
+        <IconButton icon="chevron-back" label={t('common.back')} onPress={navigation.goBack} />
+    );
+};
+
+const TopBar = ({ title, leading = <DefaultLeading />, action }) => {
+    const styles = useStyles();
+    return (
+        <View style={[styles.bar, { paddingTop: useSafeAreaInsets().top }]}>
+            <View style={styles.side}>{leading}</View>
+            {title ? (
+                <Text role="heading" variant="section" numberOfLines={1}>
+                    {title}
+                </Text>
+            ) : null}
+            <View style={[styles.side, styles.end]}>{action}</View>
+        </View>
+    );
+};
+
+const useStyles = themedStyles(({ colors, isCramped, space }) => ({
+    bar: {
+        paddingHorizontal: space.sm,
+        flexDirection: 'row',
+        alignItems: 'center',
+        backgroundColor: colors.card,
+        borderBottomWidth: 1,
+        borderBottomColor: colors.line,
+    },
+    side: {
+        minHeight: 58,
+        flexGrow: 1,
+        flexBasis: isCramped ? 'auto' : 76,
+        flexDirection: 'row',
+        alignItems: 'center',
+    },
+    end: { justifyContent: 'flex-end' },
+    avatar: { paddingVertical: space.xs, paddingHorizontal: space.sm },
+}));
+
+export default TopBar;

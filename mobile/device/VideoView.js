@@ -1,0 +1,3 @@
+const VideoView = () => null;
+
+export default VideoView;

@@ -1,0 +1,24 @@
+import { activateKeepAwake, deactivateKeepAwake } from '@sayem314/react-native-keep-awake';
+
+import confirm from './confirm';
+import DatePicker from './DatePicker';
+import files from './files';
+import mediaPicker from './mediaPicker';
+import shareDownload from './shareDownload';
+import tokenStore from './tokenStore';
+import VideoView from './VideoView';
+import watch from './watch';
+
+const deviceServices = {
+    confirm,
+    DatePicker,
+    files,
+    keepAwake: { activate: activateKeepAwake, deactivate: deactivateKeepAwake },
+    mediaPicker,
+    shareDownload,
+    tokenStore,
+    VideoView,
+    watch,
+};
+
+export default deviceServices;

@@ -1,0 +1,3 @@
+const mediaPicker = {};
+
+export default mediaPicker;

@@ -1,0 +1,3 @@
+const shareDownload = () => null;
+
+export default shareDownload;

@@ -1,0 +1,3 @@
+const watch = undefined;
+
+export default watch;

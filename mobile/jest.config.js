@@ -1,0 +1,27 @@
+const preset = require('@react-native/jest-preset');
+
+const UNTRANSPILED = [
+    '@react-native',
+    'react-native',
+    '@react-navigation',
+    '@sayem314',
+    '@dr.pogodin',
+    'd3-',
+    'uuid',
+];
+
+const on = platform => ({
+    displayName: platform,
+    rootDir: __dirname,
+    preset: '@react-native/jest-preset',
+    haste: { ...preset.haste, defaultPlatform: platform },
+    resolver: 'react-native-reanimated/jest/resolver',
+    testMatch: ['<rootDir>/test/**/*.test.js'],
+    transform: {
+        '\\.(js|mjs|ts|tsx)$': ['babel-jest', { configFile: require.resolve('./babel.config.js') }],
+    },
+    transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED.join('|')})`],
+    setupFilesAfterEnv: ['<rootDir>/test/support/setup.js'],
+});
+
+module.exports = { testTimeout: 120_000, projects: [on('ios'), on('android')] };

@@ -1,0 +1,3 @@
+const OnboardingGate = ({ children }) => children;
+
+export default OnboardingGate;

@@ -1,0 +1,3 @@
+const NutritionScreen = () => null;
+
+export default NutritionScreen;

@@ -1,0 +1,3 @@
+const PlanScreen = () => null;
+
+export default PlanScreen;

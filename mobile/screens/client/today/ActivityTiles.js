@@ -1,0 +1,3 @@
+const ActivityTiles = () => null;
+
+export default ActivityTiles;

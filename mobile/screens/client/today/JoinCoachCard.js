@@ -1,0 +1,3 @@
+const JoinCoachCard = () => null;
+
+export default JoinCoachCard;

@@ -1,0 +1,3 @@
+const NotificationsNotice = () => null;
+
+export default NotificationsNotice;

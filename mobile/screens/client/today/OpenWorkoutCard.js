@@ -1,0 +1,3 @@
+const OpenWorkoutCard = () => null;
+
+export default OpenWorkoutCard;

@@ -1,0 +1,3 @@
+const TodayReminders = () => null;
+
+export default TodayReminders;

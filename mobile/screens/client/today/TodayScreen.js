@@ -1,0 +1,63 @@
+import { firstName } from '@damson/domain/text';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Inline } from '../../../components/layout';
+import { ScrollBody } from '../../../components/screen/bodies';
+import Screen from '../../../components/screen/Screen';
+import Text from '../../../components/Text';
+import { useMe } from '../../../src/context/MeContext';
+import useToday from '../../../src/hooks/useToday';
+import { formatDate } from '../../../src/i18n/dates';
+import { useRefreshClient } from '../../../src/queries/records';
+import ActivityTiles from './ActivityTiles';
+import JoinCoachCard from './JoinCoachCard';
+import NotificationsNotice from './NotificationsNotice';
+import OpenWorkoutCard from './OpenWorkoutCard';
+import TodayHabits from './TodayHabits';
+import TodayReminders from './TodayReminders';
+import TodayWorkouts from './TodayWorkouts';
+import WeekTile from './WeekTile';
+import WeighInCard from './WeighInCard';
+
+const partOfDay = () => {
+    const hour = new Date().getHours();
+    if (hour < 12) {
+        return 'morning';
+    }
+    return hour < 18 ? 'afternoon' : 'evening';
+};
+
+const TodayScreen = () => {
+    const { t } = useTranslation();
+    const me = useMe();
+    const today = useToday(me.id);
+
+    return (
+        <Screen title={t('common.tab.Today')}>
+            <ScrollBody onRefresh={useRefreshClient(me.id)}>
+                <View>
+                    <Text variant="detail" tone="soft">
+                        {formatDate(today, 'long')}
+                    </Text>
+                    <Text variant="title">
+                        {t(`common.greeting.${partOfDay()}`, { name: firstName(me.displayName) })}
+                    </Text>
+                </View>
+                <JoinCoachCard />
+                <OpenWorkoutCard />
+                <TodayWorkouts />
+                <Inline wrap align="stretch" gap="md">
+                    <ActivityTiles />
+                    <WeekTile />
+                </Inline>
+                <NotificationsNotice />
+                <TodayHabits />
+                <WeighInCard />
+                <TodayReminders />
+            </ScrollBody>
+        </Screen>
+    );
+};
+
+export default TodayScreen;

@@ -1,0 +1,3 @@
+const TodayWorkouts = () => null;
+
+export default TodayWorkouts;

@@ -1,0 +1,3 @@
+const WeekTile = () => null;
+
+export default WeekTile;

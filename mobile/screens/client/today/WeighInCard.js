@@ -1,0 +1,3 @@
+const WeighInCard = () => null;
+
+export default WeighInCard;

@@ -1,0 +1,3 @@
+const ThreadListScreen = () => null;
+
+export default ThreadListScreen;

@@ -1,0 +1,3 @@
+const ClientListScreen = () => null;
+
+export default ClientListScreen;

@@ -1,0 +1,3 @@
+const BadgesPanel = () => null;
+
+export default BadgesPanel;

@@ -1,0 +1,3 @@
+const ReplyButton = () => null;
+
+export default ReplyButton;

@@ -1,0 +1,3 @@
+const AddGoalButton = () => null;
+
+export default AddGoalButton;

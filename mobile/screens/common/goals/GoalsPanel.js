@@ -1,0 +1,3 @@
+const GoalsPanel = () => null;
+
+export default GoalsPanel;

@@ -1,0 +1,3 @@
+const AddMeasurementButton = () => null;
+
+export default AddMeasurementButton;

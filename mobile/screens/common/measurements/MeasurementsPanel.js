@@ -1,0 +1,3 @@
+const MeasurementsPanel = () => null;
+
+export default MeasurementsPanel;

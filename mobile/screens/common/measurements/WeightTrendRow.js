@@ -1,0 +1,3 @@
+const WeightTrendRow = () => null;
+
+export default WeightTrendRow;

@@ -1,0 +1,3 @@
+const AddPhotosButton = () => null;
+
+export default AddPhotosButton;

@@ -1,0 +1,5 @@
+export const isServerUp = http =>
+    http.get('/health').then(
+        () => true,
+        () => false,
+    );

@@ -1,0 +1,71 @@
+import axios from 'axios';
+
+import ApiError from './ApiError';
+
+const verbsOver = request => ({
+    request,
+    get: (url, params) => request({ method: 'get', url, params }),
+    post: (url, data = {}, options) => request({ method: 'post', url, data, ...options }),
+    put: (url, data) => request({ method: 'put', url, data }),
+    patch: (url, data) => request({ method: 'patch', url, data }),
+    delete: url => request({ method: 'delete', url }),
+});
+
+/** Each verb gives the reply's body, or throws an ApiError. */
+export const createPublicHttp = apiUrl => {
+    const client = axios.create({ baseURL: apiUrl, timeout: 15_000 });
+
+    return verbsOver(config =>
+        client.request(config).then(
+            response => response.data,
+            error => Promise.reject(ApiError.from(error)),
+        ),
+    );
+};
+
+/** Bound to one sign-in for good, so that a late request can never go out under another account. */
+export const createSignedInHttp = ({ publicHttp, tokens: firstTokens, onTokens, onSignedOut }) => {
+    let tokens = firstTokens;
+    let refreshing = null;
+
+    const exchangeTokens = async () => {
+        try {
+            const fresh = await publicHttp.post('/auth/refresh', { refreshToken: tokens.refreshToken });
+            // Stored first: using the new token is what retires the old one.
+            await onTokens(fresh);
+            tokens = fresh;
+        } catch (error) {
+            if (error.status === 401) {
+                onSignedOut();
+            }
+            throw error;
+        } finally {
+            refreshing = null;
+        }
+    };
+
+    const refresh = () => (refreshing ??= exchangeTokens());
+
+    const send = config =>
+        publicHttp.request({
+            ...config,
+            headers: { ...config.headers, Authorization: `Bearer ${tokens.accessToken}` },
+        });
+
+    const request = async config => {
+        const usedTokens = tokens;
+        try {
+            return await send(config);
+        } catch (error) {
+            if (error.status !== 401) {
+                throw error;
+            }
+            if (tokens === usedTokens) {
+                await refresh();
+            }
+            return send(config);
+        }
+    };
+
+    return { ...verbsOver(request), refresh, getTokens: () => tokens };
+};

@@ -1,0 +1,1 @@
+export const fetchRoster = async http => (await http.get('/coach/clients')).items;

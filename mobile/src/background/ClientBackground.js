@@ -1,0 +1,21 @@
+import useHealthSync from './useHealthSync';
+import useReminderSync from './useReminderSync';
+import useSnapshotSync from './useSnapshotSync';
+import useWatchSync from './useWatchSync';
+
+const Task = ({ useTask }) => {
+    useTask();
+    return null;
+};
+
+/** What runs while a client is signed in, whichever screen is open. Each task renders on its own. */
+const ClientBackground = () => (
+    <>
+        <Task useTask={useSnapshotSync} />
+        <Task useTask={useReminderSync} />
+        <Task useTask={useHealthSync} />
+        <Task useTask={useWatchSync} />
+    </>
+);
+
+export default ClientBackground;

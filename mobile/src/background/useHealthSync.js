@@ -1,0 +1,3 @@
+const useHealthSync = () => null;
+
+export default useHealthSync;

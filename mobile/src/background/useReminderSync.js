@@ -1,0 +1,3 @@
+const useReminderSync = () => null;
+
+export default useReminderSync;

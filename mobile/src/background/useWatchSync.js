@@ -1,0 +1,3 @@
+const useWatchSync = () => null;
+
+export default useWatchSync;

@@ -1,0 +1,10 @@
+import { createContext, useContext } from 'react';
+
+const ServicesContext = createContext(null);
+
+export const ServicesProvider = ({ services, children }) => (
+    <ServicesContext value={services}>{children}</ServicesContext>
+);
+
+/** What the entry point handed in. src/services/ describes each. */
+export const useServices = () => useContext(ServicesContext);

@@ -1,0 +1,25 @@
+import { daysBetween } from '@damson/domain/dates';
+import { t } from 'i18next';
+import moment from 'moment';
+
+const NEARBY = { '-1': 'yesterday', 0: 'today', 1: 'tomorrow' };
+
+/** `style` is a key of `common.dateFormat`. Takes a day, or an instant to show in the phone's zone. */
+export const formatDate = (date, style = 'short') => moment(date).format(t(`common.dateFormat.${style}`));
+
+/** 'Today', 'Yesterday' or 'Tomorrow'; else the day in `style`, or with its year when it is far off. */
+export const nameDay = (day, today, style = 'withWeekday') => {
+    const distance = daysBetween(today, day);
+    return NEARBY[distance]
+        ? t(`common.day.${NEARBY[distance]}`)
+        : formatDate(day, Math.abs(distance) > 300 ? 'withYear' : style);
+};
+
+/** 'today', 'yesterday' or '8 days ago', for the middle of a sentence. */
+export const timeSince = (day, today) => {
+    const nearby = NEARBY[daysBetween(today, day)];
+    return nearby ? t(`common.inSentence.${nearby}`) : moment.utc(day).from(moment.utc(today));
+};
+
+/** Takes 1 for Monday to 7 for Sunday. */
+export const nameWeekday = (weekday, style = 'weekday') => formatDate(moment().isoWeekday(weekday), style);

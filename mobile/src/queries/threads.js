@@ -1,0 +1,1 @@
+export const useUnreadCounts = () => ({ total: 0, byClient: {} });
