@@ -14,9 +14,12 @@ export const openAccount = async ({ user, http, folder, retryDelay }) => {
         openDrafts(folder.folder('drafts')),
     ]);
 
+    // A resource that travels some other way than HTTP puts its `write => record` here.
+    const senders = {};
+
     const courier = startCourier({
         outbox,
-        deliver: createDelivery({ http, outbox, cache }),
+        deliver: createDelivery({ http, outbox, cache, senders }),
         isServerUp: () => isServerUp(http),
         retryDelay,
     });
@@ -27,6 +30,7 @@ export const openAccount = async ({ user, http, folder, retryDelay }) => {
         outbox,
         cache,
         drafts,
+        senders,
         loadSnapshotPart: createSnapshotLoader(http),
         sendNow: courier.sendNow,
         close: async () => {
