@@ -7,6 +7,7 @@ import { users } from '../../db/schema/accounts.js';
 import { Refusal } from '../../refusals.js';
 import { withCoachName } from '../../services/profiles.js';
 import { startSignIn } from '../../services/signIns.js';
+import { addStarterLibrary } from '../../starters/addStarterLibrary.js';
 
 // OWASP's recommended cost for Argon2id.
 const COST = { memoryCost: 19_456, timeCost: 2, parallelism: 1 };
@@ -36,6 +37,9 @@ const passwordRoutes = async app => {
             if (!user) {
                 const message = 'This address already has an account. Sign in instead.';
                 throw new Refusal(409, 'email_taken', message, { email: message });
+            }
+            if (user.role === 'coach') {
+                await addStarterLibrary(app, user.id);
             }
             return signIn(user);
         },

@@ -1,0 +1,5 @@
+import { Share } from 'react-native';
+
+const shareText = message => Share.share({ message });
+
+export default shareText;

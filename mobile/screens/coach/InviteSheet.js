@@ -1,0 +1,73 @@
+import { useTranslation } from 'react-i18next';
+
+import Button from '../../components/Button';
+import Card from '../../components/Card';
+import Loadable from '../../components/Loadable';
+import Notice from '../../components/Notice';
+import Sheet from '../../components/Sheet';
+import Text from '../../components/Text';
+import { useServices } from '../../src/context/ServicesContext';
+import { useConfirm } from '../../src/hooks/useConfirm';
+import useTask from '../../src/hooks/useTask';
+import { useInvite, useRenewInvite } from '../../src/queries/invite';
+import { themedStyles, useTheme } from '../../src/theme';
+
+const inHalves = code => `${code.slice(0, 4)} ${code.slice(4)}`;
+
+const Invite = ({ code }) => {
+    const styles = useStyles();
+    const { isCramped } = useTheme();
+    const { t } = useTranslation();
+    const { shareText } = useServices();
+    const confirm = useConfirm();
+    const renewal = useRenewInvite();
+
+    const share = useTask(() => shareText(t('accounts.invite.message', { code: inHalves(code) })));
+    const renew = useTask(async () => {
+        if (await confirm(t('accounts.invite.renewQuestion', { returnObjects: true }))) {
+            await renewal.mutateAsync();
+        }
+    });
+
+    return (
+        <>
+            <Text tone="soft">{t('accounts.invite.how')}</Text>
+            <Card variant="tinted">
+                <Text
+                    selectable
+                    variant={isCramped ? 'stat' : 'figure'}
+                    tone="primary"
+                    align="center"
+                    style={styles.code}
+                >
+                    {inHalves(code)}
+                </Text>
+            </Card>
+            <Notice message={renew.problem ?? share.problem} />
+            <Button icon="share-outline" label={t('accounts.invite.share')} onPress={share.run} />
+            <Button
+                variant="plain"
+                label={t('accounts.invite.renew')}
+                busy={renewal.isPending}
+                onPress={renew.run}
+            />
+        </>
+    );
+};
+
+const InviteSheet = ({ onClose }) => {
+    const { t } = useTranslation();
+    const invite = useInvite();
+
+    return (
+        <Sheet title={t('accounts.invite.title')} onClose={onClose}>
+            <Loadable of={invite}>{() => <Invite code={invite.data.code} />}</Loadable>
+        </Sheet>
+    );
+};
+
+const useStyles = themedStyles(({ space }) => ({
+    code: { paddingVertical: space.md, letterSpacing: 3 },
+}));
+
+export default InviteSheet;

@@ -1,0 +1,3 @@
+export const fetchInvite = http => http.get('/coach/invite');
+
+export const renewInvite = http => http.post('/coach/invite');

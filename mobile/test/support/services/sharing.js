@@ -1,0 +1,1 @@
+export default () => ({ shareText: jest.fn(async () => {}), shareDownload: jest.fn(async () => {}) });
