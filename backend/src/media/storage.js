@@ -1,0 +1,47 @@
+import { mkdir, mkdtemp, readdir, rename, rm, stat } from 'node:fs/promises';
+import path from 'node:path';
+
+import { mediaKindOf } from '@damson/domain/media';
+
+// An upload is one folder. It is put together under incoming/ and moved into place whole.
+
+const unless = code => error => (error.code === code ? null : Promise.reject(error));
+
+const incomingFolder = ({ settings }) => path.join(settings.MEDIA_DIR, 'incoming');
+
+const removeFolder = folder => rm(folder, { recursive: true, force: true });
+
+export const folderOf = ({ settings }, id) => path.join(settings.MEDIA_DIR, id.slice(0, 2), id);
+
+export const fileNameOf = (purpose, size) => (mediaKindOf(purpose) === 'video' ? 'full.mp4' : `${size}.jpg`);
+
+export const hasFiles = async (app, id) => Boolean(await stat(folderOf(app, id)).catch(unless('ENOENT')));
+
+export const removeFiles = (app, id) => removeFolder(folderOf(app, id));
+
+/** Lends `work` an empty folder, which goes however the work ends. */
+export const withScratchFolder = async (app, work) => {
+    await mkdir(incomingFolder(app), { recursive: true });
+    const folder = await mkdtemp(incomingFolder(app) + path.sep);
+    try {
+        return await work(folder);
+    } finally {
+        await removeFolder(folder);
+    }
+};
+
+/** Of two tries at the same upload, the first to finish stays. */
+export const moveIntoPlace = async (app, id, folder) => {
+    await mkdir(path.dirname(folderOf(app, id)), { recursive: true });
+    await rename(folder, folderOf(app, id)).catch(unless('ENOTEMPTY'));
+};
+
+/** Only a server that was killed leaves one behind. */
+export const removeScratchFoldersBefore = async (app, instant) => {
+    for (const name of (await readdir(incomingFolder(app)).catch(unless('ENOENT'))) ?? []) {
+        const folder = path.join(incomingFolder(app), name);
+        if ((await stat(folder).catch(unless('ENOENT')))?.mtime < instant) {
+            await removeFolder(folder);
+        }
+    }
+};

@@ -1,0 +1,70 @@
+import { join } from 'node:path';
+
+import { mediaIdOf, mediaPathOf } from '@damson/domain/media';
+import { and, eq, sql } from 'drizzle-orm';
+
+import { messages } from '../db/schema/chat.js';
+import { exercises } from '../db/schema/library.js';
+import { uploads } from '../db/schema/media.js';
+import { meals } from '../db/schema/nutrition.js';
+import { photos } from '../db/schema/photos.js';
+import { notFound, Refusal } from '../refusals.js';
+import { fileNameOf, folderOf, hasFiles, removeFiles } from './storage.js';
+
+// An upload's row comes before its files and goes after them, so a crash leaves no file unaccounted for.
+
+const PATH_COLUMNS = [photos.path, meals.photoPath, messages.imagePath, exercises.videoPath];
+
+export const isUnattached = and(
+    ...PATH_COLUMNS.map(
+        column =>
+            sql`not exists (select from ${column.table} where ${column} = ${mediaPathOf('')} || ${uploads.id})`,
+    ),
+);
+
+export const selectUpload = (db, id) => db.select().from(uploads).where(eq(uploads.id, id));
+
+/** Inside a transaction, it also keeps the upload from being discarded until the record is stored. */
+export const requireOwnUpload = async ({ db }, { ownerId, path, purpose }) => {
+    const [upload] = await selectUpload(db, mediaIdOf(path)).for('share');
+    if (upload && upload.ownerId !== ownerId) {
+        throw notFound();
+    }
+    if (!upload) {
+        throw new Refusal(400, 'upload_missing', 'This file is no longer on the server. Choose it again.');
+    }
+    if (upload.purpose !== purpose) {
+        throw new Refusal(400, 'wrong_purpose', `This needs a file uploaded with the purpose “${purpose}”.`);
+    }
+};
+
+/** Removes the upload unless a record still points at it. Call it once the change is committed. */
+export const discardUpload = async (app, path) => {
+    if (!path) {
+        return;
+    }
+    const id = mediaIdOf(path);
+    await app.db.transaction(async tx => {
+        // Waits for a record that is being attached, which the next statement then sees.
+        await selectUpload(tx, id).for('update');
+        const { rowCount } = await tx.delete(uploads).where(and(eq(uploads.id, id), isUnattached));
+        if (rowCount > 0) {
+            await removeFiles(app, id);
+        }
+    });
+};
+
+export const discardUploadsOf = async (app, ownerId) => {
+    for (const { id } of await app.db.select().from(uploads).where(eq(uploads.ownerId, ownerId))) {
+        await removeFiles(app, id);
+        await app.db.delete(uploads).where(eq(uploads.id, id));
+    }
+};
+
+/** Where the full-size image (.jpg) or the video (.mp4) is on disk. Null when there is no such upload. */
+export const fileOf = async (app, path) => {
+    const [upload] = await selectUpload(app.db, mediaIdOf(path));
+    return upload && (await hasFiles(app, upload.id))
+        ? join(folderOf(app, upload.id), fileNameOf(upload.purpose, 'full'))
+        : null;
+};
