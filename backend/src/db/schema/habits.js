@@ -1,4 +1,4 @@
-import { boolean, date, index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { boolean, date, index, integer, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 
 import { insertedAt, primaryId, timeOfDay } from '../columns.js';
 import { ownedByUser } from './accounts.js';
@@ -16,6 +16,10 @@ export const habits = pgTable(
         reminderTime: timeOfDay(),
         active: boolean().notNull().default(true),
         startDate: date().notNull(),
+        schedules: jsonb().notNull(),
+        settledThrough: date(),
+        settledStreak: integer().notNull().default(0),
+        settledLongest: integer().notNull().default(0),
         createdAt: insertedAt(),
     },
     table => [index().on(table.clientId)],
