@@ -86,6 +86,10 @@ CREATE TABLE "habits" (
 	"reminder_time" time,
 	"active" boolean DEFAULT true NOT NULL,
 	"start_date" date NOT NULL,
+	"schedules" jsonb NOT NULL,
+	"settled_through" date,
+	"settled_streak" integer DEFAULT 0 NOT NULL,
+	"settled_longest" integer DEFAULT 0 NOT NULL,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
