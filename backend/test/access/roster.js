@@ -1,1 +1,4 @@
-export default ({ coach }) => [{ route: 'GET /coach/clients', as: coach }];
+export default ({ coach, client }) => [
+    { route: 'GET /coach/clients', as: coach },
+    { route: 'DELETE /coach/clients/:id', as: coach, params: { id: client.id } },
+];

@@ -1,4 +1,5 @@
-import { boolean, date, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { sql } from 'drizzle-orm';
+import { boolean, date, index, integer, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 
 import { insertedAt, primaryId, timeOfDay } from '../columns.js';
 import { ownedByUser } from './accounts.js';
@@ -14,11 +15,19 @@ export const assignments = pgTable(
         weeks: integer().notNull(),
         startDate: date().notNull(),
         endDate: date().notNull(),
+        // An active plan past its end date reads as 'done', and is stored so once another follows it.
         status: text().notNull().default('active'),
         pausedOn: date(),
+        pauses: jsonb().notNull().default([]),
         createdAt: insertedAt(),
     },
-    table => [index().on(table.clientId, table.startDate), index().on(table.planId)],
+    table => [
+        index().on(table.clientId, table.startDate),
+        index().on(table.planId),
+        uniqueIndex('assignments_one_live_per_client')
+            .on(table.clientId)
+            .where(sql`status <> 'done'`),
+    ],
 );
 
 export const scheduledWorkouts = pgTable(
@@ -30,7 +39,9 @@ export const scheduledWorkouts = pgTable(
             .notNull()
             .references(() => assignments.id, { onDelete: 'cascade' }),
         planWorkoutId: uuid().notNull(),
+        // Its place in the plan, which stays when it is moved.
         week: integer().notNull(),
+        dayOfWeek: integer().notNull(),
         date: date().notNull(),
         title: text().notNull(),
         items: jsonb().notNull(),

@@ -1,0 +1,103 @@
+import { plansOn, statusOn } from '@damson/domain/assignments';
+import { sortBy } from '@damson/domain/lists';
+import { stateOn } from '@damson/domain/schedule';
+import { useCallback, useMemo } from 'react';
+import { useAccount } from '../context/AccountContext';
+import useToday from '../hooks/useToday';
+import { useSnapshot } from './records';
+import { usePendingWrites, useWriter } from './writes';
+
+const resource = 'scheduled-workouts';
+
+/** A log completes its workout, and deleting it takes that back, before the server has heard of either. */
+const withLog = (workout, logs, deletedLogIds) => {
+    const log = logs.get(workout.id) ?? workout.log;
+    if (!log) {
+        return workout;
+    }
+    if (deletedLogIds.includes(log.id)) {
+        return { ...workout, log: null, state: workout.pending?.fields.state ?? 'scheduled' };
+    }
+    return { ...workout, log, state: 'completed' };
+};
+
+/** Every workout of her current and recent plans, by date, with its state as of today and any `log`. */
+export const useScheduledWorkouts = clientId => {
+    const today = useToday(clientId);
+    const recentLogs = useSnapshot({ clientId, resource: 'workout-logs' }).items;
+    const logWrites = usePendingWrites(clientId, 'workout-logs');
+
+    const select = useCallback(
+        workouts => {
+            const logs = new Map(recentLogs.map(log => [log.scheduledWorkoutId, log]));
+            const deleted = logWrites.filter(write => write.action === 'delete').map(write => write.recordId);
+            return sortBy(
+                workouts,
+                workout => workout.date,
+                workout => workout.title,
+            )
+                .map(workout => withLog(workout, logs, deleted))
+                .map(workout => ({ ...workout, state: stateOn(workout, today) }));
+        },
+        [recentLogs, logWrites, today],
+    );
+    return useSnapshot({ clientId, resource, select });
+};
+
+/** Her current and recent assignments, oldest first, each with its status as of today. */
+export const useAssignments = clientId => {
+    const today = useToday(clientId);
+    const select = useCallback(
+        assignments =>
+            sortBy(assignments, assignment => assignment.startDate).map(assignment => ({
+                ...assignment,
+                status: statusOn(assignment, today),
+            })),
+        [today],
+    );
+    return useSnapshot({ clientId, resource: 'assignments', select });
+};
+
+/** Her `plan` and any `nextPlan`, with counts that include unsent logs. `queries` are for a Loadable. */
+export const useSchedule = clientId => {
+    const today = useToday(clientId);
+    const assignments = useAssignments(clientId);
+    const workouts = useScheduledWorkouts(clientId);
+
+    const plans = assignments.items.map(assignment => {
+        const own = workouts.items.filter(workout => workout.assignmentId === assignment.id);
+        const completedCount = own.filter(workout => workout.state === 'completed').length;
+        return { ...assignment, workouts: own, completedCount };
+    });
+    const { current, next } = plansOn(plans, today);
+
+    return {
+        today,
+        plans,
+        plan: current,
+        nextPlan: next,
+        workouts: workouts.items,
+        queries: [assignments, workouts],
+    };
+};
+
+export const useWorkoutActions = clientId => {
+    const writer = useWriter(clientId, resource);
+    const isHers = useAccount().user.id === clientId;
+
+    return useMemo(
+        () => ({
+            start: ({ id }) => writer.patch(id, { state: 'in_progress' }),
+            /** Also takes back a skip. */
+            unstart: ({ id }) => writer.patch(id, { state: 'scheduled' }),
+            skip: ({ id }) => writer.patch(id, { state: 'skipped' }),
+            // Her own move names the state, to override a skip that is still waiting in the outbox.
+            move: ({ id, state }, date) =>
+                writer.patch(id, isHers && state === 'skipped' ? { date, state: 'scheduled' } : { date }),
+            setReminder: ({ id }, { reminderTime, reminderOff }) =>
+                writer.patch(id, { reminderTime, reminderOff }),
+            tailor: ({ id }, { items, fromNowOn }) => writer.patch(id, { items, fromNowOn }),
+        }),
+        [writer, isHers],
+    );
+};
