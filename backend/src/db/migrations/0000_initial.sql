@@ -184,6 +184,7 @@ CREATE TABLE "assignments" (
 	"end_date" date NOT NULL,
 	"status" text DEFAULT 'active' NOT NULL,
 	"paused_on" date,
+	"pauses" jsonb DEFAULT '[]'::jsonb NOT NULL,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
@@ -193,6 +194,7 @@ CREATE TABLE "scheduled_workouts" (
 	"assignment_id" uuid NOT NULL,
 	"plan_workout_id" uuid NOT NULL,
 	"week" integer NOT NULL,
+	"day_of_week" integer NOT NULL,
 	"date" date NOT NULL,
 	"title" text NOT NULL,
 	"items" jsonb NOT NULL,
@@ -282,6 +284,7 @@ CREATE UNIQUE INDEX "photos_client_id_date_view_index" ON "photos" USING btree (
 CREATE INDEX "photos_path_index" ON "photos" USING btree ("path");--> statement-breakpoint
 CREATE INDEX "assignments_client_id_start_date_index" ON "assignments" USING btree ("client_id","start_date");--> statement-breakpoint
 CREATE INDEX "assignments_plan_id_index" ON "assignments" USING btree ("plan_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "assignments_one_live_per_client" ON "assignments" USING btree ("client_id") WHERE status <> 'done';--> statement-breakpoint
 CREATE INDEX "scheduled_workouts_client_id_date_index" ON "scheduled_workouts" USING btree ("client_id","date");--> statement-breakpoint
 CREATE INDEX "scheduled_workouts_assignment_id_index" ON "scheduled_workouts" USING btree ("assignment_id");--> statement-breakpoint
 CREATE INDEX "personal_bests_client_id_achieved_at_index" ON "personal_bests" USING btree ("client_id","achieved_at");--> statement-breakpoint
