@@ -5,6 +5,7 @@ import DatePicker from './DatePicker';
 import files from './files';
 import mediaPicker from './mediaPicker';
 import shareDownload from './shareDownload';
+import shareText from './shareText';
 import tokenStore from './tokenStore';
 import VideoView from './VideoView';
 import watch from './watch';
@@ -16,6 +17,7 @@ const deviceServices = {
     keepAwake: { activate: activateKeepAwake, deactivate: deactivateKeepAwake },
     mediaPicker,
     shareDownload,
+    shareText,
     tokenStore,
     VideoView,
     watch,
