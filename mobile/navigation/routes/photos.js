@@ -1,1 +1,3 @@
-export default {};
+import ImageViewerScreen from '../../screens/common/ImageViewerScreen';
+
+export default { both: { ImageViewer: ImageViewerScreen } };

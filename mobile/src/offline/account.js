@@ -5,21 +5,26 @@ import { startCourier } from './courier';
 import { createDelivery } from './delivery';
 import { openDrafts } from './drafts';
 import { openOutbox } from './outbox';
+import { openPrivateImages } from './privateImages';
+import { createUploader } from './uploader';
 
 /** Everything that runs outside React for one signed-in user, in her own `folder` of storage. */
-export const openAccount = async ({ user, http, folder, retryDelay }) => {
+export const openAccount = async ({ user, http, folder, services, retryDelay }) => {
     const [outbox, cache, drafts] = await Promise.all([
         openOutbox(folder.folder('outbox')),
         openCache(folder.folder('queries')),
         openDrafts(folder.folder('drafts')),
     ]);
 
+    const images = await openPrivateImages({ user, http, outbox, cache, services });
+    const uploader = createUploader({ http, outbox, images, files: services.files });
+
     // A resource that travels some other way than HTTP puts its `write => record` here.
     const senders = {};
 
     const courier = startCourier({
         outbox,
-        deliver: createDelivery({ http, outbox, cache, senders }),
+        deliver: createDelivery({ http, outbox, cache, images, uploader, senders }),
         isServerUp: () => isServerUp(http),
         retryDelay,
     });
@@ -30,12 +35,15 @@ export const openAccount = async ({ user, http, folder, retryDelay }) => {
         outbox,
         cache,
         drafts,
+        images,
         senders,
+        uploadProgress: uploader.progress,
         loadSnapshotPart: createSnapshotLoader(http),
         sendNow: courier.sendNow,
         close: async () => {
             courier.stop();
             drafts.close();
+            images.close();
             await cache.close();
         },
     };

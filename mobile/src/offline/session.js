@@ -53,14 +53,14 @@ export const openSession = async ({ services, storage, retryDelay }) => {
             await enter(user, { accessToken, refreshToken });
         },
 
-        /** Clears the phone of her records, unsent ones included. */
+        /** Clears the phone of her records and photos, unsent ones included. */
         signOut: async () => {
             const { account } = state.get();
             const { refreshToken } = account.http.getTokens();
             // Without signal the server is not told, and the token, which nobody holds any more, expires.
             publicHttp.post('/auth/logout', { refreshToken }).catch(() => {});
             await leave(account, { wasEnded: false });
-            await folderOf(account.user).clear();
+            await Promise.all([folderOf(account.user).clear(), account.images.clear()]);
         },
 
         close: () => state.get().account?.close(),
