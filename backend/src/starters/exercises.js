@@ -80,7 +80,7 @@ export const STARTER_EXERCISES = {
         name: 'Seated shoulder press',
         loadKind: 'per_dumbbell',
         easier: 'floor_press',
-        cues: 'Sit tall with the weights at your shoulders, palms facing in. Press up without arching your back. Go only as high as feels smooth.',
+        cues: 'Sit tall with the weights at your shoulders, elbows a little forward. Press up without arching your back. Go only as high as feels smooth.',
     },
     band_row: {
         name: 'Band row',
