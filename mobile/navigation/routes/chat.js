@@ -1,1 +1,3 @@
-export default {};
+import ChatScreen from '../../screens/common/chat/ChatScreen';
+
+export default { coach: { Thread: ChatScreen } };
