@@ -1,6 +1,7 @@
-import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { isNull } from 'drizzle-orm';
+import { bigserial, customType, index, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 
-import { instant, primaryId } from '../columns.js';
+import { insertedAt, instant, primaryId } from '../columns.js';
 import { ownedByUser } from './accounts.js';
 
 export const messages = pgTable(
@@ -15,5 +16,20 @@ export const messages = pgTable(
         sentAt: instant().notNull(),
         readAt: instant(),
     },
-    table => [index().on(table.threadId, table.coachId, table.sentAt), index().on(table.imagePath)],
+    table => [
+        uniqueIndex().on(table.threadId, table.coachId, table.sentAt),
+        index('messages_unread_index')
+            .on(table.threadId, table.coachId, table.senderId)
+            .where(isNull(table.readAt)),
+        index().on(table.imagePath),
+    ],
 );
+
+const bytes = customType({ dataType: () => 'bytea' });
+
+/** Socket.IO's adapter passes an event that is too long for NOTIFY through here, and soon deletes it. */
+export const socketIoAttachments = pgTable('socket_io_attachments', {
+    id: bigserial({ mode: 'number' }).primaryKey(),
+    createdAt: insertedAt(),
+    payload: bytes().notNull(),
+});
