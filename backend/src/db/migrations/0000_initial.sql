@@ -49,6 +49,12 @@ CREATE TABLE "messages" (
 	"read_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "socket_io_attachments" (
+	"id" bigserial PRIMARY KEY NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"payload" "bytea" NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "daily_stats" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"client_id" uuid NOT NULL,
@@ -263,7 +269,8 @@ CREATE INDEX "sign_ins_token_hash_index" ON "sign_ins" USING btree ("token_hash"
 CREATE INDEX "sign_ins_previous_token_hash_index" ON "sign_ins" USING btree ("previous_token_hash");--> statement-breakpoint
 CREATE INDEX "users_coach_id_index" ON "users" USING btree ("coach_id");--> statement-breakpoint
 CREATE INDEX "badges_client_id_earned_at_index" ON "badges" USING btree ("client_id","earned_at");--> statement-breakpoint
-CREATE INDEX "messages_thread_id_coach_id_sent_at_index" ON "messages" USING btree ("thread_id","coach_id","sent_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "messages_thread_id_coach_id_sent_at_index" ON "messages" USING btree ("thread_id","coach_id","sent_at");--> statement-breakpoint
+CREATE INDEX "messages_unread_index" ON "messages" USING btree ("thread_id","coach_id","sender_id") WHERE "messages"."read_at" is null;--> statement-breakpoint
 CREATE INDEX "messages_image_path_index" ON "messages" USING btree ("image_path");--> statement-breakpoint
 CREATE UNIQUE INDEX "daily_stats_client_id_date_source_index" ON "daily_stats" USING btree ("client_id","date","source");--> statement-breakpoint
 CREATE UNIQUE INDEX "device_links_client_id_provider_index" ON "device_links" USING btree ("client_id","provider");--> statement-breakpoint
