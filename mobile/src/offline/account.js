@@ -1,3 +1,4 @@
+import ApiError from '../api/ApiError';
 import { isServerUp } from '../api/health';
 import { createSnapshotLoader } from '../api/records';
 import { openCache } from './cache';
@@ -19,8 +20,9 @@ export const openAccount = async ({ user, http, folder, services, retryDelay }) 
     const images = await openPrivateImages({ user, http, outbox, cache, services });
     const uploader = createUploader({ http, outbox, images, files: services.files });
 
-    // A resource that travels some other way than HTTP puts its `write => record` here.
-    const senders = {};
+    // A resource that travels some other way than HTTP puts its `write => record` here. The courier starts
+    // before the socket does, so until then a message waits as it would without signal.
+    const senders = { messages: () => Promise.reject(ApiError.unreachable()) };
 
     const courier = startCourier({
         outbox,
