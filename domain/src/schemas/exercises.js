@@ -19,4 +19,5 @@ export const exerciseRecord = exerciseInput.extend({
     id,
     coachId: id.nullable(),
     demonstration: z.string().nullable(),
+    deletable: z.boolean(),
 });

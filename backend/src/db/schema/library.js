@@ -1,4 +1,4 @@
-import { boolean, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, integer, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 
 import { insertedAt, primaryId } from '../columns.js';
 import { ownedByUser, users } from './accounts.js';
@@ -17,8 +17,22 @@ export const exercises = pgTable(
         loadKind: text().notNull().default('single'),
         easierId: uuid().references(() => exercises.id, { onDelete: 'set null' }),
         archived: boolean().notNull().default(false),
+        // True from when the coach makes it until it is first used. After that it can only be archived.
+        deletable: boolean().notNull().default(false),
     },
     table => [index().on(table.coachId), index().on(table.videoPath), index().on(table.easierId)],
+);
+
+/** The exercises of her earlier coaches that a client's history uses. */
+export const keptExercises = pgTable(
+    'kept_exercises',
+    {
+        clientId: ownedByUser(),
+        exerciseId: uuid()
+            .notNull()
+            .references(() => exercises.id, { onDelete: 'cascade' }),
+    },
+    table => [primaryKey({ columns: [table.clientId, table.exerciseId] }), index().on(table.exerciseId)],
 );
 
 export const plans = pgTable(

@@ -1,0 +1,42 @@
+import { z } from 'zod';
+
+import { problem } from '../problems.js';
+import { id, title } from './fields.js';
+import { numberIn } from './numbers.js';
+import { workoutItems } from './workoutItems.js';
+
+export const WEEKS = { min: 1, max: 52, whole: true };
+
+const DAY_OF_WEEK = { min: 1, max: 7, whole: true };
+
+const pastTheEnd = problem('pastLastWeek', 'This workout lies after the plan’s last week.');
+const repeatedId = problem('repeatedId', 'Each workout needs an id of its own.');
+
+export const planWorkout = z.object({
+    id,
+    week: numberIn(WEEKS),
+    dayOfWeek: numberIn(DAY_OF_WEEK),
+    title,
+    items: workoutItems,
+});
+
+const plan = z.object({ title, weeks: numberIn(WEEKS), workouts: z.array(planWorkout) });
+
+export const planInput = plan
+    .extend({ updateUpcoming: z.boolean().optional() })
+    .superRefine(({ weeks, workouts }, context) => {
+        const ids = new Set();
+        workouts.forEach((workout, index) => {
+            const refuse = (field, reason) =>
+                context.addIssue({ code: 'custom', path: ['workouts', index, field], message: reason() });
+            if (workout.week > weeks) {
+                refuse('week', pastTheEnd);
+            }
+            if (ids.has(workout.id)) {
+                refuse('id', repeatedId);
+            }
+            ids.add(workout.id);
+        });
+    });
+
+export const planRecord = plan.extend({ id, coachId: id, clientCount: z.int() });

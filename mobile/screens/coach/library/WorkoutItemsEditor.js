@@ -1,0 +1,3 @@
+const WorkoutItemsEditor = () => null;
+
+export default WorkoutItemsEditor;
