@@ -109,7 +109,14 @@ CREATE TABLE "exercises" (
 	"demonstration" text,
 	"load_kind" text DEFAULT 'single' NOT NULL,
 	"easier_id" uuid,
-	"archived" boolean DEFAULT false NOT NULL
+	"archived" boolean DEFAULT false NOT NULL,
+	"deletable" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "kept_exercises" (
+	"client_id" uuid NOT NULL,
+	"exercise_id" uuid NOT NULL,
+	CONSTRAINT "kept_exercises_client_id_exercise_id_pk" PRIMARY KEY("client_id","exercise_id")
 );
 --> statement-breakpoint
 CREATE TABLE "plans" (
@@ -251,6 +258,8 @@ ALTER TABLE "habit_entries" ADD CONSTRAINT "habit_entries_habit_id_habits_id_fk"
 ALTER TABLE "habits" ADD CONSTRAINT "habits_client_id_users_id_fk" FOREIGN KEY ("client_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "exercises" ADD CONSTRAINT "exercises_coach_id_users_id_fk" FOREIGN KEY ("coach_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "exercises" ADD CONSTRAINT "exercises_easier_id_exercises_id_fk" FOREIGN KEY ("easier_id") REFERENCES "public"."exercises"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "kept_exercises" ADD CONSTRAINT "kept_exercises_client_id_users_id_fk" FOREIGN KEY ("client_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "kept_exercises" ADD CONSTRAINT "kept_exercises_exercise_id_exercises_id_fk" FOREIGN KEY ("exercise_id") REFERENCES "public"."exercises"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "plans" ADD CONSTRAINT "plans_coach_id_users_id_fk" FOREIGN KEY ("coach_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "measurements" ADD CONSTRAINT "measurements_client_id_users_id_fk" FOREIGN KEY ("client_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "uploads" ADD CONSTRAINT "uploads_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -280,6 +289,7 @@ CREATE INDEX "habits_client_id_index" ON "habits" USING btree ("client_id");--> 
 CREATE INDEX "exercises_coach_id_index" ON "exercises" USING btree ("coach_id");--> statement-breakpoint
 CREATE INDEX "exercises_video_path_index" ON "exercises" USING btree ("video_path");--> statement-breakpoint
 CREATE INDEX "exercises_easier_id_index" ON "exercises" USING btree ("easier_id");--> statement-breakpoint
+CREATE INDEX "kept_exercises_exercise_id_index" ON "kept_exercises" USING btree ("exercise_id");--> statement-breakpoint
 CREATE INDEX "plans_coach_id_index" ON "plans" USING btree ("coach_id");--> statement-breakpoint
 CREATE INDEX "measurements_client_id_site_date_index" ON "measurements" USING btree ("client_id","site","date");--> statement-breakpoint
 CREATE INDEX "measurements_client_id_date_index" ON "measurements" USING btree ("client_id","date");--> statement-breakpoint
