@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 
 import { instant, primaryId } from '../columns.js';
@@ -14,5 +15,11 @@ export const badges = pgTable(
         detail: jsonb().notNull().default({}),
         earnedAt: instant().notNull(),
     },
-    table => [index().on(table.clientId, table.earnedAt)],
+    table => [
+        index().on(table.clientId, table.earnedAt),
+        // Finds her few milestones without passing over years of bests.
+        index('badges_milestones_index')
+            .on(table.clientId, table.earnedAt)
+            .where(sql`kind <> 'personal_best'`),
+    ],
 );

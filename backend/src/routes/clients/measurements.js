@@ -1,0 +1,64 @@
+import { recentCountOf } from '@damson/domain/measurements';
+import { measurementInput, measurementRecord, site, SITES } from '@damson/domain/schemas/measurements';
+import { and, desc, eq, sql } from 'drizzle-orm';
+import { unionAll } from 'drizzle-orm/pg-core';
+
+import { deleteRecord, listRecords, saveRecord } from '../../db/clientRecords.js';
+import { measurements } from '../../db/schema/measurements.js';
+import { noFutureDate, onlyClient } from '../../http/guards.js';
+import { clientParams, datedQuery, noContent, pageOf, recordParams } from '../../http/shapes.js';
+
+const measurementRoutes = async app => {
+    const latestOf = name =>
+        app.db
+            .select()
+            .from(measurements)
+            .where(and(eq(measurements.clientId, sql.placeholder('clientId')), eq(measurements.site, name)))
+            .orderBy(desc(measurements.date))
+            .limit(recentCountOf(name));
+
+    const recentReadings = unionAll(...SITES.map(latestOf)).prepare('recent_readings');
+
+    app.snapshotParts.set('measurements', {
+        record: measurementRecord,
+        load: ({ client }) => recentReadings.execute({ clientId: client.id }),
+    });
+
+    app.get(
+        '/measurements',
+        {
+            schema: {
+                params: clientParams,
+                querystring: datedQuery.extend({ site: site.optional() }),
+                response: { 200: pageOf(measurementRecord) },
+            },
+        },
+        ({ client, query }) =>
+            listRecords(app.db, measurements, client.id, query, {
+                where: query.site && eq(measurements.site, query.site),
+            }),
+    );
+
+    app.put(
+        '/measurements/:id',
+        {
+            schema: { params: recordParams, body: measurementInput, response: { 200: measurementRecord } },
+            preHandler: [onlyClient, noFutureDate],
+        },
+        async ({ client, params, body }) => {
+            const reading = { ...body, id: params.id, clientId: client.id };
+            return saveRecord(app.db, measurements, reading, { recordedAt: app.now().toISOString() });
+        },
+    );
+
+    app.delete(
+        '/measurements/:id',
+        { schema: { params: recordParams, response: noContent }, preHandler: onlyClient },
+        async ({ client, params }, reply) => {
+            await deleteRecord(app.db, measurements, client.id, params.id);
+            return reply.code(204).send();
+        },
+    );
+};
+
+export default measurementRoutes;

@@ -1,0 +1,1 @@
+export default ({ coach }) => [{ route: 'GET /clients/:clientId/badges', as: coach }];

@@ -1,0 +1,14 @@
+import { randomUUID } from 'node:crypto';
+
+import { TODAY } from '../support/testServer.js';
+
+export default async ({ coach, client }) => {
+    const body = { site: 'weight', date: TODAY, value: 70 };
+    const { id } = await client.put(`${client.path}/measurements/${randomUUID()}`, body);
+
+    return [
+        { route: 'GET /clients/:clientId/measurements', as: coach },
+        { route: 'PUT /clients/:clientId/measurements/:id', as: client, params: { id }, body },
+        { route: 'DELETE /clients/:clientId/measurements/:id', as: client, params: { id } },
+    ];
+};

@@ -1,0 +1,44 @@
+import { z } from 'zod';
+
+import { day, id, instant, oneOf, textUpTo, title } from './fields.js';
+import { numberIn } from './numbers.js';
+
+const GIRTH = { min: 0, max: 500, aboveMin: true, quantity: 'length' };
+
+export const SITE_RANGES = {
+    weight: { min: 0, max: 500, aboveMin: true, quantity: 'mass' },
+    waist: GIRTH,
+    hips: GIRTH,
+    chest: GIRTH,
+    arm: GIRTH,
+    thigh: GIRTH,
+    body_fat: { min: 3, max: 70, quantity: 'percent' },
+};
+
+export const SITES = Object.keys(SITE_RANGES);
+
+export const site = oneOf(SITES);
+
+// Undoing the deletion of an import puts it back with all of these.
+const origin = z.object({
+    recordedAt: instant,
+    source: oneOf(['app', 'import']),
+    provider: title.nullable(),
+    externalId: textUpTo(255).nullable(),
+});
+
+export const measurementInput = z.discriminatedUnion(
+    'site',
+    SITES.map(name =>
+        origin.partial().extend({ site: z.literal(name), date: day, value: numberIn(SITE_RANGES[name]) }),
+    ),
+);
+
+export const measurementRecord = z.object({
+    id,
+    clientId: id,
+    site,
+    date: day,
+    value: z.number(),
+    ...origin.shape,
+});

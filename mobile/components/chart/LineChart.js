@@ -1,0 +1,74 @@
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useTheme } from '../../src/theme';
+import AxisLabels from './AxisLabels';
+import { layOutChart, nearestIndex, timeOf } from './chartLayout';
+import Plot from './Plot';
+import Readout from './Readout';
+
+export const chartHeight = scale => 130 + 50 * scale;
+
+/**
+ * `points` are `{ date, value }`, oldest first, in the units shown. With a `trend` (a point for each of
+ * them) they are dots under its line. `goal` is a value, and `summary` is what a screen reader says.
+ */
+const LineChart = ({ points, trend, goal, formatValue, summary }) => {
+    const { scale } = useTheme();
+    const height = chartHeight(scale);
+    const [width, setWidth] = useState(0);
+    const [touched, setTouched] = useState(null);
+
+    const layout = useMemo(
+        () =>
+            width > 0 && points.length > 0
+                ? layOutChart({ points, trend, goal, width, height, scale })
+                : null,
+        [points, trend, goal, width, height, scale],
+    );
+    const positions = useMemo(() => layout && points.map(point => layout.x(timeOf(point))), [layout, points]);
+
+    const pointUnder = event => points[nearestIndex(positions, event.nativeEvent.locationX)];
+    const toggle = point => setTouched(point === touched ? null : point);
+    const touchedIndex = points.indexOf(touched);
+
+    return (
+        <View
+            accessible
+            role="img"
+            aria-label={summary}
+            style={{ height }}
+            onLayout={event => setWidth(event.nativeEvent.layout.width)}
+        >
+            {layout ? (
+                <>
+                    <Plot points={points} trend={trend} goal={goal} layout={layout} />
+                    <AxisLabels
+                        points={points}
+                        goal={goal}
+                        goalAmount={goal == null ? null : formatValue(goal)}
+                        layout={layout}
+                    />
+                    {touchedIndex < 0 ? null : (
+                        <Readout
+                            point={touched}
+                            trendValue={trend?.[touchedIndex].value}
+                            formatValue={formatValue}
+                            layout={layout}
+                        />
+                    )}
+                    {/* Childless, since a touch is measured from the innermost view beneath it. */}
+                    <View
+                        style={StyleSheet.absoluteFill}
+                        onStartShouldSetResponder={() => true}
+                        onResponderGrant={event => toggle(pointUnder(event))}
+                        onResponderMove={event => setTouched(pointUnder(event))}
+                        onResponderTerminate={() => setTouched(null)}
+                    />
+                </>
+            ) : null}
+        </View>
+    );
+};
+
+export default LineChart;

@@ -1,0 +1,93 @@
+import { daysBetween } from '@damson/domain/dates';
+import { formatNumber } from '@damson/domain/numbers';
+import { scaleLinear, scaleUtc } from 'd3-scale';
+
+const DIGIT_WIDTH = 7.6;
+const LINE_HEIGHT = 17;
+const DATE_WIDTH = 52;
+const EDGE = 8;
+
+// A goal further off than this many times the spread of the data would flatten the line.
+const GOAL_REACH = 3;
+
+export const timeOf = point => Date.parse(point.date);
+
+const valueAxis = (values, goal) => {
+    const [low, high] = [Math.min(...values), Math.max(...values)];
+    const reach = GOAL_REACH * Math.max(high - low, high * 0.025);
+    const showsGoal = goal != null && goal >= low - reach && goal <= high + reach;
+    const [min, max] = showsGoal ? [Math.min(low, goal), Math.max(high, goal)] : [low, high];
+    const margin = min === max ? 1 : (max - min) * 0.08;
+    return { domain: [Math.max(0, min - margin), max + margin], showsGoal };
+};
+
+const dateStyle = (day, days) => {
+    if (!days.every(other => other.endsWith('-01'))) {
+        return 'short';
+    }
+    return day.endsWith('-01-01') && daysBetween(days[0], days.at(-1)) > 200 ? 'year' : 'month';
+};
+
+/** At most `room` round dates, or the two ends where there are too few of those. */
+const dateTicks = (first, last, room) => {
+    const round = scaleUtc()
+        .domain([timeOf(first), timeOf(last)])
+        .ticks(room)
+        .map(tick => tick.toISOString())
+        .filter(tick => tick.endsWith('T00:00:00.000Z'))
+        .map(tick => tick.slice(0, 10));
+
+    if (round.length < 2) {
+        return [...new Set([first.date, last.date])].map(date => ({ date, style: 'short' }));
+    }
+    const every = Math.ceil(round.length / room);
+    return round
+        .filter((_, index) => index % every === 0)
+        .map(date => ({ date, style: dateStyle(date, round) }));
+};
+
+/** Where everything goes in a chart of `width` and `height`, with her text at `scale`. */
+export const layOutChart = ({ points, trend = [], goal, width, height, scale }) => {
+    const values = [...points, ...trend].map(point => point.value);
+    const { domain, showsGoal } = valueAxis(values, goal);
+    const valueTicks = scaleLinear()
+        .domain(domain)
+        .ticks(4)
+        .filter(value => Number.isInteger(value) || !values.every(Number.isInteger))
+        .map(value => ({ value, label: formatNumber(value, 2) }));
+
+    const lineHeight = LINE_HEIGHT * scale;
+    const dateWidth = DATE_WIDTH * scale;
+    const gutter = Math.max(...valueTicks.map(tick => tick.label.length)) * DIGIT_WIDTH * scale + EDGE;
+    const inset = { top: lineHeight, right: EDGE, bottom: lineHeight + EDGE, left: gutter + EDGE };
+
+    // A lone point needs time on both sides to stand in the middle.
+    const [first, last] = [points[0], points.at(-1)];
+    const slack = first.date === last.date ? 1 : 0;
+
+    return {
+        width,
+        height,
+        inset,
+        gutter,
+        lineHeight,
+        dateWidth,
+        showsGoal,
+        valueTicks,
+        dateTicks: dateTicks(first, last, Math.max(2, Math.floor((width - gutter) / (dateWidth + EDGE)))),
+        x: scaleLinear()
+            .domain([timeOf(first) - slack, timeOf(last) + slack])
+            .range([inset.left, width - inset.right]),
+        y: scaleLinear()
+            .domain(domain)
+            .range([height - inset.bottom, inset.top]),
+    };
+};
+
+/** The index of the one of `positions` that is nearest to `touchX`. */
+export const nearestIndex = (positions, touchX) =>
+    positions.reduce(
+        (best, position, index) =>
+            Math.abs(position - touchX) < Math.abs(positions[best] - touchX) ? index : best,
+        0,
+    );

@@ -1,0 +1,83 @@
+import { groupBy } from '@damson/domain/lists';
+import { isImported, newestPerSource, oneADay, recentCountOf } from '@damson/domain/measurements';
+import { SITES } from '@damson/domain/schemas/measurements';
+import { useCallback, useMemo } from 'react';
+
+import { newId } from '../ids';
+import { useSnapshot, useWholeList } from './records';
+import { useWriter } from './writes';
+
+const resource = 'measurements';
+
+const useOnlySite = site =>
+    useCallback(readings => readings.filter(reading => reading.site === site), [site]);
+
+/** The latest readings of every site. `daily[site]` holds one a day, oldest first. */
+export const useRecentReadings = clientId => {
+    const recent = useSnapshot({ clientId, resource });
+
+    const daily = useMemo(() => {
+        const bySite = groupBy(recent.items, reading => reading.site);
+        return Object.fromEntries(SITES.map(site => [site, oneADay(bySite.get(site) ?? [])]));
+    }, [recent.items]);
+
+    return { ...recent, daily };
+};
+
+/** The snapshot's readings show at once, and older ones join them. Until they have, the list `isPartial`. */
+const useSiteHistory = (clientId, site, arrange) => {
+    const select = useOnlySite(site);
+    const recent = useSnapshot({ clientId, resource, select });
+    const whole = useWholeList({ clientId, resource, params: { site }, select });
+    const hasWhole = !whole.isLoading && !whole.error;
+
+    // A reading in both lists is no trouble: either arrangement keeps one per day and source.
+    const items = useMemo(
+        () => arrange([...whole.items, ...recent.items]),
+        [arrange, whole.items, recent.items],
+    );
+
+    return {
+        ...(hasWhole ? whole : recent),
+        items,
+        isPartial: Boolean(whole.error) && recent.items.length >= recentCountOf(site),
+        refetch: () => Promise.all([recent.refetch(), whole.refetch()]),
+    };
+};
+
+/** A site's whole history, one reading a day, oldest first. */
+export const useDailyReadings = (clientId, site) => useSiteHistory(clientId, site, oneADay);
+
+/** A site's whole history, each source's newest reading of each day, newest first. */
+export const useListedReadings = (clientId, site) => useSiteHistory(clientId, site, newestPerSource);
+
+/** Each action resolves to the way to undo it. */
+export const useReadingActions = clientId => {
+    const writer = useWriter(clientId, resource);
+
+    return useMemo(() => {
+        const stamped = fields => ({ ...fields, source: 'app', recordedAt: new Date().toISOString() });
+
+        const add = async entries => {
+            const readings = entries.map(entry => stamped({ ...entry, id: newId() }));
+            await Promise.all(readings.map(reading => writer.put(reading)));
+            return () => Promise.all(readings.map(reading => writer.remove(reading.id)));
+        };
+
+        return {
+            add,
+            /** An import stays as its device sent it, and her correction goes beside it. */
+            correct: async (reading, { date, value }) => {
+                if (isImported(reading)) {
+                    return add([{ site: reading.site, date, value }]);
+                }
+                await writer.put(stamped({ ...reading, date, value }));
+                return () => writer.put(reading);
+            },
+            remove: async reading => {
+                await writer.remove(reading.id);
+                return () => writer.put(reading);
+            },
+        };
+    }, [writer]);
+};
