@@ -278,6 +278,7 @@ CREATE INDEX "sign_ins_token_hash_index" ON "sign_ins" USING btree ("token_hash"
 CREATE INDEX "sign_ins_previous_token_hash_index" ON "sign_ins" USING btree ("previous_token_hash");--> statement-breakpoint
 CREATE INDEX "users_coach_id_index" ON "users" USING btree ("coach_id");--> statement-breakpoint
 CREATE INDEX "badges_client_id_earned_at_index" ON "badges" USING btree ("client_id","earned_at");--> statement-breakpoint
+CREATE INDEX "badges_milestones_index" ON "badges" USING btree ("client_id","earned_at") WHERE kind <> 'personal_best';--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_thread_id_coach_id_sent_at_index" ON "messages" USING btree ("thread_id","coach_id","sent_at");--> statement-breakpoint
 CREATE INDEX "messages_unread_index" ON "messages" USING btree ("thread_id","coach_id","sender_id") WHERE "messages"."read_at" is null;--> statement-breakpoint
 CREATE INDEX "messages_image_path_index" ON "messages" USING btree ("image_path");--> statement-breakpoint
