@@ -1,0 +1,28 @@
+import { assign, newPlan, workoutsOf } from '../support/schedule.js';
+import { TODAY } from '../support/testServer.js';
+
+export default async ({ coach, client }) => {
+    const plan = await newPlan(coach);
+    const assignment = await assign(coach, client, plan, TODAY);
+    const [workout] = await workoutsOf(client);
+    const params = { id: assignment.id };
+    const patchWorkout = {
+        route: 'PATCH /clients/:clientId/scheduled-workouts/:id',
+        params: { id: workout.id },
+    };
+
+    return [
+        { route: 'GET /clients/:clientId/assignments', as: client },
+        { route: 'GET /clients/:clientId/scheduled-workouts', as: client },
+        { ...patchWorkout, as: client, body: { state: 'skipped' } },
+        { ...patchWorkout, as: coach, body: { items: workout.items } },
+        {
+            route: 'PUT /clients/:clientId/assignments/:id',
+            as: coach,
+            params,
+            body: { planId: plan.id, startDate: TODAY },
+        },
+        { route: 'PATCH /clients/:clientId/assignments/:id', as: coach, params, body: { status: 'paused' } },
+        { route: 'DELETE /clients/:clientId/assignments/:id', as: coach, params },
+    ];
+};
