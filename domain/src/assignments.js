@@ -1,7 +1,7 @@
 import { addDays, daysBetween } from './dates.js';
 import { sortBy, sumBy } from './lists.js';
 import { clamp } from './numbers.js';
-import { dateOfSlot, isOnHold, isStarted, placeWorkouts } from './schedule.js';
+import { dateOfSlot, isOnHold, isStarted, placeWorkouts, workoutsBetween } from './schedule.js';
 
 // An assignment remembers its `pauses`, each `{ from, weeks }`: what lay on or after that day moved so far.
 
@@ -74,8 +74,8 @@ export const followPlan = (plan, assignment, workouts, today) => {
 };
 
 /**
- * Her plan as runs of seven days, `{ from, to, number }`, counted from its start date. `number` is the week
- * of the plan, and null for a run that a pause emptied or that a workout was moved out to.
+ * Her plan as runs of seven days, `{ from, to, number, workouts }`, counted from its start date. `number`
+ * is the week of the plan, and null for a run that a pause emptied or that a workout was moved out to.
  */
 export const weeksOf = (assignment, workouts) => {
     const { startDate, endDate, pauses = [] } = assignment;
@@ -92,7 +92,8 @@ export const weeksOf = (assignment, workouts) => {
         const [before, after] = [from, addDays(from, 7)].map(daysTrainedBy);
         const number = Math.ceil(after / 7);
         const isInPlan = after > before && number >= 1 && number <= assignment.weeks;
-        return { from, to: addDays(from, 6), number: isInPlan ? number : null };
+        const to = addDays(from, 6);
+        return { from, to, number: isInPlan ? number : null, workouts: workoutsBetween(workouts, from, to) };
     });
 };
 

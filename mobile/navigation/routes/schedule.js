@@ -1,1 +1,3 @@
-export default {};
+import NextPlanScreen from '../../screens/client/NextPlanScreen';
+
+export default { client: { NextPlan: NextPlanScreen } };

@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { fetchRoster } from '../api/roster';
+import { useCallback } from 'react';
+import { fetchRoster, removeClient } from '../api/roster';
 import { useAccount } from '../context/AccountContext';
 import { useMe } from '../context/MeContext';
 
@@ -20,4 +21,22 @@ export const useClient = clientId => {
         select: clients => clients.find(client => client.id === clientId),
     });
     return me.id === clientId ? me : data;
+};
+
+/** For after the coach's own changes, of which the server sends her no word. */
+export const useRefreshRoster = () => {
+    const { queryClient } = useAccount().cache;
+    return useCallback(() => {
+        queryClient.invalidateQueries({ queryKey: ROSTER_KEY });
+    }, [queryClient]);
+};
+
+export const useRemoveClient = () => {
+    const { http, cache } = useAccount();
+    const { queryClient } = cache;
+    return async clientId => {
+        await removeClient(http, clientId);
+        queryClient.setQueryData(ROSTER_KEY, clients => clients.filter(({ id }) => id !== clientId));
+        queryClient.removeQueries({ queryKey: ['clients', clientId] });
+    };
 };

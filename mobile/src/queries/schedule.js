@@ -64,10 +64,11 @@ export const useSchedule = clientId => {
     const assignments = useAssignments(clientId);
     const workouts = useScheduledWorkouts(clientId);
 
-    const plans = assignments.items.map(assignment => {
+    const hasWorkouts = !workouts.isLoading && !workouts.error;
+    const plans = (hasWorkouts ? assignments.items : []).map(assignment => {
         const own = workouts.items.filter(workout => workout.assignmentId === assignment.id);
         const completedCount = own.filter(workout => workout.state === 'completed').length;
-        return { ...assignment, workouts: own, completedCount };
+        return { ...assignment, workouts: own, completedCount, totalCount: own.length };
     });
     const { current, next } = plansOn(plans, today);
 
@@ -94,6 +95,12 @@ export const useWorkoutActions = clientId => {
             // Her own move names the state, to override a skip that is still waiting in the outbox.
             move: ({ id, state }, date) =>
                 writer.patch(id, isHers && state === 'skipped' ? { date, state: 'scheduled' } : { date }),
+            /** Undoes a skip or a move, given the workout as it was before. */
+            restore: ({ id, state, date }) =>
+                writer.patch(
+                    id,
+                    isHers ? { date, state: state === 'missed' ? 'scheduled' : state } : { date },
+                ),
             setReminder: ({ id }, { reminderTime, reminderOff }) =>
                 writer.patch(id, { reminderTime, reminderOff }),
             tailor: ({ id }, { items, fromNowOn }) => writer.patch(id, { items, fromNowOn }),

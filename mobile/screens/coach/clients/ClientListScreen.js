@@ -1,3 +1,46 @@
-const ClientListScreen = () => null;
+import { useFocusEffect } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import IconButton from '../../../components/IconButton';
+import Loadable from '../../../components/Loadable';
+import { ScrollBody } from '../../../components/screen/bodies';
+import Screen from '../../../components/screen/Screen';
+import { useRefreshRoster, useRoster } from '../../../src/queries/roster';
+import InviteSheet from '../InviteSheet';
+import NoClients from './NoClients';
+import Roster from './Roster';
+
+const ClientListScreen = () => {
+    const { t } = useTranslation();
+    const roster = useRoster();
+    const [isInviting, setIsInviting] = useState(false);
+    const invite = () => setIsInviting(true);
+    useFocusEffect(useRefreshRoster());
+
+    return (
+        <Screen
+            title={t('common.tab.Clients')}
+            action={
+                <IconButton
+                    icon="person-add-outline"
+                    tone="primary"
+                    label={t('coaching.list.invite')}
+                    onPress={invite}
+                />
+            }
+        >
+            {roster.data?.length > 0 ? (
+                <Roster clients={roster.data} onRefresh={roster.refetch} />
+            ) : (
+                <ScrollBody onRefresh={roster.refetch}>
+                    <Loadable of={roster}>
+                        <NoClients onInvite={invite} />
+                    </Loadable>
+                </ScrollBody>
+            )}
+            {isInviting ? <InviteSheet onClose={() => setIsInviting(false)} /> : null}
+        </Screen>
+    );
+};
 
 export default ClientListScreen;

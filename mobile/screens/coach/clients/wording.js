@@ -1,0 +1,15 @@
+import { dayIn } from '@damson/domain/dates';
+import { firstName } from '@damson/domain/text';
+import { t } from 'i18next';
+import { timeSince } from '../../../src/i18n/dates';
+
+/** She can join with a code before she has given her name. */
+export const nameOf = client => client?.displayName ?? t('coaching.unnamed');
+
+export const firstNameOf = client => firstName(client?.displayName) || t('coaching.unnamed');
+
+/** 'Trained yesterday', counted in her own days. */
+export const describeActivity = ({ lastActivity, joinedOn, timeZone }) => {
+    const { kind, date } = lastActivity?.date >= joinedOn ? lastActivity : { kind: 'joined', date: joinedOn };
+    return t(`coaching.activity.${kind}`, { when: timeSince(date, dayIn(timeZone, Date.now())) });
+};

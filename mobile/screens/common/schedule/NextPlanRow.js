@@ -1,0 +1,18 @@
+import { useTranslation } from 'react-i18next';
+import IconTile from '../../../components/IconTile';
+import Row from '../../../components/Row';
+import { formatDate } from '../../../src/i18n/dates';
+
+const NextPlanRow = ({ plan, onPress }) => {
+    const { t } = useTranslation();
+    return (
+        <Row
+            title={t('schedule.plan.upNext', { title: plan.title })}
+            detail={t('schedule.plan.starts', { date: formatDate(plan.startDate, 'withWeekday') })}
+            leading={<IconTile icon="calendar-outline" tone="accent" />}
+            onPress={onPress}
+        />
+    );
+};
+
+export default NextPlanRow;
