@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import {
     boolean,
     date,
@@ -6,6 +7,7 @@ import {
     integer,
     jsonb,
     pgTable,
+    primaryKey,
     text,
     uuid,
 } from 'drizzle-orm/pg-core';
@@ -26,29 +28,61 @@ export const workoutLogs = pgTable(
         startedAt: instant().notNull(),
         endedAt: instant().notNull(),
         sets: jsonb().notNull(),
+        planned: jsonb().notNull().default([]),
         effort: integer(),
         pain: boolean().notNull().default(false),
         painSeenAt: instant(),
         note: text(),
         ...importable(),
     },
-    table => [index().on(table.clientId, table.date), index().on(table.scheduledWorkoutId)],
+    table => [
+        index().on(table.clientId, table.date),
+        index().on(table.clientId, table.startedAt, table.id),
+        index().on(table.scheduledWorkoutId),
+        index('workout_logs_unseen_pain_index')
+            .on(table.clientId)
+            .where(sql`pain and pain_seen_at is null`),
+    ],
 );
 
+const ofLog = () =>
+    uuid()
+        .notNull()
+        .references(() => workoutLogs.id, { onDelete: 'cascade' });
+
+/** Each log's marks by exercise, so that neither saving nor finding an exercise reads through her sets. */
+export const exerciseResults = pgTable(
+    'exercise_results',
+    {
+        logId: ofLog(),
+        exerciseId: uuid().notNull(),
+        clientId: ownedByUser(),
+        startedAt: instant().notNull(),
+        marks: jsonb().notNull(),
+    },
+    table => [
+        primaryKey({ columns: [table.logId, table.exerciseId] }),
+        index().on(table.clientId, table.exerciseId, table.startedAt),
+    ],
+);
+
+/** Every best that she has set. The highest of an exercise and metric is the standing one. */
 export const personalBests = pgTable(
     'personal_bests',
     {
         id: primaryId(),
         clientId: ownedByUser(),
         exerciseId: uuid().notNull(),
-        logId: uuid()
-            .notNull()
-            .references(() => workoutLogs.id, { onDelete: 'cascade' }),
+        logId: ofLog(),
         metric: text().notNull(),
         value: doublePrecision().notNull(),
         // Null for the baseline that her first log of an exercise sets.
         previousValue: doublePrecision(),
         achievedAt: instant().notNull(),
     },
-    table => [index().on(table.clientId, table.achievedAt), index().on(table.logId)],
+    table => [
+        index().on(table.clientId, table.achievedAt),
+        index().on(table.clientId, table.exerciseId, table.metric, table.value),
+        index().on(table.logId),
+    ],
 );

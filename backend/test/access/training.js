@@ -1,0 +1,23 @@
+import { assign, complete, newPlan, workoutsOf } from '../support/schedule.js';
+import { TODAY } from '../support/testServer.js';
+
+export default async ({ coach, client }) => {
+    await assign(coach, client, await newPlan(coach), TODAY);
+    const [workout] = await workoutsOf(client);
+    const { id, scheduledWorkoutId, startedAt, endedAt, sets, planned } = await complete(client, workout);
+    const logs = '/clients/:clientId/workout-logs';
+    const params = { id };
+
+    return [
+        { route: `GET ${logs}`, as: coach, query: { exerciseId: sets[0].exerciseId, id } },
+        { route: 'GET /clients/:clientId/personal-bests', as: coach },
+        {
+            route: `PUT ${logs}/:id`,
+            as: client,
+            params,
+            body: { scheduledWorkoutId, startedAt, endedAt, sets, planned },
+        },
+        { route: `PATCH ${logs}/:id`, as: coach, params, body: { painSeen: true } },
+        { route: `DELETE ${logs}/:id`, as: client, params },
+    ];
+};

@@ -1,0 +1,94 @@
+import { z } from 'zod';
+
+import { BEST_METRICS } from '../bests.js';
+import { daysBetween } from '../dates.js';
+import { problem } from '../problems.js';
+import { day, id, instant, note, oneOf, title } from './fields.js';
+import { numberIn, typedNumberIn } from './numbers.js';
+import { LOAD, MAX_ITEMS, REPS, SECONDS, workoutItem } from './workoutItems.js';
+
+export const LOG_SOURCES = ['app', 'watch', 'import'];
+export const MAX_LOGGED_SETS = 300;
+export const EFFORT = { min: 1, max: 5, whole: true };
+export const MINUTES = { min: 1, max: 1440, whole: true };
+
+const loggedSet = z
+    .object({
+        exerciseId: id,
+        setNo: numberIn({ min: 1, max: MAX_LOGGED_SETS, whole: true }),
+        // Its place in `planned`, from 1, since a workout may hold one exercise twice.
+        itemNo: numberIn({ min: 1, max: MAX_ITEMS, whole: true }).nullish(),
+        weightKg: numberIn(LOAD).nullish(),
+        reps: numberIn(REPS).nullish(),
+        seconds: numberIn(SECONDS).nullish(),
+    })
+    .refine(set => set.reps != null || set.seconds != null || set.weightKg != null, {
+        path: ['reps'],
+        error: problem('repsOrSeconds', 'Give reps or seconds.'),
+    });
+
+export const feedbackFields = {
+    effort: numberIn(EFFORT).nullish(),
+    pain: z.boolean().optional(),
+    note: note.nullish(),
+};
+
+export const workoutLogFields = {
+    scheduledWorkoutId: id.nullish(),
+    date: day.optional(),
+    title: title.nullish(),
+    startedAt: instant,
+    endedAt: instant,
+    source: oneOf(LOG_SOURCES).optional(),
+    sets: z.array(loggedSet).max(MAX_LOGGED_SETS, {
+        error: problem('setCount', 'A workout holds at most {{max}} sets.', { max: MAX_LOGGED_SETS }),
+    }),
+    // The workout as she saw it, which the coach may have changed since.
+    planned: z
+        .array(workoutItem.extend({ swappedForId: id.nullish() }))
+        .max(MAX_ITEMS)
+        .optional(),
+    ...feedbackFields,
+};
+
+export const workoutLogInput = z
+    .object(workoutLogFields)
+    .refine(log => log.endedAt >= log.startedAt, {
+        path: ['endedAt'],
+        error: problem('endBeforeStart', 'A workout cannot end before it starts.'),
+    })
+    // No zone is more than a day from UTC.
+    .refine(log => !log.date || Math.abs(daysBetween(log.date, log.startedAt.slice(0, 10))) <= 1, {
+        path: ['date'],
+        error: problem('dayOfStart', 'A workout belongs to the day it started.'),
+    });
+
+export const painSeenInput = z.object({ painSeen: z.literal(true) });
+
+export const workoutLogRecord = z.object({
+    id,
+    clientId: id,
+    ...workoutLogFields,
+    painSeenAt: instant.nullable(),
+    provider: z.string().nullable(),
+    externalId: z.string().nullable(),
+});
+
+export const personalBestRecord = z.object({
+    id,
+    clientId: id,
+    exerciseId: id,
+    logId: id,
+    metric: oneOf(BEST_METRICS),
+    value: z.number(),
+    previousValue: z.number().nullable(),
+    achievedAt: instant,
+});
+
+/** The text of a set's fields, in her units. It counts either seconds or reps. */
+export const typedSet = ({ isTimed, units }) =>
+    z.object({
+        weightKg: typedNumberIn(LOAD, { units, optional: true }),
+        reps: typedNumberIn(REPS, { optional: isTimed }),
+        seconds: typedNumberIn(SECONDS, { optional: !isTimed }),
+    });
