@@ -217,6 +217,15 @@ CREATE TABLE "scheduled_workouts" (
 	"state" text DEFAULT 'scheduled' NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "exercise_results" (
+	"log_id" uuid NOT NULL,
+	"exercise_id" uuid NOT NULL,
+	"client_id" uuid NOT NULL,
+	"started_at" timestamp (3) with time zone NOT NULL,
+	"marks" jsonb NOT NULL,
+	CONSTRAINT "exercise_results_log_id_exercise_id_pk" PRIMARY KEY("log_id","exercise_id")
+);
+--> statement-breakpoint
 CREATE TABLE "personal_bests" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"client_id" uuid NOT NULL,
@@ -237,6 +246,7 @@ CREATE TABLE "workout_logs" (
 	"started_at" timestamp (3) with time zone NOT NULL,
 	"ended_at" timestamp (3) with time zone NOT NULL,
 	"sets" jsonb NOT NULL,
+	"planned" jsonb DEFAULT '[]'::jsonb NOT NULL,
 	"effort" integer,
 	"pain" boolean DEFAULT false NOT NULL,
 	"pain_seen_at" timestamp (3) with time zone,
@@ -270,6 +280,8 @@ ALTER TABLE "assignments" ADD CONSTRAINT "assignments_client_id_users_id_fk" FOR
 ALTER TABLE "assignments" ADD CONSTRAINT "assignments_plan_id_plans_id_fk" FOREIGN KEY ("plan_id") REFERENCES "public"."plans"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "scheduled_workouts" ADD CONSTRAINT "scheduled_workouts_client_id_users_id_fk" FOREIGN KEY ("client_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "scheduled_workouts" ADD CONSTRAINT "scheduled_workouts_assignment_id_assignments_id_fk" FOREIGN KEY ("assignment_id") REFERENCES "public"."assignments"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "exercise_results" ADD CONSTRAINT "exercise_results_log_id_workout_logs_id_fk" FOREIGN KEY ("log_id") REFERENCES "public"."workout_logs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "exercise_results" ADD CONSTRAINT "exercise_results_client_id_users_id_fk" FOREIGN KEY ("client_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "personal_bests" ADD CONSTRAINT "personal_bests_client_id_users_id_fk" FOREIGN KEY ("client_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "personal_bests" ADD CONSTRAINT "personal_bests_log_id_workout_logs_id_fk" FOREIGN KEY ("log_id") REFERENCES "public"."workout_logs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "workout_logs" ADD CONSTRAINT "workout_logs_client_id_users_id_fk" FOREIGN KEY ("client_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -305,7 +317,11 @@ CREATE INDEX "assignments_plan_id_index" ON "assignments" USING btree ("plan_id"
 CREATE UNIQUE INDEX "assignments_one_live_per_client" ON "assignments" USING btree ("client_id") WHERE status <> 'done';--> statement-breakpoint
 CREATE INDEX "scheduled_workouts_client_id_date_index" ON "scheduled_workouts" USING btree ("client_id","date");--> statement-breakpoint
 CREATE INDEX "scheduled_workouts_assignment_id_index" ON "scheduled_workouts" USING btree ("assignment_id");--> statement-breakpoint
+CREATE INDEX "exercise_results_client_id_exercise_id_started_at_index" ON "exercise_results" USING btree ("client_id","exercise_id","started_at");--> statement-breakpoint
 CREATE INDEX "personal_bests_client_id_achieved_at_index" ON "personal_bests" USING btree ("client_id","achieved_at");--> statement-breakpoint
+CREATE INDEX "personal_bests_client_id_exercise_id_metric_value_index" ON "personal_bests" USING btree ("client_id","exercise_id","metric","value");--> statement-breakpoint
 CREATE INDEX "personal_bests_log_id_index" ON "personal_bests" USING btree ("log_id");--> statement-breakpoint
 CREATE INDEX "workout_logs_client_id_date_index" ON "workout_logs" USING btree ("client_id","date");--> statement-breakpoint
-CREATE INDEX "workout_logs_scheduled_workout_id_index" ON "workout_logs" USING btree ("scheduled_workout_id");
+CREATE INDEX "workout_logs_client_id_started_at_id_index" ON "workout_logs" USING btree ("client_id","started_at","id");--> statement-breakpoint
+CREATE INDEX "workout_logs_scheduled_workout_id_index" ON "workout_logs" USING btree ("scheduled_workout_id");--> statement-breakpoint
+CREATE INDEX "workout_logs_unseen_pain_index" ON "workout_logs" USING btree ("client_id") WHERE pain and pain_seen_at is null;
