@@ -17,8 +17,11 @@ const lane = concurrentTasksPerWorker =>
         idleTimeout: 15_000,
     });
 
-// Images wait their turn on disk, which bounds memory. A HEIC takes seconds, so the rest do not queue behind it.
-const lanes = { heic: lane(1), others: lane(2) };
+const LIGHT_PIXELS = 13e6;
+
+// Images wait their turn on disk, which bounds memory. A HEIC or a huge image takes seconds and hundreds of
+// megabytes, so those go one at a time, and the rest do not queue behind them.
+const lanes = { heavy: lane(1), light: lane(2) };
 
 const damaged = () =>
     new Refusal(400, 'unreadable_image', 'This image is damaged or incomplete. Choose another.');
@@ -33,7 +36,8 @@ export const convertImage = async file => {
     }
 
     const isHeic = format === 'heif';
-    const sizes = await lanes[isHeic ? 'heic' : 'others'].run({ file, isHeic, icc });
+    const isHeavy = isHeic || width * height > LIGHT_PIXELS;
+    const sizes = await lanes[isHeavy ? 'heavy' : 'light'].run({ file, isHeic, icc });
     if (!sizes) {
         throw damaged();
     }

@@ -2,6 +2,9 @@ import { readFile } from 'node:fs/promises';
 
 import sharp from 'sharp';
 
+// Loading sharp in a thread turns the whole process's cache back on.
+sharp.cache(false);
+
 const FULL_EDGE = 2048;
 const MAX_THUMB_BYTES = 40_000;
 

@@ -53,9 +53,8 @@ export const openSession = async ({ services, storage, retryDelay }) => {
             await enter(user, { accessToken, refreshToken });
         },
 
-        /** Clears the phone of her records and photos, unsent ones included. */
-        signOut: async () => {
-            const { account } = state.get();
+        /** Clears the phone of her records and photos, unsent ones included, even if her sign-in just ended. */
+        signOut: async account => {
             const { refreshToken } = account.http.getTokens();
             // Without signal the server is not told, and the token, which nobody holds any more, expires.
             publicHttp.post('/auth/logout', { refreshToken }).catch(() => {});
