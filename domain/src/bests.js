@@ -32,6 +32,12 @@ export const standingBests = bests => [
     ...new Map(sortBy(bests, best => best.value).map(best => [keyOf(best), best])).values(),
 ];
 
+/** The standing bests of one exercise, in the order of the metrics. */
+export const bestsIn = (bests, exerciseId) =>
+    sortBy(standingBests(bests.filter(best => best.exerciseId === exerciseId)), best =>
+        BEST_METRICS.indexOf(best.metric),
+    );
+
 /** The bests that `results` set, in the order she trained, on top of the `earlier` ones. */
 export const bestsFrom = (results, earlier = []) => {
     const toBeat = new Map(standingBests(earlier).map(best => [keyOf(best), best.value]));
@@ -73,7 +79,17 @@ export const reviseBests = (stored, { logs, deletedIds, since }) => {
 export const isBestSet = (set, before, bests) => {
     const own = marksOf([set]);
     const today = marksOf(before.filter(other => other.exerciseId === set.exerciseId));
-    return standingBests(bests.filter(best => best.exerciseId === set.exerciseId)).some(
+    return bestsIn(bests, set.exerciseId).some(
         ({ metric, value }) => metric !== 'max_volume' && beats(own[metric], Math.max(value, today[metric])),
     );
 };
+
+/** The sets of a finished log that first reached the weights and reps on its `badges`. */
+export const bestSetsOf = (log, badges) =>
+    badges.flatMap(({ refId, detail }) =>
+        (detail.bests ?? [])
+            .filter(({ metric }) => metric !== 'max_volume')
+            .map(({ metric, value }) =>
+                log.sets.find(set => set.exerciseId === refId && marksOf([set])[metric] === value),
+            ),
+    );

@@ -1,4 +1,4 @@
-import { beats, marksOf, resultsOf } from './bests.js';
+import { beats, BEST_METRICS, marksOf, resultsOf } from './bests.js';
 import { groupBy, sortBy } from './lists.js';
 
 /** The lift whose top weight rose by the largest share between its first and last log in those days. */
@@ -21,24 +21,18 @@ export const mostImprovedLift = (logs, from, to) => {
 
 /** For a chart: each measure that she has in an exercise, with its highest value of each day, oldest first. */
 export const progressIn = (logs, exerciseId) => {
-    const measuresOf = log => {
-        const sets = log.sets.filter(set => set.exerciseId === exerciseId);
-        return { ...marksOf(sets), max_seconds: Math.max(0, ...sets.map(set => set.seconds ?? 0)) };
-    };
-    const readings = logs
-        .flatMap(log =>
-            Object.entries(measuresOf(log)).map(([metric, value]) => ({ metric, value, date: log.date })),
-        )
-        .filter(({ value }) => value > 0);
+    const days = sortBy(logs, log => log.date).map(({ date, sets }) => {
+        const own = sets.filter(set => set.exerciseId === exerciseId);
+        return { date, ...marksOf(own), max_seconds: Math.max(0, ...own.map(set => set.seconds ?? 0)) };
+    });
+    const pointsOf = metric =>
+        [...groupBy(days, day => day.date)]
+            .map(([date, same]) => ({ date, value: Math.max(...same.map(day => day[metric])) }))
+            .filter(({ value }) => value > 0);
 
     return new Map(
-        [...groupBy(readings, reading => reading.metric)].map(([metric, own]) => {
-            const rising = sortBy(
-                own,
-                reading => reading.date,
-                reading => reading.value,
-            );
-            return [metric, [...new Map(rising.map(({ date, value }) => [date, { date, value }])).values()]];
-        }),
+        [...BEST_METRICS, 'max_seconds']
+            .map(metric => [metric, pointsOf(metric)])
+            .filter(([, points]) => points.length > 0),
     );
 };

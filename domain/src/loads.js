@@ -27,6 +27,17 @@ export const stepLoad = (weightKg, direction, units) => {
     return toMetric(clamp(notch, 0, heaviest) * step, 'mass', units);
 };
 
+/** A weight written in the other units, such as 8 kg for 17.64 lb, becomes the nearest on her rack. */
+export const nearestLoad = (weightKg, units) => {
+    const shown = fromMetric(weightKg, 'mass', units);
+    if (Math.abs(shown - roundTo(shown, 2)) < 1e-9) {
+        return weightKg;
+    }
+    const heavier = stepLoad(weightKg, 1, units);
+    const lighter = stepLoad(heavier, -1, units);
+    return weightKg - lighter <= heavier - weightKg ? lighter : heavier;
+};
+
 /** Double her last weight, or under half of it, may be a slip of the thumb. */
 export const isUnlikelyLoad = (weightKg, lastKg) =>
     weightKg > 0 && lastKg > 0 && (weightKg >= lastKg * 2 || weightKg < lastKg / 2);

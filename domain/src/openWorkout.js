@@ -1,4 +1,5 @@
 import { sumBy } from './lists.js';
+import { nearestLoad } from './loads.js';
 import { SETS } from './schemas/workoutItems.js';
 import { MAX_LOGGED_SETS } from './schemas/workoutLogs.js';
 import { addSeconds, numberSets } from './workoutLogs.js';
@@ -48,7 +49,7 @@ export const countSets = ({ steps }) => ({
 
 export const isFull = workout => countSets(workout).done >= MAX_LOGGED_SETS;
 
-export const isLeftOpen = (workout, now) => now > addSeconds(workout.lastSetAt, IDLE_SEC);
+const isLeftOpen = (workout, now) => now > addSeconds(workout.lastSetAt, IDLE_SEC);
 
 /** The index of the next step with sets left, going round to any that she jumped over. -1 if none. */
 export const nextStepIndex = ({ steps, current }) => {
@@ -70,9 +71,10 @@ export const lastLoadOf = (step, lastTime) =>
     (step.sets.findLast(set => set.exerciseId === step.exerciseId) ?? lastTime?.sets[0])?.weightKg ?? null;
 
 /** The set that one tap logs. */
-export const proposeSet = (step, exercise, lastTime) => {
+export const proposeSet = (step, { exercise, lastTime, units }) => {
     const { item, exerciseId, aim, sets } = step;
-    const suggestedKg = exerciseId === item.exerciseId ? item.suggestedKg : null;
+    const suggestedKg =
+        exerciseId === item.exerciseId && item.suggestedKg ? nearestLoad(item.suggestedKg, units) : null;
     const opening = aim?.weightKg ?? lastTime?.sets[0].weightKg ?? suggestedKg ?? null;
     const weightKg = sets.some(set => set.exerciseId === exerciseId) ? lastLoadOf(step) : opening;
 

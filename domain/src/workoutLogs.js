@@ -1,7 +1,7 @@
 import { groupBy, sortBy } from './lists.js';
 
 /** A phone holds her logs of this many days, besides the last one of each exercise. */
-export const RECENT_LOG_DAYS = 16;
+const RECENT_LOG_DAYS = 16;
 
 export const recentLogsStart = now => new Date(now - RECENT_LOG_DAYS * 86_400_000).toISOString();
 
@@ -49,6 +49,18 @@ export const plannedAgainstDone = ({ sets, planned = [] }) => {
 /** The sets of a log, numbered, from groups of `{ itemNo, sets }`. */
 export const numberSets = groups =>
     groups.flatMap(({ itemNo, sets }) => sets.map((set, index) => ({ ...set, itemNo, setNo: index + 1 })));
+
+/** The log with one place of `plannedAgainstDone` holding `set`, or with null emptied. */
+export const withSet = (log, { groupIndex, setIndex }, set) => {
+    const groups = plannedAgainstDone(log).map(({ itemNo, sets }, index) => ({
+        itemNo,
+        sets:
+            index === groupIndex
+                ? [...sets.slice(0, setIndex), set, ...sets.slice(setIndex + 1)].filter(Boolean)
+                : sets,
+    }));
+    return { ...log, sets: numberSets(groups) };
+};
 
 /**
  * What she last did of an exercise: its `sets`, the `item` planned then, and whether she has reported pain

@@ -10,7 +10,10 @@ import { LOAD, MAX_ITEMS, REPS, SECONDS, workoutItem } from './workoutItems.js';
 export const LOG_SOURCES = ['app', 'watch', 'import'];
 export const MAX_LOGGED_SETS = 300;
 export const EFFORT = { min: 1, max: 5, whole: true };
-export const MINUTES = { min: 1, max: 1440, whole: true };
+
+export const tooManySets = problem('setCount', 'A workout holds at most {{max}} sets.', {
+    max: MAX_LOGGED_SETS,
+});
 
 const loggedSet = z
     .object({
@@ -33,6 +36,8 @@ export const feedbackFields = {
     note: note.nullish(),
 };
 
+export const feedbackInput = z.object(feedbackFields);
+
 export const workoutLogFields = {
     scheduledWorkoutId: id.nullish(),
     date: day.optional(),
@@ -40,9 +45,7 @@ export const workoutLogFields = {
     startedAt: instant,
     endedAt: instant,
     source: oneOf(LOG_SOURCES).optional(),
-    sets: z.array(loggedSet).max(MAX_LOGGED_SETS, {
-        error: problem('setCount', 'A workout holds at most {{max}} sets.', { max: MAX_LOGGED_SETS }),
-    }),
+    sets: z.array(loggedSet).max(MAX_LOGGED_SETS, { error: tooManySets }),
     // The workout as she saw it, which the coach may have changed since.
     planned: z
         .array(workoutItem.extend({ swappedForId: id.nullish() }))
@@ -86,9 +89,9 @@ export const personalBestRecord = z.object({
 });
 
 /** The text of a set's fields, in her units. It counts either seconds or reps. */
-export const typedSet = ({ isTimed, units }) =>
+export const typedSet = ({ isTimed, isLoaded, units }) =>
     z.object({
-        weightKg: typedNumberIn(LOAD, { units, optional: true }),
+        weightKg: typedNumberIn(LOAD, { units, optional: !isLoaded }),
         reps: typedNumberIn(REPS, { optional: isTimed }),
         seconds: typedNumberIn(SECONDS, { optional: !isTimed }),
     });

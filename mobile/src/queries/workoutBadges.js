@@ -14,3 +14,8 @@ export const useWithWorkoutBadges = (clientId, badges) => {
         return reviseBadges(badges, { ...revision, clientId, nameOf });
     }, [badges, revision, clientId, exercises]);
 };
+
+export const useBadgesOfLog = (clientId, logId) =>
+    useWithWorkoutBadges(clientId, useSnapshot({ clientId, resource: 'badges' }).items).filter(
+        badge => badge.detail?.logId === logId,
+    );

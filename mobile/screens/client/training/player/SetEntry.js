@@ -1,0 +1,55 @@
+import { lastLoadOf, logSet, startHold } from '@damson/domain/openWorkout';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+
+import Button from '../../../../components/Button';
+import { Inline } from '../../../../components/layout';
+import SetSteppers from '../../../common/training/SetSteppers';
+import useSetForm from '../../../common/training/useSetForm';
+
+/** Her next set, filled in with `proposed`. A timed one can be run against the clock, or simply logged. */
+const SetEntry = ({ step, exercise, lastTime, proposed, change }) => {
+    const { t } = useTranslation();
+    const chosen = useRef(null);
+
+    const form = useSetForm({
+        set: proposed,
+        exercise,
+        lastKg: lastLoadOf(step, lastTime) ?? proposed.weightKg,
+        onSubmit: set => {
+            Keyboard.dismiss();
+            change((open, now) => chosen.current(open, set, now));
+        },
+    });
+
+    const submitTo = transition => () => {
+        chosen.current = transition;
+        form.submit();
+    };
+
+    return (
+        <>
+            <SetSteppers form={form} />
+            <Inline wrap>
+                {form.isTimed ? (
+                    <Button
+                        grow
+                        variant="tinted"
+                        icon="play"
+                        label={t('training.hold.start')}
+                        onPress={submitTo(startHold)}
+                    />
+                ) : null}
+                <Button
+                    grow
+                    icon="checkmark"
+                    label={t('training.set.log', { number: step.sets.length + 1 })}
+                    onPress={submitTo(logSet)}
+                />
+            </Inline>
+        </>
+    );
+};
+
+export default SetEntry;
