@@ -1,7 +1,7 @@
 import { groupBy, sortBy } from './lists.js';
 
 /** A phone holds her logs of this many days, besides the last one of each exercise. */
-const RECENT_LOG_DAYS = 16;
+const RECENT_LOG_DAYS = 22;
 
 export const recentLogsStart = now => new Date(now - RECENT_LOG_DAYS * 86_400_000).toISOString();
 
@@ -29,8 +29,8 @@ export const exerciseIdsOf = ({ sets, planned = [] }) => [
  */
 export const plannedAgainstDone = ({ sets, planned = [] }) => {
     const itemNoOf = set => {
-        const fits = item => [item?.exerciseId, item?.swappedForId].includes(set.exerciseId);
-        return fits(planned[set.itemNo - 1]) ? set.itemNo : planned.findIndex(fits) + 1;
+        const fits = item => [item.exerciseId, item.swappedForId].includes(set.exerciseId);
+        return planned[set.itemNo - 1] ? set.itemNo : planned.findIndex(fits) + 1;
     };
     const byItem = groupBy(sets, itemNoOf);
     const unplanned = groupBy(byItem.get(0) ?? [], set => set.exerciseId);

@@ -3,7 +3,7 @@ import { addDays } from '@damson/domain/dates';
 import { and, desc, eq, gte, inArray, lt, or, sql } from 'drizzle-orm';
 
 import { listRecords } from './clientRecords.js';
-import { exercises } from './schema/library.js';
+import { exercises, keptExercises } from './schema/library.js';
 import { exerciseResults, personalBests, workoutLogs } from './schema/training.js';
 
 const MOST_RECENT_LOGS = 50;
@@ -82,28 +82,16 @@ export const listLogs = (db, clientId, { exerciseId, id, ...query }) => {
     return listRecords(db, workoutLogs, clientId, query, { by: 'startedAt', dated: 'date', where });
 };
 
-/** Matches the exercises of a coach whose plan she was given, or whose exercises she has logged or been set. */
-const ofEarlierCoach = clientId => sql`exists (
-    select from (
-        select plans.coach_id from assignments left join plans on plans.id = plan_id
-        where client_id = ${clientId}
-        union
-        select coach_id from exercises where id in (
-            select exercise_id from ${loggedExerciseIds(clientId)} as logged
-            union
-            select (items -> 0 ->> 'exerciseId')::uuid from scheduled_workouts where client_id = ${clientId})
-    ) as earlier
-    where earlier.coach_id is not distinct from exercises.coach_id)`;
-
-/** Whether they are all her coach's or an earlier coach's, since a log may arrive after a link has ended. */
+/** Whether they are all her coach's, or kept from an earlier one: a log may arrive after a link has ended. */
 export const areHerExercises = async (db, client, ids) => {
-    const allMatch = async condition =>
-        (await db.$count(exercises, and(inArray(exercises.id, ids), condition))) === ids.length;
-    const ofHerCoach = eq(exercises.coachId, client.coachId);
+    const kept = db
+        .select({ id: keptExercises.exerciseId })
+        .from(keptExercises)
+        .where(eq(keptExercises.clientId, client.id));
+    const isHers = or(eq(exercises.coachId, client.coachId), inArray(exercises.id, kept));
 
     return (
         ids.length === 0 ||
-        (await allMatch(ofHerCoach)) ||
-        allMatch(or(ofHerCoach, ofEarlierCoach(client.id)))
+        (await db.$count(exercises, and(inArray(exercises.id, ids), isHers))) === ids.length
     );
 };

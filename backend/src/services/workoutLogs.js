@@ -57,10 +57,9 @@ const reopenUnlessLogged = (tx, { clientId, scheduledWorkoutId: id }) =>
             ),
         );
 
-const refuseFuture = (app, { timeZone }, { date, startedAt, endedAt }) => {
+const refuseFuture = (app, { timeZone }, log) => {
     const today = dayIn(timeZone, app.now());
-    const days = { date, startedAt: dayIn(timeZone, startedAt), endedAt: dayIn(timeZone, endedAt) };
-    const field = Object.keys(days).find(name => days[name] > today);
+    const field = ['startedAt', 'endedAt'].find(name => dayIn(timeZone, log[name]) > today);
     if (field) {
         throw invalid({ [field]: notInFuture() });
     }

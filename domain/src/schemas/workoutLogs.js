@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
 import { BEST_METRICS } from '../bests.js';
-import { daysBetween } from '../dates.js';
 import { problem } from '../problems.js';
+import { addSeconds } from '../workoutLogs.js';
 import { day, id, instant, note, oneOf, title } from './fields.js';
 import { numberIn, typedNumberIn } from './numbers.js';
 import { LOAD, MAX_ITEMS, REPS, SECONDS, workoutItem } from './workoutItems.js';
@@ -54,14 +54,19 @@ export const workoutLogFields = {
     ...feedbackFields,
 };
 
+/** She may have travelled since she trained, and zones run from 12 hours behind UTC to 14 ahead. */
+const wasThatDaySomewhere = ({ date, startedAt }) => {
+    const [earliest, latest] = [-12, 14].map(hours => addSeconds(startedAt, hours * 3600).slice(0, 10));
+    return date >= earliest && date <= latest;
+};
+
 export const workoutLogInput = z
     .object(workoutLogFields)
     .refine(log => log.endedAt >= log.startedAt, {
         path: ['endedAt'],
         error: problem('endBeforeStart', 'A workout cannot end before it starts.'),
     })
-    // No zone is more than a day from UTC.
-    .refine(log => !log.date || Math.abs(daysBetween(log.date, log.startedAt.slice(0, 10))) <= 1, {
+    .refine(log => !log.date || wasThatDaySomewhere(log), {
         path: ['date'],
         error: problem('dayOfStart', 'A workout belongs to the day it started.'),
     });

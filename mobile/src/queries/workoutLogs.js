@@ -8,7 +8,7 @@ import { usePendingWrites, useWriter } from './writes';
 
 const resource = 'workout-logs';
 
-/** Her logs of the last two weeks and the last one of each exercise, newest first. */
+/** Her logs of the last three weeks and the last one of each exercise, newest first. */
 export const useRecentLogs = clientId => useSnapshot({ clientId, resource, select: newestFirst });
 
 /** Until a longer list has loaded, which without signal is never, her recent logs stand in for it. */

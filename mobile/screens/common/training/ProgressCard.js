@@ -22,11 +22,15 @@ const ProgressCard = ({ logs, exerciseId }) => {
     const progress = useMemo(() => progressIn(logs, exerciseId), [logs, exerciseId]);
     const metrics = [...progress.keys()];
     const metric = progress.has(chosen) ? chosen : metrics[0];
+    const points = progress.get(metric);
+    const shownPoints = useMemo(
+        () => points?.map(({ date, value }) => ({ date, value: units.convert(value, QUANTITIES[metric]) })),
+        [points, metric, units],
+    );
 
     if (!metric) {
         return null;
     }
-    const points = progress.get(metric);
     const [first, last] = [points[0], points.at(-1)];
     const describe = value => describeMark(metric, value, units);
     const measure = t(`training.chart.caption.${metric}`);
@@ -40,10 +44,7 @@ const ProgressCard = ({ logs, exerciseId }) => {
                 <Text variant="figure">{describe(last.value)}</Text>
             </View>
             <LineChart
-                points={points.map(({ date, value }) => ({
-                    date,
-                    value: units.convert(value, QUANTITIES[metric]),
-                }))}
+                points={shownPoints}
                 formatValue={shown => describe(toMetric(shown, QUANTITIES[metric], units.system))}
                 summary={t('training.chart.summary', {
                     measure,

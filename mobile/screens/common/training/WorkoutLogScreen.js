@@ -11,6 +11,7 @@ import { showDone, showProblem } from '../../../src/banners';
 import { useMe } from '../../../src/context/MeContext';
 import { useConfirm } from '../../../src/hooks/useConfirm';
 import { formatDate } from '../../../src/i18n/dates';
+import { useClient } from '../../../src/queries/roster';
 import { useScheduledWorkouts } from '../../../src/queries/schedule';
 import { useLogActions, useWorkoutLog } from '../../../src/queries/workoutLogs';
 import ReplyButton from '../chat/ReplyButton';
