@@ -2,6 +2,8 @@ import 'react-native-gesture-handler/jestSetup';
 
 import { configure } from '@testing-library/react-native';
 
+import { socketServer } from './fakeSocket';
+
 jest.mock('@react-native-async-storage/async-storage', () =>
     require('@react-native-async-storage/async-storage/jest'),
 );
@@ -12,6 +14,9 @@ jest.mock(
     'react-native-safe-area-context',
     () => require('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('socket.io-client', () => require('./fakeSocket'));
+
+beforeEach(socketServer.reset);
 
 configure({ asyncUtilTimeout: 20_000 });
 

@@ -1,3 +1,79 @@
-const ChatScreen = () => null;
+import { firstName } from '@damson/domain/text';
+import { useTranslation } from 'react-i18next';
+
+import EmptyState from '../../../components/EmptyState';
+import Loadable from '../../../components/Loadable';
+import { ScrollBody } from '../../../components/screen/bodies';
+import Screen from '../../../components/screen/Screen';
+import { useMe } from '../../../src/context/MeContext';
+import { useMessages } from '../../../src/queries/messages';
+import { useThreads } from '../../../src/queries/threads';
+import Composer from './Composer';
+import MessageList from './MessageList';
+import TypingLine from './TypingLine';
+
+const Conversation = ({ thread }) => {
+    const { t } = useTranslation();
+    const { role } = useMe();
+    const messages = useMessages(thread);
+    const name = firstName(thread.name) || t('chat.unnamed');
+
+    return (
+        <>
+            {messages.items.length > 0 ? (
+                <MessageList messages={messages} unread={thread.unread} otherName={name} />
+            ) : (
+                <ScrollBody>
+                    <Loadable of={messages}>
+                        <EmptyState
+                            icon="chatbubbles-outline"
+                            title={t('chat.empty.title', { name })}
+                            message={t(`chat.empty.${role}`)}
+                        />
+                    </Loadable>
+                </ScrollBody>
+            )}
+            <TypingLine threadId={thread.id} name={name} />
+        </>
+    );
+};
+
+/** The client's Chat tab, and the coach's Thread `{ clientId, isReplying? }`. */
+const ChatScreen = ({ route }) => {
+    const { t } = useTranslation();
+    const me = useMe();
+    const { clientId = me.id, isReplying } = route.params ?? {};
+    const threads = useThreads();
+    const listed = threads.items.find(({ id }) => id === clientId);
+    // A client's profile names her thread, so she can write before the list has ever loaded.
+    const thread =
+        clientId === me.id
+            ? { id: me.id, coachId: me.coachId, name: me.coachName, unread: listed?.unread ?? 0 }
+            : listed;
+
+    if (!thread) {
+        return (
+            <Screen title={t('common.tab.Chat')}>
+                <ScrollBody>
+                    <Loadable of={threads}>
+                        <EmptyState
+                            icon="chatbubbles-outline"
+                            {...t('chat.ended', { returnObjects: true })}
+                        />
+                    </Loadable>
+                </ScrollBody>
+            </Screen>
+        );
+    }
+    return (
+        <Screen
+            key={`${thread.id}/${thread.coachId}`}
+            title={thread.name ?? t('common.tab.Chat')}
+            footer={<Composer thread={thread} autoFocus={isReplying} />}
+        >
+            <Conversation thread={thread} />
+        </Screen>
+    );
+};
 
 export default ChatScreen;

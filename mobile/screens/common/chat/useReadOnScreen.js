@@ -1,0 +1,34 @@
+import { useIsFocused } from '@react-navigation/native';
+import { focusManager } from '@tanstack/react-query';
+import { useCallback, useEffect, useState } from 'react';
+
+import { useRealtime } from '../../../src/context/AccountContext';
+import useObservable from '../../../src/hooks/useObservable';
+
+const inFront = { get: () => focusManager.isFocused(), subscribe: focusManager.subscribe };
+
+// Wholly in view, or so long that it fills a good part of the list.
+const viewabilityConfig = { viewAreaCoveragePercentThreshold: 25 };
+
+/** Marks those of `unread` that she can see. Gives the `visibleIds`, and the `listProps` that find them. */
+const useReadOnScreen = unread => {
+    const { seenMessages } = useRealtime();
+    const isFocused = useIsFocused();
+    const isInFront = useObservable(inFront);
+    const [visibleIds, setVisibleIds] = useState([]);
+
+    useEffect(() => {
+        if (isFocused && isInFront) {
+            seenMessages.add(unread.filter(message => visibleIds.includes(message.id)));
+        }
+    }, [isFocused, isInFront, seenMessages, unread, visibleIds]);
+
+    const onViewableItemsChanged = useCallback(
+        ({ viewableItems }) => setVisibleIds(viewableItems.map(({ item }) => item.id)),
+        [],
+    );
+
+    return { visibleIds, listProps: { viewabilityConfig, onViewableItemsChanged } };
+};
+
+export default useReadOnScreen;

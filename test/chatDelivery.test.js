@@ -1,0 +1,108 @@
+import { focusManager } from '@tanstack/react-query';
+import fc from 'fast-check';
+
+import { eventually, startNode } from '../backend/test/support/chat.js';
+import { testServer, TODAY } from '../backend/test/support/testServer.js';
+import { headlessPhone } from './support/headlessPhone.js';
+import { patchyNetwork } from './support/patchyNetwork.js';
+
+const server = testServer();
+
+const isAcknowledgement = text => /43\d+\[\{"id"/.test(text);
+
+const phonesOnTwoNodes = async () => {
+    const coach = await server.newCoach();
+    const client = await server.newClient({ coach });
+
+    const phoneOf = async (person, node) => {
+        const network = await patchyNetwork(node.url);
+        const phone = headlessPhone(network.url, person, { id: client.id, coachId: coach.id });
+        await phone.launch();
+        onTestFinished(() => phone.kill().then(network.close));
+        return { ...phone, network };
+    };
+
+    return {
+        helen: await phoneOf(client, server),
+        joanna: await phoneOf(coach, await startNode(server)),
+        stored: async () =>
+            (await client.get(`${client.path}/messages`)).items.map(({ body }) => body).reverse(),
+    };
+};
+
+const expectToShow = (phones, bodies) =>
+    eventually(async () => {
+        for (const phone of phones) {
+            expect(phone.unsent()).toEqual([]);
+            expect(await phone.transcript()).toEqual(bodies);
+        }
+    });
+
+const bringToFront = () => [false, true].forEach(isInFront => focusManager.setFocused(isInFront));
+
+test(
+    '500 messages cross two nodes once each and in one order, through drops and lost acknowledgements',
+    { timeout: 180_000 },
+    async () => {
+        const { helen, joanna, stored } = await phonesOnTwoNodes();
+        const phones = [helen, joanna];
+        const script = fc
+            .sample(fc.noBias(fc.record({ sender: fc.nat(1), fate: fc.nat(24) })), { seed: 6, numRuns: 500 })
+            .map((line, index) => ({ ...line, body: `#${index}#` }));
+
+        // A fate of 0 or 1 cuts that phone off just as word of the message is reaching it.
+        phones.forEach(({ network }, side) => {
+            const doomed = new Set(script.filter(line => line.fate === side).map(line => line.body));
+            network.cutsAt = text => {
+                const isCut = (text.match(/#\d+#/g) ?? []).some(body => doomed.delete(body));
+                if (isCut) {
+                    // Spares the test the second that a socket waits before it reconnects.
+                    setTimeout(bringToFront, 30);
+                }
+                return isCut;
+            };
+        });
+
+        for (const { sender, body } of script) {
+            await phones[sender].write(body);
+        }
+        await vi.waitUntil(() => phones.every(phone => phone.unsent().length === 0), { timeout: 140_000 });
+
+        const order = await stored();
+        await expectToShow(phones, order);
+        expect(order).toHaveLength(500);
+        phones.forEach(({ network }, side) => {
+            const written = script.filter(line => line.sender === side).map(line => line.body);
+            expect(order.filter(body => written.includes(body))).toEqual(written);
+            expect(network.cuts).toBeGreaterThan(5);
+        });
+    },
+);
+
+test('a message is sent once, unaided, when the app is killed before its acknowledgement', async () => {
+    const { helen, joanna, stored } = await phonesOnTwoNodes();
+    helen.network.cutsAt = isAcknowledgement;
+    await helen.write('Done!');
+    await eventually(() => expect(helen.network.cuts).toBeGreaterThan(0));
+    await helen.kill();
+    expect(helen.unsent()).toHaveLength(1);
+
+    helen.network.cutsAt = () => false;
+    await helen.launch();
+
+    await expectToShow([helen, joanna], ['Done!']);
+    expect(await stored()).toEqual(['Done!']);
+});
+
+test('a conversation carries on when both tokens expire in the middle of it', async () => {
+    const { helen, joanna } = await phonesOnTwoNodes();
+    await helen.write('Before');
+    await expectToShow([helen, joanna], ['Before']);
+
+    server.setClock(`${TODAY}T12:20:00Z`);
+    await joanna.write('After');
+    await expectToShow([helen, joanna], ['Before', 'After']);
+    await helen.write('Still here');
+
+    await expectToShow([helen, joanna], ['Before', 'After', 'Still here']);
+});
