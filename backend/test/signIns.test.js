@@ -1,3 +1,4 @@
+import { PASSWORD } from '../../dev/logins.js';
 import { caller } from '../../dev/server/people.js';
 import { testServer, TODAY } from './support/testServer.js';
 
@@ -43,4 +44,34 @@ test('a profile leaves the server without its secrets', async () => {
         workoutReminderTime: '18:00',
     });
     expect(profile).not.toHaveProperty('passwordHash');
+});
+
+test('an address has one account, whatever its case and spacing', async () => {
+    const { id, email } = await server.newClient();
+    const typed = { email: ` ${email.toUpperCase()} `, password: PASSWORD, role: 'coach' };
+
+    expect((await server.stranger.request('POST', '/auth/signup', typed)).status).toBe(409);
+    expect((await server.stranger.post('/auth/login', typed)).user.id).toBe(id);
+});
+
+test('changing her password takes the current one, and ends only her other sign-ins', async () => {
+    const client = await server.newClient();
+    const logIn = password =>
+        server.stranger.request('POST', '/auth/login', { email: client.email, password });
+    const change = currentPassword =>
+        client.request('POST', '/me/password', { currentPassword, password: 'a new password' });
+    const otherPhone = (await logIn(PASSWORD)).body;
+
+    expect((await change(undefined)).body.fields).toHaveProperty('currentPassword');
+    expect((await change('not her password')).body.fields).toHaveProperty('currentPassword');
+    expect((await change(PASSWORD)).status).toBe(200);
+
+    expect([await statusWith(client.tokens), await statusWith(otherPhone)]).toEqual([200, 401]);
+    expect([(await logIn(PASSWORD)).status, (await logIn('a new password')).status]).toEqual([401, 200]);
+});
+
+test.each([74, 1974.5, 2012, 2030])('%d is refused as a birth year', async birthYear => {
+    const { body } = await (await server.newClient()).request('PATCH', '/me', { birthYear });
+
+    expect(body.fields).toEqual({ birthYear: 'Enter a year from 1900 to 2011.' });
 });

@@ -1,19 +1,69 @@
-import { eq } from 'drizzle-orm';
+import { birthYearIn } from '@damson/domain/schemas/accounts';
+import { and, eq, isNull } from 'drizzle-orm';
+import { z } from 'zod';
 
+import { inTransaction } from '../db/inTransaction.js';
 import { users } from '../db/schema/accounts.js';
+import { invalid, invalidFrom, signedOut } from '../refusals.js';
+import { addStarterLibrary } from '../starters/addStarterLibrary.js';
 
-export const withCoachName = async ({ db }, user) => {
+export const ownProfileOf = async ({ db }, user) => {
     const [coach] = user.coachId
         ? await db.select({ name: users.displayName }).from(users).where(eq(users.id, user.coachId))
         : [];
-    return { ...user, coachName: coach?.name ?? null };
+    return { ...user, coachName: coach?.name ?? null, hasPassword: user.passwordHash !== null };
 };
 
-export const updateUser = async ({ db }, id, changes) => {
-    const [user] = await db
+// A request that was under way when she deleted her account must not bring any of it back.
+const living = id => and(eq(users.id, id), isNull(users.deletedAt));
+
+const onlyUser = ([user]) => user ?? Promise.reject(signedOut());
+
+/** Her row as it is now, which nobody else can change until the transaction ends. */
+export const lockUser = ({ db }, id) =>
+    db.select().from(users).where(living(id)).for('no key update').then(onlyUser);
+
+export const updateUser = ({ db }, id, changes) =>
+    db
         .update(users)
         .set({ ...changes, id })
-        .where(eq(users.id, id))
-        .returning();
-    return user;
+        .where(living(id))
+        .returning()
+        .then(onlyUser);
+
+const requirePossibleBirthYear = (app, changes) => {
+    const { error } = z.object({ birthYear: birthYearIn(app.now().getUTCFullYear()) }).safeParse(changes);
+    if (error) {
+        throw invalidFrom(error);
+    }
+};
+
+const updateWithRole = (app, id, changes) =>
+    inTransaction(app, async within => {
+        const { role } = await lockUser(within, id);
+        if (role && role !== changes.role) {
+            throw invalid({ role: 'Your role was chosen when you joined, and stays.' });
+        }
+        if (!role && changes.role === 'coach') {
+            await addStarterLibrary(within, id);
+        }
+        return updateUser(within, id, changes);
+    });
+
+export const updateProfile = async (app, user, signInId, changes) => {
+    // The phone sends its time zone on every start.
+    if (Object.entries(changes).every(([field, value]) => user[field] === value)) {
+        return user;
+    }
+    if (changes.birthYear !== undefined) {
+        requirePossibleBirthYear(app, changes);
+    }
+    const updated = await (changes.role ? updateWithRole : updateUser)(app, user.id, changes);
+    app.events.emit('recordsChanged', {
+        clientId: user.id,
+        coachId: updated.coachId,
+        resource: 'profile',
+        signInId,
+    });
+    return updated;
 };

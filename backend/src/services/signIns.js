@@ -4,6 +4,7 @@ import { and, eq, gt, or } from 'drizzle-orm';
 
 import { signIns } from '../db/schema/accounts.js';
 import { signedOut } from '../refusals.js';
+import { ownProfileOf } from './profiles.js';
 
 const ACCESS_MS = 15 * 60_000;
 const REFRESH_MS = 180 * 86_400_000;
@@ -28,13 +29,14 @@ export const readAccessToken = ({ jwt, now }, token) => {
 export const holdsToken = refreshToken =>
     or(eq(signIns.tokenHash, hash(refreshToken)), eq(signIns.previousTokenHash, hash(refreshToken)));
 
-export const startSignIn = async (app, userId) => {
+/** The answer to every way of signing in. */
+export const startSignIn = async (app, user) => {
     const refreshToken = randomBytes(32).toString('base64url');
     const [signIn] = await app.db
         .insert(signIns)
-        .values({ userId, tokenHash: hash(refreshToken), expiresAt: expiry(app.now) })
+        .values({ userId: user.id, tokenHash: hash(refreshToken), expiresAt: expiry(app.now) })
         .returning();
-    return { accessToken: accessTokenFor(app, signIn), refreshToken };
+    return { accessToken: accessTokenFor(app, signIn), refreshToken, user: await ownProfileOf(app, user) };
 };
 
 /**

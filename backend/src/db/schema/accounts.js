@@ -1,4 +1,13 @@
-import { boolean, doublePrecision, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import {
+    boolean,
+    doublePrecision,
+    index,
+    integer,
+    pgTable,
+    primaryKey,
+    text,
+    uuid,
+} from 'drizzle-orm/pg-core';
 
 import { insertedAt, instant, primaryId, timeOfDay } from '../columns.js';
 
@@ -23,6 +32,7 @@ export const users = pgTable(
         inviteCode: text().unique('users_invite_code_unique'),
         pushToken: text(),
         createdAt: insertedAt(),
+        deletedAt: instant(),
     },
     table => [index().on(table.coachId)],
 );
@@ -43,4 +53,25 @@ export const signIns = pgTable(
         expiresAt: instant().notNull(),
     },
     table => [index().on(table.userId), index().on(table.tokenHash), index().on(table.previousTokenHash)],
+);
+
+// By address rather than by user: a sign-in mail also goes to someone who has no account yet.
+export const mailedCodes = pgTable(
+    'mailed_codes',
+    {
+        id: primaryId(),
+        email: text().notNull(),
+        purpose: text().notNull(),
+        codeHash: text().notNull(),
+        linkHash: text(),
+        tries: integer().notNull().default(0),
+        expiresAt: instant().notNull(),
+    },
+    table => [index().on(table.email), index().on(table.linkHash)],
+);
+
+export const attempts = pgTable(
+    'attempts',
+    { subject: text().notNull(), kind: text().notNull(), madeAt: instant().array().notNull() },
+    table => [primaryKey({ columns: [table.subject, table.kind] })],
 );

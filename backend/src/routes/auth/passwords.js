@@ -1,61 +1,39 @@
-import { ownProfile, signInInput, signUpInput } from '@damson/domain/schemas/accounts';
-import argon2 from 'argon2';
+import {
+    addressInput,
+    passwordResetInput,
+    signInInput,
+    signInRecord,
+    signUpInput,
+} from '@damson/domain/schemas/accounts';
 import { eq } from 'drizzle-orm';
-import { z } from 'zod';
 
 import { users } from '../../db/schema/accounts.js';
-import { Refusal } from '../../refusals.js';
-import { withCoachName } from '../../services/profiles.js';
-import { startSignIn } from '../../services/signIns.js';
-import { addStarterLibrary } from '../../starters/addStarterLibrary.js';
+import { noContent } from '../../http/shapes.js';
+import { noAccountLetter } from '../../mail/letters.js';
+import { resetPassword, signInWithPassword, signUp } from '../../services/accounts.js';
+import { mailCode, sendLetter, spendCode } from '../../services/mailedCodes.js';
 
-// OWASP's recommended cost for Argon2id.
-const COST = { memoryCost: 19_456, timeCost: 2, parallelism: 1 };
-
-const response = { 200: z.object({ accessToken: z.string(), refreshToken: z.string(), user: ownProfile }) };
+const taking = (body, response = { 200: signInRecord }) => ({
+    config: { public: true },
+    schema: { body, response },
+});
 
 const passwordRoutes = async app => {
-    const signIn = async user => ({
-        ...(await startSignIn(app, user.id)),
-        user: await withCoachName(app, user),
+    app.post('/signup', taking(signUpInput), ({ body }) => signUp(app, body));
+
+    app.post('/login', taking(signInInput), ({ body }) => signInWithPassword(app, body));
+
+    // Either way a mail goes out, so that neither the reply nor its timing tells who has an account.
+    app.post('/password/forgot', taking(addressInput, noContent), async ({ body: { email } }, reply) => {
+        const isKnown = (await app.db.$count(users, eq(users.email, email))) > 0;
+        await (isKnown ? mailCode(app, email, 'reset') : sendLetter(app, email, noAccountLetter()));
+        return reply.code(204).send();
     });
 
-    app.post(
-        '/signup',
-        { config: { public: true }, schema: { body: signUpInput, response } },
-        async ({ body }) => {
-            const [user] = await app.db
-                .insert(users)
-                .values({
-                    email: body.email,
-                    role: body.role,
-                    passwordHash: await argon2.hash(body.password, COST),
-                    createdAt: app.now().toISOString(),
-                })
-                .onConflictDoNothing()
-                .returning();
-            if (!user) {
-                const message = 'This address already has an account. Sign in instead.';
-                throw new Refusal(409, 'email_taken', message, { email: message });
-            }
-            if (user.role === 'coach') {
-                await addStarterLibrary(app, user.id);
-            }
-            return signIn(user);
-        },
-    );
-
-    app.post(
-        '/login',
-        { config: { public: true }, schema: { body: signInInput, response } },
-        async ({ body }) => {
-            const [user] = await app.db.select().from(users).where(eq(users.email, body.email));
-            if (!user?.passwordHash || !(await argon2.verify(user.passwordHash, body.password))) {
-                throw new Refusal(401, 'wrong_password', 'That email and password do not match.');
-            }
-            return signIn(user);
-        },
-    );
+    app.post('/password/reset', taking(passwordResetInput), async ({ body }) => {
+        await spendCode(app, body, 'reset');
+        return resetPassword(app, body);
+    });
 };
 
 export default passwordRoutes;

@@ -1,14 +1,14 @@
 import { ownProfile, profileInput } from '@damson/domain/schemas/accounts';
 
-import { updateUser, withCoachName } from '../../services/profiles.js';
+import { ownProfileOf, updateProfile } from '../../services/profiles.js';
 
 const response = { 200: ownProfile };
 
 const profileRoutes = async app => {
-    app.get('', { schema: { response } }, ({ user }) => withCoachName(app, user));
+    app.get('', { schema: { response } }, ({ user }) => ownProfileOf(app, user));
 
-    app.patch('', { schema: { body: profileInput, response } }, async ({ user, body }) =>
-        withCoachName(app, await updateUser(app, user.id, body)),
+    app.patch('', { schema: { body: profileInput, response } }, async ({ user, claims, body }) =>
+        ownProfileOf(app, await updateProfile(app, user, claims.signInId, body)),
     );
 };
 
