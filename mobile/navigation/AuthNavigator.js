@@ -1,7 +1,17 @@
+import ResetPasswordScreen from '../screens/auth/ResetPasswordScreen';
+import SignInCodeScreen from '../screens/auth/SignInCodeScreen';
+import SignInLinkScreen from '../screens/auth/SignInLinkScreen';
 import SignInScreen from '../screens/auth/SignInScreen';
+import SignUpScreen from '../screens/auth/SignUpScreen';
 import ScreenStack from './ScreenStack';
 
-const routes = { SignIn: SignInScreen };
+const routes = {
+    SignIn: SignInScreen,
+    SignUp: SignUpScreen,
+    SignInCode: SignInCodeScreen,
+    SignInLink: SignInLinkScreen,
+    ResetPassword: ResetPasswordScreen,
+};
 
 const AuthNavigator = () => <ScreenStack routes={routes} />;
 

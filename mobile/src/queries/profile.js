@@ -1,7 +1,9 @@
 import { useCallback } from 'react';
 
-import { fetchProfile } from '../api/profile';
+import * as api from '../api/profile';
 import { useAccount } from '../context/AccountContext';
+import { useServices } from '../context/ServicesContext';
+import { useSession } from '../context/SessionContext';
 import { recordListOptions, useRecordList } from './records';
 
 const resource = 'profile';
@@ -13,7 +15,7 @@ export const useOwnProfile = () => {
 
     return useRecordList({
         ...recordListOptions({ clientId: user.id, resource, scope: 'own' }, () =>
-            fetchProfile(http).then(pageOf),
+            api.fetchProfile(http).then(pageOf),
         ),
         initialData: { pages: [pageOf(user)], pageParams: [null] },
         initialDataUpdatedAt: 1,
@@ -34,4 +36,31 @@ export const useUpdateProfile = () => {
             }),
         [outbox, user],
     );
+};
+
+/** But for `signOut`, these need a connection, and reject with the server's refusal. */
+export const useAccountActions = () => {
+    const account = useAccount();
+    const { http, cache, user } = account;
+    const services = useServices();
+    const session = useSession();
+
+    const changingProfile = request => async input => {
+        const profile = await request(http, input);
+        await cache.absorb({ resource, clientId: user.id, recordId: user.id, action: 'patch' }, profile);
+        return profile;
+    };
+    const signOut = () => Promise.all([session.signOut(account), services.shareDownload.clear()]);
+
+    return {
+        saveProfile: changingProfile(api.saveProfile),
+        joinCoach: changingProfile(api.joinCoach),
+        leaveCoach: changingProfile(api.leaveCoach),
+        confirmAddress: changingProfile(api.confirmAddress),
+        changePassword: changingProfile(api.changePassword),
+        mailConfirmationCode: () => api.mailConfirmationCode(http),
+        shareExport: () => api.shareExport(http, services),
+        signOut,
+        deleteAccount: () => api.deleteAccount(http).then(signOut),
+    };
 };

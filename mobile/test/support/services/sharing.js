@@ -1,1 +1,7 @@
-export default () => ({ shareText: jest.fn(async () => {}), shareDownload: jest.fn(async () => {}) });
+export default () => ({
+    shareText: jest.fn(async () => {}),
+    shareDownload: Object.assign(
+        jest.fn(async () => 200),
+        { clear: jest.fn(async () => {}) },
+    ),
+});

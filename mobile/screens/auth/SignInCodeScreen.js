@@ -1,0 +1,38 @@
+import { codeInput } from '@damson/domain/schemas/accounts';
+import { useTranslation } from 'react-i18next';
+
+import { MailedCodeField } from '../../components/account/credentialFields';
+import ResendCode from '../../components/account/ResendCode';
+import Button from '../../components/Button';
+import FormField from '../../components/form/FormField';
+import Notice from '../../components/Notice';
+import useSchemaForm from '../../src/hooks/useSchemaForm';
+import { useAuth } from '../../src/queries/auth';
+import AuthFrame from './AuthFrame';
+
+const SignInCodeScreen = ({ route }) => {
+    const { email } = route.params;
+    const { t } = useTranslation();
+    const auth = useAuth();
+    const form = useSchemaForm({
+        schema: codeInput,
+        defaultValues: { code: '' },
+        onSubmit: ({ code }) => auth.signInByMail({ email, code }),
+    });
+
+    return (
+        <AuthFrame
+            title={t('accounts.code.title')}
+            lead={t('accounts.code.lead', { email })}
+            footer={
+                <Button label={t('accounts.signIn.action')} busy={form.isSubmitting} onPress={form.submit} />
+            }
+        >
+            <FormField autoFocus form={form} name="code" as={MailedCodeField} onComplete={form.submit} />
+            <Notice message={form.problem} />
+            <ResendCode form={form} send={() => auth.mailSignInCode(email)} />
+        </AuthFrame>
+    );
+};
+
+export default SignInCodeScreen;

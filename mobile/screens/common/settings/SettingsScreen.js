@@ -1,0 +1,124 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import Avatar from '../../../components/Avatar';
+import Notice from '../../../components/Notice';
+import Pill from '../../../components/Pill';
+import Row from '../../../components/Row';
+import RowGroup from '../../../components/RowGroup';
+import { ScrollBody } from '../../../components/screen/bodies';
+import Screen from '../../../components/screen/Screen';
+import Section from '../../../components/Section';
+import { useMe } from '../../../src/context/MeContext';
+import { useServices } from '../../../src/context/ServicesContext';
+import useSignOut from '../../../src/hooks/useSignOut';
+import { useMembership } from '../../../src/queries/membership';
+import { useUnsentWrites } from '../../../src/queries/writes';
+import { useTheme } from '../../../src/theme';
+import CoachSection from './CoachSection';
+import ConfirmEmailSheet from './ConfirmEmailSheet';
+import ExportRow from './ExportRow';
+import PasswordSheet from './PasswordSheet';
+import PreferencesSection from './PreferencesSection';
+import SettingRow from './SettingRow';
+
+const MembershipRow = ({ onPress }) => {
+    const { t } = useTranslation();
+    const { data } = useMembership();
+    const plan = data?.plans.find(({ id }) => id === data.planId);
+    const detail = data && (plan?.name ?? t('settings.membership.none'));
+    return (
+        <SettingRow
+            icon="ribbon-outline"
+            title={t('settings.membership.title')}
+            detail={detail}
+            onPress={onPress}
+        />
+    );
+};
+
+const UnsentRow = ({ onPress }) => {
+    const { t } = useTranslation();
+    const count = useUnsentWrites().length;
+    return (
+        <SettingRow
+            icon="cloud-upload-outline"
+            title={t('settings.unsent.title')}
+            detail={count === 0 ? t('settings.unsent.empty.title') : undefined}
+            trailing={
+                count > 0 ? <Pill tone="warning" label={t('settings.unsent.count', { count })} /> : null
+            }
+            onPress={onPress}
+        />
+    );
+};
+
+const SettingsScreen = ({ navigation }) => {
+    const { t } = useTranslation();
+    const { isCramped } = useTheme();
+    const me = useMe();
+    const { billing } = useServices();
+    const signOut = useSignOut();
+    const [sheet, setSheet] = useState(null);
+
+    const opening = route => () => navigation.navigate(route);
+    const closeSheet = () => setSheet(null);
+
+    return (
+        <Screen title={t('common.settings')}>
+            <ScrollBody>
+                <RowGroup>
+                    <Row
+                        label={t('settings.profile.open', { name: me.displayName, email: me.email })}
+                        leading={isCramped ? null : <Avatar name={me.displayName} size={56} />}
+                        title={me.displayName}
+                        detail={me.email}
+                        onPress={opening('Profile')}
+                    />
+                </RowGroup>
+                {me.emailConfirmed ? null : (
+                    <Notice
+                        tone="warning"
+                        icon="mail-unread-outline"
+                        message={t(`accounts.confirm.why.${me.role}`)}
+                        action={{ label: t('accounts.confirm.title'), onPress: () => setSheet('confirm') }}
+                    />
+                )}
+                <PreferencesSection />
+                {me.role === 'client' ? <CoachSection /> : null}
+                <Section title={t('settings.data')}>
+                    <RowGroup>
+                        <UnsentRow onPress={opening('UnsentChanges')} />
+                        <ExportRow />
+                    </RowGroup>
+                </Section>
+                <Section title={t('settings.account')}>
+                    <RowGroup>
+                        {billing ? <MembershipRow onPress={opening('Membership')} /> : null}
+                        <SettingRow
+                            icon="key-outline"
+                            title={t(me.hasPassword ? 'settings.password.change' : 'settings.password.set')}
+                            onPress={() => setSheet('password')}
+                        />
+                        <SettingRow
+                            icon="log-out-outline"
+                            title={t('settings.signOut.action')}
+                            chevron={false}
+                            onPress={signOut}
+                        />
+                        <SettingRow
+                            icon="trash-outline"
+                            tone="danger"
+                            title={t('settings.deletion.title')}
+                            onPress={opening('DeleteAccount')}
+                        />
+                    </RowGroup>
+                </Section>
+            </ScrollBody>
+            {sheet === 'confirm' ? <ConfirmEmailSheet onClose={closeSheet} /> : null}
+            {sheet === 'password' ? <PasswordSheet onClose={closeSheet} /> : null}
+        </Screen>
+    );
+};
+
+export default SettingsScreen;

@@ -1,0 +1,272 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+
+import deviceStorage from '../src/offline/deviceStorage';
+import { HELEN, JOANNA } from './support/people';
+import { renderApp, settle } from './support/renderApp';
+
+const NEWCOMER = {
+    ...HELEN,
+    role: null,
+    displayName: null,
+    birthYear: null,
+    heightCm: null,
+    goal: null,
+    coachId: null,
+    coachName: null,
+};
+
+const press = async (name, role = 'button') => {
+    fireEvent.press((await screen.findAllByRole(role, { name })).at(-1));
+    await settle();
+};
+
+const type = async (label, text) =>
+    fireEvent.changeText((await screen.findAllByLabelText(label)).at(-1), text);
+
+const expectText = async text => expect(await screen.findByText(text)).toBeOnTheScreen();
+
+const bodiesSentTo = (api, route) =>
+    api.requests.filter(request => request.route === route).map(({ body }) => body);
+
+const signingInAt = route => api => api.on(route, () => ({ ...api.issueTokens(), user: HELEN }));
+
+const greeting = /^Good \w+, Helen$/;
+
+test('a slow sign-up that fails keeps what she typed, and is sent once per try', async () => {
+    const { api } = await renderApp({ signedIn: false, prepare: signingInAt('POST /auth/signup') });
+    api.delay(300);
+    api.fail(/signup/, 500, { times: 1 });
+    await type('Email', ' Helen@Damson.example ');
+    await press('Sign up');
+    await press(/I’m training/, 'radio');
+    await type('Password', 'ripe-plums');
+
+    const button = screen.getByRole('button', { name: 'Create account' });
+    fireEvent.press(button);
+    fireEvent.press(button);
+    await expectText(/went wrong on our side/);
+    await press('Create account');
+
+    await expectText(greeting);
+    const sent = { role: 'client', email: HELEN.email, password: 'ripe-plums' };
+    expect(bodiesSentTo(api, 'POST /auth/signup')).toEqual([sent, sent]);
+});
+
+test('a mailed code is sent as its last digit arrives', async () => {
+    const { api } = await renderApp({ signedIn: false, prepare: signingInAt('POST /auth/magic/verify') });
+    api.on('POST /auth/magic', () => null);
+    await press('Email me a sign-in link');
+    await expectText(/Enter an email address/);
+
+    await type('Email', HELEN.email);
+    await press('Email me a sign-in link');
+    await type('Six-digit code', '042 917');
+
+    await expectText(greeting);
+    expect(bodiesSentTo(api, 'POST /auth/magic/verify')).toEqual([{ email: HELEN.email, code: '042917' }]);
+});
+
+test('she is told when the reset mail cannot be sent, and can try again', async () => {
+    const { api } = await renderApp({ signedIn: false });
+    api.on('POST /auth/password/forgot', () => null);
+    api.fail(/forgot/, 503, {
+        times: 1,
+        body: { code: 'mail_unavailable', message: 'We could not send the email.' },
+    });
+    await type('Email', HELEN.email);
+
+    await press('Forgot password?');
+    await expectText('We could not send the email.');
+    await press('Forgot password?');
+    await expectText('Choose a new password');
+});
+
+test('the link that started the app signs her in, and is not tried again after she signs out', async () => {
+    Linking.getInitialURL.mockResolvedValue('damson://sign-in?token=cold-start');
+    const { api } = await renderApp({ signedIn: false, prepare: signingInAt('POST /auth/magic/verify') });
+    await press('Settings');
+    await press('Sign out');
+
+    await expectText('New to Damson?');
+    Linking.getInitialURL.mockResolvedValue(null);
+    expect(bodiesSentTo(api, 'POST /auth/magic/verify')).toEqual([{ token: 'cold-start' }]);
+});
+
+test('a link that reaches the open app without signal can be tried again', async () => {
+    const { api } = await renderApp({ signedIn: false, prepare: signingInAt('POST /auth/magic/verify') });
+    api.fail(/verify/, 0, { times: 1 });
+
+    // Effects run from the inside out, so the screen's listener comes just before the navigation container's.
+    const listeners = Linking.addEventListener.mock.calls.slice(-2).map(([, listener]) => listener);
+    act(() => listeners.forEach(listener => listener({ url: 'damson://sign-in?token=warm' })));
+    await expectText(/needs a connection/);
+    await press('Retry');
+
+    await expectText(greeting);
+});
+
+test('onboarding keeps her answers through a restart and a failed save, and stores her push token', async () => {
+    const push = { register: async () => ({ granted: true, token: 'her-token' }) };
+    const { api, restart } = await renderApp({
+        user: { ...NEWCOMER, emailConfirmed: false },
+        services: { push },
+    });
+    await press(/I’m training/, 'radio');
+    await press('Continue');
+    await type('Your name', 'Helen Marsh');
+    await type('Year of birth', '1974');
+    await press('Continue');
+
+    await restart();
+    await press('Continue');
+    await press('Continue');
+    await type('Height', '166,5');
+    await press('Continue');
+    await press(/Tone up/, 'radio');
+    await press('Continue');
+    await type('Injuries and equipment', 'Left knee');
+    api.fail(/PATCH/, 500, { times: 1 });
+    await press('Continue');
+    await expectText(/went wrong on our side/);
+    await press('Continue');
+    await press('I don’t have a code');
+    await press('Turn on reminders');
+
+    await expectText('Confirm your email');
+    expect(bodiesSentTo(api, 'PATCH /me').slice(-2)).toEqual([
+        {
+            role: 'client',
+            displayName: 'Helen Marsh',
+            birthYear: 1974,
+            units: 'metric',
+            heightCm: 166.5,
+            goal: 'tone',
+            healthNote: 'Left knee',
+        },
+        { pushToken: 'her-token' },
+    ]);
+});
+
+test('Settings has no row for a service that was not handed in', async () => {
+    await renderApp();
+    await press('Settings');
+
+    await expectText('Export my data');
+    expect(screen.queryByText(/^(Reminders|Connected devices|Membership)$/)).toBeNull();
+});
+
+test('saving her profile in other units leaves an untouched height as it was', async () => {
+    const { api } = await renderApp({ user: { ...HELEN, units: 'imperial' } });
+    await press('Settings');
+    await press(/^Edit profile/);
+    await type('Your name', 'Helen Hale');
+    await press('Save');
+    expect(bodiesSentTo(api, 'PATCH /me').at(-1)).toEqual({
+        displayName: 'Helen Hale',
+        birthYear: 1974,
+        goal: 'fat_loss',
+        healthNote: '',
+    });
+
+    await press(/^Edit profile/);
+    await type('Inches', '6');
+    await press('Save');
+    expect(bodiesSentTo(api, 'PATCH /me').at(-1).heightCm).toBeCloseTo(167.64, 2);
+});
+
+test('a refused change shows its reason, warns at sign-out, and goes when it is retried', async () => {
+    const { api, services } = await renderApp();
+    api.fail(/PATCH/, 400, { times: 1, body: { message: 'Not just now.' } });
+    await press('Settings');
+    await press('Imperial (lb)', 'radio');
+
+    services.confirm.mockResolvedValueOnce(false);
+    await press('Sign out');
+    expect(services.confirm.mock.lastCall[0].message).toBe('1 change has not been sent, and will be lost.');
+
+    await press(/^Unsent changes/);
+    await expectText('Not just now.');
+    await press('Retry: Profile and settings');
+    await expectText(/waits here until/);
+    expect(bodiesSentTo(api, 'PATCH /me').slice(-2)).toEqual([{ units: 'imperial' }, { units: 'imperial' }]);
+});
+
+test('her address is confirmed, and her password changed, from Settings', async () => {
+    const user = { ...JOANNA, hasPassword: true };
+    const { api } = await renderApp({ user: { ...user, emailConfirmed: false } });
+    ['email/code', 'email/confirm', 'password'].forEach(path => api.on(`POST /me/${path}`, () => user));
+    await press('Settings');
+    await press('Confirm your email');
+    await type('Six-digit code', '042917');
+    await expectText('Your email is confirmed.');
+
+    await press('Change password');
+    await type('Current password', 'ripe-plums');
+    await type('New password', 'riper-plums');
+    await press('Save');
+
+    await expectText('Your new password is saved.');
+    expect(bodiesSentTo(api, 'POST /me/email/code')).toHaveLength(1);
+});
+
+test('a membership is bought through the billing service', async () => {
+    const plans = [{ id: 'monthly', name: 'Monthly', price: '£9.99 a month' }];
+    const billing = {
+        getStatus: async () => ({ plans, planId: null, renewsAt: null }),
+        purchase: async planId => ({ plans, planId, renewsAt: '2027-02-11T12:00:00.000Z' }),
+    };
+    await renderApp({ services: { billing } });
+    await press('Settings');
+    await press(/^Membership/);
+    await press('Become a member');
+
+    await expectText(/^Monthly · Renews on 1\d Feb 2027$/);
+});
+
+test('without a coach, Today asks for a code and then names whom she joined', async () => {
+    const { api } = await renderApp({ user: { ...HELEN, coachId: null, coachName: null } });
+    api.on('POST /me/coach', () => HELEN);
+    await press('Enter invite code');
+    await type('Invite code', 'k7mp-2xqa');
+    await press('Join');
+
+    await expectText('Joanna Clarke is now your coach.');
+    expect(bodiesSentTo(api, 'POST /me/coach')).toEqual([{ code: 'K7MP2XQA' }]);
+});
+
+test('a coach shares the code that she has just renewed', async () => {
+    const { services } = await renderApp({
+        user: JOANNA,
+        prepare: api => {
+            api.on('GET /coach/invite', () => ({ code: 'K7MP2XQA' }));
+            api.on('POST /coach/invite', () => ({ code: 'B4TR9WZE' }));
+        },
+    });
+    await press('Invite a client');
+    await press('Get a new code');
+    await press('Share code');
+
+    expect(services.shareText).toHaveBeenCalledWith(expect.stringContaining('B4TR 9WZE'));
+});
+
+test('the phone is wiped only once the server has deleted her account', async () => {
+    const { api, services } = await renderApp();
+    api.on('DELETE /me', () => null);
+    api.fail(/DELETE/, 500, { times: 1 });
+    await press('Settings');
+    await press('Delete account');
+    services.shareDownload.mockResolvedValueOnce(0);
+    await press(/^Export my data/);
+    await expectText(/needs a connection/);
+
+    await press('Delete my account');
+    await expectText(/went wrong on our side/);
+    expect(await services.tokenStore.read()).not.toBeNull();
+    await press('Delete my account');
+
+    await expectText('Your account is deleted.');
+    expect(await services.tokenStore.read()).toBeNull();
+    expect(await deviceStorage.readAll()).toEqual([]);
+    expect(services.shareDownload.clear).toHaveBeenCalled();
+});
