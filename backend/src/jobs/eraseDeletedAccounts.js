@@ -2,19 +2,13 @@ import { and, eq, isNotNull, isNull, or, sql } from 'drizzle-orm';
 
 import { users } from '../db/schema/accounts.js';
 import { messages } from '../db/schema/chat.js';
-import { exercises } from '../db/schema/library.js';
-import { scheduledWorkouts } from '../db/schema/schedule.js';
-import { workoutLogs } from '../db/schema/training.js';
+import { exercises, keptExercises } from '../db/schema/library.js';
 import { discardUpload, discardUploadsOf } from '../media/uploads.js';
 import { forgetOldAttempts } from '../services/attempts.js';
 import { forgetExpiredCodes } from '../services/mailedCodes.js';
 
-const exerciseIdsIn = column =>
-    sql`select (entry ->> 'exerciseId')::uuid as id from ${column.table}, jsonb_array_elements(${column}) entry`;
-
 const isInNobodysHistory = sql`not exists (
-    select from (${exerciseIdsIn(workoutLogs.sets)} union ${exerciseIdsIn(scheduledWorkouts.items)}) used
-    where used.id = ${exercises.id}
+    select from ${keptExercises} where ${keptExercises.exerciseId} = ${exercises.id}
 )`;
 
 /** Her row goes last, so that a run that is cut off is finished by the next. */

@@ -10,6 +10,7 @@ import { assignments } from '../db/schema/schedule.js';
 import { forbidden, invalid } from '../refusals.js';
 import { endActiveAssignment } from './assignments.js';
 import { limitGuesses } from './attempts.js';
+import { keepUsedExercises } from './clientExercises.js';
 import { lockUser, updateUser } from './profiles.js';
 
 const READABLE = '23456789ABCDEFGHJKLMNPQRSTUVWXYZ';
@@ -37,6 +38,7 @@ export const linkedClients = ({ db }, { id }) =>
 
 /** Ends the link alone, and leaves her plan as it is. */
 export const cutLink = async (app, client) => {
+    await keepUsedExercises(app, client.id);
     const alone = await updateUser(app, client.id, { coachId: null, joinedCoachAt: null });
     announceLink(app, client.id, client.coachId);
     return alone;
@@ -51,8 +53,10 @@ export const endCoachLink = (app, { id, coachId }) =>
         if (!coachId || client.coachId !== coachId) {
             return client;
         }
+        // In this order, so that she keeps the exercises of a workout that she may be doing without signal.
+        const alone = await cutLink(within, client);
         await endPlan(within, client);
-        return cutLink(within, client);
+        return alone;
     });
 
 const followsPlanOf = async ({ db }, client, coach) => {

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
 import Button from '../../components/Button';
-import Card from '../../components/Card';
 import Loadable from '../../components/Loadable';
 import Notice from '../../components/Notice';
 import Sheet from '../../components/Sheet';
@@ -10,13 +9,9 @@ import { useServices } from '../../src/context/ServicesContext';
 import { useConfirm } from '../../src/hooks/useConfirm';
 import useTask from '../../src/hooks/useTask';
 import { useInvite, useRenewInvite } from '../../src/queries/invite';
-import { themedStyles, useTheme } from '../../src/theme';
-
-const inHalves = code => `${code.slice(0, 4)} ${code.slice(4)}`;
+import InviteCode, { inHalves } from './InviteCode';
 
 const Invite = ({ code }) => {
-    const styles = useStyles();
-    const { isCramped } = useTheme();
     const { t } = useTranslation();
     const { shareText } = useServices();
     const confirm = useConfirm();
@@ -32,17 +27,7 @@ const Invite = ({ code }) => {
     return (
         <>
             <Text tone="soft">{t('accounts.invite.how')}</Text>
-            <Card variant="tinted">
-                <Text
-                    selectable
-                    variant={isCramped ? 'stat' : 'figure'}
-                    tone="primary"
-                    align="center"
-                    style={styles.code}
-                >
-                    {inHalves(code)}
-                </Text>
-            </Card>
+            <InviteCode code={code} />
             <Notice message={renew.problem ?? share.problem} />
             <Button icon="share-outline" label={t('accounts.invite.share')} onPress={share.run} />
             <Button
@@ -65,9 +50,5 @@ const InviteSheet = ({ onClose }) => {
         </Sheet>
     );
 };
-
-const useStyles = themedStyles(({ space }) => ({
-    code: { paddingVertical: space.md, letterSpacing: 3 },
-}));
 
 export default InviteSheet;
