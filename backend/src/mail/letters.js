@@ -25,7 +25,7 @@ const letter = (subject, parts) => ({
 export const codeLetter = (purpose, { code, link, minutes }) => {
     const { subject, lead } = WORDING[purpose];
     const linkParts = [
-        ['Or, if you are reading this on your phone:', paragraph],
+        ['Or, on your phone:', paragraph],
         [link, url => button('Open Damson and sign in', url)],
     ];
     return letter(subject, [

@@ -5,9 +5,12 @@ import { View } from 'react-native';
 
 import { themedStyles } from '../../src/theme';
 import TextField from '../form/TextField';
+import useBoxStyles from '../form/useBoxStyles';
 import IconButton from '../IconButton';
 
 const VERBATIM = { autoCapitalize: 'none', autoCorrect: false, spellCheck: false };
+
+const useCodeStyle = () => [useBoxStyles().input, useStyles().code];
 
 export const EmailField = props => (
     <TextField
@@ -65,6 +68,7 @@ export const MailedCodeField = ({ onChange, onComplete, ...props }) => {
             label={useTranslation().t('accounts.field.code')}
             inputMode="numeric"
             autoComplete="one-time-code"
+            style={useCodeStyle()}
             onChange={change}
             {...props}
         />
@@ -77,9 +81,13 @@ export const InviteCodeField = props => (
         label={useTranslation().t('accounts.field.inviteCode')}
         autoCapitalize="characters"
         autoComplete="off"
+        style={useCodeStyle()}
         enterKeyHint="go"
         {...props}
     />
 );
 
-const useStyles = themedStyles(({ space }) => ({ eye: { marginRight: -space.md } }));
+const useStyles = themedStyles(({ space, type }) => ({
+    code: { fontSize: type.stat.fontSize, fontWeight: type.strong.fontWeight, letterSpacing: 3 },
+    eye: { marginRight: -space.md },
+}));

@@ -31,7 +31,7 @@ const Welcome = () => {
             <Text role="heading" variant="display">
                 {t('common.appName')}
             </Text>
-            <Text tone="soft" align="center">
+            <Text tone="soft" align="center" style={styles.tagline}>
                 {t('accounts.signIn.tagline')}
             </Text>
         </Column>
@@ -116,7 +116,7 @@ const SignInScreen = ({ navigation }) => {
     );
 };
 
-const useStyles = themedStyles(({ colors, radius, space }) => ({
+const useStyles = themedStyles(({ colors, radius, scale, space }) => ({
     welcome: { paddingTop: space.xxxl, paddingBottom: space.lg },
     halo: {
         marginBottom: space.sm,
@@ -124,6 +124,7 @@ const useStyles = themedStyles(({ colors, radius, space }) => ({
         borderRadius: radius.round,
         backgroundColor: colors.primaryTint,
     },
+    tagline: { maxWidth: 220 * scale },
     forgot: { maxWidth: '100%', alignSelf: 'flex-end', marginVertical: -space.sm, marginRight: -space.sm },
     newcomer: { justifyContent: 'center', paddingTop: space.sm },
 }));

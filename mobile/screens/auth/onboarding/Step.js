@@ -5,7 +5,7 @@ import Button from '../../../components/Button';
 import { Inline } from '../../../components/layout';
 import Notice from '../../../components/Notice';
 import useSignOut from '../../../src/hooks/useSignOut';
-import { themedStyles } from '../../../src/theme';
+import { themedStyles, useTheme } from '../../../src/theme';
 import AuthFrame from '../AuthFrame';
 import { useOnboarding } from './useOnboarding';
 
@@ -31,9 +31,12 @@ const SignOutButton = () => (
 );
 
 /** The main button submits `form`, and `action` overrides its props. `skipLabel` adds a way past the step. */
-const Step = ({ form, action, skipLabel, ...frame }) => {
+const Step = ({ form, action, skipLabel, children, ...frame }) => {
     const { t } = useTranslation();
     const { index, count, next } = useOnboarding();
+    const { isCramped } = useTheme();
+    // With large text, a second button above the keyboard would leave no room for the field.
+    const skip = skipLabel ? <Button variant="plain" label={skipLabel} onPress={next} /> : null;
 
     return (
         <AuthFrame
@@ -48,11 +51,14 @@ const Step = ({ form, action, skipLabel, ...frame }) => {
                         onPress={form?.submit ?? next}
                         {...action}
                     />
-                    {skipLabel ? <Button variant="plain" label={skipLabel} onPress={next} /> : null}
+                    {isCramped ? null : skip}
                 </>
             }
             {...frame}
-        />
+        >
+            {children}
+            {isCramped ? skip : null}
+        </AuthFrame>
     );
 };
 
