@@ -1,3 +1,20 @@
+CREATE TABLE "attempts" (
+	"subject" text NOT NULL,
+	"kind" text NOT NULL,
+	"made_at" timestamp (3) with time zone[] NOT NULL,
+	CONSTRAINT "attempts_subject_kind_pk" PRIMARY KEY("subject","kind")
+);
+--> statement-breakpoint
+CREATE TABLE "mailed_codes" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"email" text NOT NULL,
+	"purpose" text NOT NULL,
+	"code_hash" text NOT NULL,
+	"link_hash" text,
+	"tries" integer DEFAULT 0 NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "sign_ins" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -25,6 +42,7 @@ CREATE TABLE "users" (
 	"invite_code" text,
 	"push_token" text,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"deleted_at" timestamp (3) with time zone,
 	CONSTRAINT "users_email_unique" UNIQUE("email"),
 	CONSTRAINT "users_invite_code_unique" UNIQUE("invite_code")
 );
@@ -285,6 +303,8 @@ ALTER TABLE "exercise_results" ADD CONSTRAINT "exercise_results_client_id_users_
 ALTER TABLE "personal_bests" ADD CONSTRAINT "personal_bests_client_id_users_id_fk" FOREIGN KEY ("client_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "personal_bests" ADD CONSTRAINT "personal_bests_log_id_workout_logs_id_fk" FOREIGN KEY ("log_id") REFERENCES "public"."workout_logs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "workout_logs" ADD CONSTRAINT "workout_logs_client_id_users_id_fk" FOREIGN KEY ("client_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "mailed_codes_email_index" ON "mailed_codes" USING btree ("email");--> statement-breakpoint
+CREATE INDEX "mailed_codes_link_hash_index" ON "mailed_codes" USING btree ("link_hash");--> statement-breakpoint
 CREATE INDEX "sign_ins_user_id_index" ON "sign_ins" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sign_ins_token_hash_index" ON "sign_ins" USING btree ("token_hash");--> statement-breakpoint
 CREATE INDEX "sign_ins_previous_token_hash_index" ON "sign_ins" USING btree ("previous_token_hash");--> statement-breakpoint
