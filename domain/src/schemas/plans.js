@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { problem } from '../problems.js';
 import { id, title } from './fields.js';
-import { numberIn } from './numbers.js';
+import { numberIn, typedNumberIn } from './numbers.js';
 import { workoutItems } from './workoutItems.js';
 
 export const WEEKS = { min: 1, max: 52, whole: true };
@@ -40,3 +40,10 @@ export const planInput = plan
     });
 
 export const planRecord = plan.extend({ id, coachId: id, clientCount: z.int() });
+
+/** Where a workout is copied or moved to, within the range `weeks`. */
+export const typedPlacement = weeks =>
+    z.object({
+        week: typedNumberIn(weeks),
+        days: z.array(numberIn(DAY_OF_WEEK)).min(1, { error: problem('chooseDay', 'Choose a day.') }),
+    });

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { problem } from '../problems.js';
 import { id, note } from './fields.js';
-import { numberIn } from './numbers.js';
+import { numberIn, typedNumberIn } from './numbers.js';
 
 export const SETS = { min: 1, max: 20, whole: true };
 export const REPS = { min: 1, max: 200, whole: true };
@@ -34,3 +34,17 @@ export const workoutItems = z
     )
     .min(1, itemCount)
     .max(MAX_ITEMS, itemCount);
+
+/** An item's form. Its `type` decides whether the reps or the seconds count. */
+export const typedWorkoutItem = units => {
+    const shared = z.object({
+        sets: typedNumberIn(SETS),
+        restSec: typedNumberIn(REST),
+        suggestedKg: typedNumberIn(LOAD, { units, optional: true }),
+        note,
+    });
+    return z.discriminatedUnion('type', [
+        shared.extend({ type: z.literal('reps'), reps: typedNumberIn(REPS) }),
+        shared.extend({ type: z.literal('time'), seconds: typedNumberIn(SECONDS) }),
+    ]);
+};
