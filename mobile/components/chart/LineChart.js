@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import useLayoutSize from '../../src/hooks/useLayoutSize';
 import { useTheme } from '../../src/theme';
 import AxisLabels from './AxisLabels';
 import { layOutChart, nearestIndex, timeOf } from './chartLayout';
@@ -16,7 +17,7 @@ export const chartHeight = scale => 130 + 50 * scale;
 const LineChart = ({ points, trend, goal, formatValue, summary }) => {
     const { scale } = useTheme();
     const height = chartHeight(scale);
-    const [width, setWidth] = useState(0);
+    const [{ width }, onLayout] = useLayoutSize();
     const [touched, setTouched] = useState(null);
 
     const layout = useMemo(
@@ -33,13 +34,7 @@ const LineChart = ({ points, trend, goal, formatValue, summary }) => {
     const touchedIndex = points.indexOf(touched);
 
     return (
-        <View
-            accessible
-            role="img"
-            aria-label={summary}
-            style={{ height }}
-            onLayout={event => setWidth(event.nativeEvent.layout.width)}
-        >
+        <View accessible role="img" aria-label={summary} style={{ height }} onLayout={onLayout}>
             {layout ? (
                 <>
                     <Plot points={points} trend={trend} goal={goal} layout={layout} />

@@ -1,1 +1,11 @@
-export default {};
+import BestBadgesScreen from '../../screens/common/badges/BestBadgesScreen';
+import ClientGoalsScreen from '../../screens/common/goals/ClientGoalsScreen';
+import GoalReachedScreen from '../../screens/common/goals/GoalReachedScreen';
+
+export default {
+    client: {
+        BestBadges: BestBadgesScreen,
+        GoalReached: { component: GoalReachedScreen, options: { presentation: 'transparentModal' } },
+    },
+    coach: { ClientGoals: ClientGoalsScreen },
+};

@@ -9,6 +9,10 @@ import { useWriter } from './writes';
 
 const resource = 'measurements';
 
+const WEEK_MS = 7 * 86_400_000;
+
+const mayHaveOlder = (recent, site) => recent.items.length >= recentCountOf(site);
+
 const useOnlySite = site =>
     useCallback(readings => readings.filter(reading => reading.site === site), [site]);
 
@@ -40,7 +44,7 @@ const useSiteHistory = (clientId, site, arrange) => {
     return {
         ...(hasWhole ? whole : recent),
         items,
-        isPartial: Boolean(whole.error) && recent.items.length >= recentCountOf(site),
+        isPartial: Boolean(whole.error) && mayHaveOlder(recent, site),
         refetch: () => Promise.all([recent.refetch(), whole.refetch()]),
     };
 };
@@ -50,6 +54,17 @@ export const useDailyReadings = (clientId, site) => useSiteHistory(clientId, sit
 
 /** A site's whole history, each source's newest reading of each day, newest first. */
 export const useListedReadings = (clientId, site) => useSiteHistory(clientId, site, newestPerSource);
+
+/** Keeps a copy of a history that has outgrown the snapshot, renewed well before a gap can open between them. */
+export const useKeepOlderReadings = (clientId, site) => {
+    const recent = useSnapshot({ clientId, resource, select: useOnlySite(site) });
+    useWholeList({
+        clientId,
+        resource,
+        params: { site },
+        enabled: ({ state }) => mayHaveOlder(recent, site) && Date.now() - state.dataUpdatedAt > WEEK_MS,
+    });
+};
 
 /** Each action resolves to the way to undo it. */
 export const useReadingActions = clientId => {

@@ -7,6 +7,7 @@ import { deleteRecord, listRecords, saveRecord } from '../../db/clientRecords.js
 import { measurements } from '../../db/schema/measurements.js';
 import { noFutureDate, onlyClient } from '../../http/guards.js';
 import { clientParams, datedQuery, noContent, pageOf, recordParams } from '../../http/shapes.js';
+import { settleGoalsReachedBy } from '../../services/goals.js';
 
 const measurementRoutes = async app => {
     const latestOf = name =>
@@ -45,9 +46,15 @@ const measurementRoutes = async app => {
             schema: { params: recordParams, body: measurementInput, response: { 200: measurementRecord } },
             preHandler: [onlyClient, noFutureDate],
         },
-        async ({ client, params, body }) => {
+        async ({ client, params, body, today }) => {
             const reading = { ...body, id: params.id, clientId: client.id };
-            return saveRecord(app.db, measurements, reading, { recordedAt: app.now().toISOString() });
+            const saved = await saveRecord(app.db, measurements, reading, {
+                recordedAt: app.now().toISOString(),
+            });
+            if (saved.date < today) {
+                await settleGoalsReachedBy(app, saved, today);
+            }
+            return saved;
         },
     );
 
