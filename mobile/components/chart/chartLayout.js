@@ -1,10 +1,10 @@
 import { daysBetween } from '@damson/domain/dates';
-import { formatNumber } from '@damson/domain/numbers';
+import { clamp, formatNumber } from '@damson/domain/numbers';
 import { scaleLinear, scaleUtc } from 'd3-scale';
 
 const DIGIT_WIDTH = 7.6;
 const LINE_HEIGHT = 17;
-const DATE_WIDTH = 52;
+const DATE_WIDTH = 48;
 const EDGE = 8;
 
 // A goal further off than this many times the spread of the data would flatten the line.
@@ -17,7 +17,7 @@ const valueAxis = (values, goal) => {
     const reach = GOAL_REACH * Math.max(high - low, high * 0.025);
     const showsGoal = goal != null && goal >= low - reach && goal <= high + reach;
     const [min, max] = showsGoal ? [Math.min(low, goal), Math.max(high, goal)] : [low, high];
-    const margin = min === max ? 1 : (max - min) * 0.08;
+    const margin = min === max ? 1 : Math.max((max - min) * 0.08, 0.2);
     return { domain: [Math.max(0, min - margin), max + margin], showsGoal };
 };
 
@@ -28,22 +28,27 @@ const dateStyle = (day, days) => {
     return day.endsWith('-01-01') && daysBetween(days[0], days.at(-1)) > 200 ? 'year' : 'month';
 };
 
-/** At most `room` round dates, or the two ends where there are too few of those. */
-const dateTicks = (first, last, room) => {
-    const round = scaleUtc()
-        .domain([timeOf(first), timeOf(last)])
-        .ticks(room)
+/** As many round dates as fit side by side, or else the two ends, or else the last. */
+const dateTicks = (x, ends, { width, dateWidth }) => {
+    const placed = (date, style) => ({
+        date,
+        style,
+        left: clamp(x(Date.parse(date)) - dateWidth / 2, 0, width + EDGE - dateWidth),
+    });
+    const days = scaleUtc()
+        .domain(x.domain())
+        .ticks(5)
         .map(tick => tick.toISOString())
         .filter(tick => tick.endsWith('T00:00:00.000Z'))
         .map(tick => tick.slice(0, 10));
 
-    if (round.length < 2) {
-        return [...new Set([first.date, last.date])].map(date => ({ date, style: 'short' }));
-    }
-    const every = Math.ceil(round.length / room);
-    return round
-        .filter((_, index) => index % every === 0)
-        .map(date => ({ date, style: dateStyle(date, round) }));
+    const fits = ticks =>
+        ticks.length > 1 && ticks.slice(1).every((tick, index) => tick.left - ticks[index].left >= dateWidth);
+
+    const round = days.map(day => placed(day, dateStyle(day, days)));
+    const thinned = [1, 2, 3, 4].map(every => round.filter((_, index) => index % every === 0));
+    const atEnds = ends.map(day => placed(day, 'short'));
+    return [...thinned, atEnds].find(fits) ?? atEnds.slice(1);
 };
 
 /** Where everything goes in a chart of `width` and `height`, with her text at `scale`. */
@@ -64,6 +69,9 @@ export const layOutChart = ({ points, trend = [], goal, width, height, scale }) 
     // A lone point needs time on both sides to stand in the middle.
     const [first, last] = [points[0], points.at(-1)];
     const slack = first.date === last.date ? 1 : 0;
+    const x = scaleLinear()
+        .domain([timeOf(first) - slack, timeOf(last) + slack])
+        .range([inset.left, width - inset.right]);
 
     return {
         width,
@@ -74,10 +82,8 @@ export const layOutChart = ({ points, trend = [], goal, width, height, scale }) 
         dateWidth,
         showsGoal,
         valueTicks,
-        dateTicks: dateTicks(first, last, Math.max(2, Math.floor((width - gutter) / (dateWidth + EDGE)))),
-        x: scaleLinear()
-            .domain([timeOf(first) - slack, timeOf(last) + slack])
-            .range([inset.left, width - inset.right]),
+        dateTicks: dateTicks(x, [first.date, last.date], { width, dateWidth }),
+        x,
         y: scaleLinear()
             .domain(domain)
             .range([height - inset.bottom, inset.top]),
