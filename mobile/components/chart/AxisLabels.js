@@ -7,7 +7,6 @@ import { formatDate } from '../../src/i18n/dates';
 import Icon from '../Icon';
 import { Inline } from '../layout';
 import Text from '../Text';
-import { timeOf } from './chartLayout';
 
 /** On its line, at the end that the readings leave clear. A goal beyond the axis is pointed at from the edge. */
 const GoalLabel = ({ goal, amount, points, layout: { y, gutter, lineHeight, showsGoal } }) => {
@@ -30,12 +29,7 @@ const GoalLabel = ({ goal, amount, points, layout: { y, gutter, lineHeight, show
 
 // Typeset rather than drawn, so that they follow her text size.
 const AxisLabels = ({ points, goal, goalAmount, layout }) => {
-    const { x, y, width, height, lineHeight, dateWidth, valueTicks, dateTicks } = layout;
-    const beneath = tick => ({
-        top: height - lineHeight,
-        left: clamp(x(timeOf(tick)) - dateWidth / 2, 0, width - dateWidth * 0.9),
-        width: dateWidth,
-    });
+    const { y, lineHeight, dateWidth, valueTicks, dateTicks } = layout;
 
     return (
         <>
@@ -55,7 +49,7 @@ const AxisLabels = ({ points, goal, goalAmount, layout }) => {
                     variant="caption"
                     tone="soft"
                     align="center"
-                    style={[styles.placed, beneath(tick)]}
+                    style={[styles.date, { left: tick.left, width: dateWidth }]}
                 >
                     {formatDate(tick.date, tick.style)}
                 </Text>
@@ -67,6 +61,9 @@ const AxisLabels = ({ points, goal, goalAmount, layout }) => {
     );
 };
 
-const styles = StyleSheet.create({ placed: { position: 'absolute' } });
+const styles = StyleSheet.create({
+    placed: { position: 'absolute' },
+    date: { position: 'absolute', bottom: 0 },
+});
 
 export default memo(AxisLabels);
