@@ -1,3 +1,71 @@
-const TodayWorkouts = () => null;
+import { agendaFor } from '@damson/domain/agenda';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import Button from '../../../components/Button';
+import Loadable from '../../../components/Loadable';
+import { useMe } from '../../../src/context/MeContext';
+import { useOpenWorkout } from '../../../src/queries/openWorkout';
+import { useSchedule } from '../../../src/queries/schedule';
+import { WorkoutMenuHost } from '../../common/schedule/WorkoutMenuButton';
+import WorkoutRows from '../../common/schedule/WorkoutRows';
+import LogActivitySheet from '../training/LogActivitySheet';
+import DoneToday from './workouts/DoneToday';
+import DueCard from './workouts/DueCard';
+import MissedCard from './workouts/MissedCard';
+import PlanStanding from './workouts/PlanStanding';
+
+const Cards = ({ schedule: { today, plans, plan, nextPlan, workouts } }) => {
+    const { workout: open } = useOpenWorkout();
+    const isNotOpen = ({ id }) => id !== open?.scheduledWorkoutId;
+    const { due, settled, missed, next, isRestDay } = agendaFor(workouts, today);
+
+    return (
+        <>
+            {due.filter(isNotOpen).map(workout => (
+                <DueCard
+                    key={workout.id}
+                    workout={workout}
+                    weeks={plans.find(({ id }) => id === workout.assignmentId)?.weeks}
+                    today={today}
+                />
+            ))}
+            <DoneToday today={today} />
+            <WorkoutRows workouts={settled.filter(isNotOpen)} today={today} />
+            {due.length === 0 && !open ? (
+                <PlanStanding
+                    plan={plan}
+                    nextPlan={nextPlan}
+                    next={next}
+                    isRestDay={isRestDay}
+                    today={today}
+                />
+            ) : null}
+            {missed.filter(isNotOpen).map(workout => (
+                <MissedCard key={workout.id} workout={workout} />
+            ))}
+        </>
+    );
+};
+
+const TodayWorkouts = () => {
+    const { t } = useTranslation();
+    const schedule = useSchedule(useMe().id);
+    const [isLogging, setIsLogging] = useState(false);
+
+    return (
+        <WorkoutMenuHost>
+            <Loadable of={schedule.queries}>
+                <Cards schedule={schedule} />
+            </Loadable>
+            <Button
+                variant="tinted"
+                icon="add"
+                label={t('schedule.logActivity')}
+                onPress={() => setIsLogging(true)}
+            />
+            {isLogging ? <LogActivitySheet onClose={() => setIsLogging(false)} /> : null}
+        </WorkoutMenuHost>
+    );
+};
 
 export default TodayWorkouts;

@@ -1,5 +1,6 @@
 import { mondayOf } from '@damson/domain/dates';
 import { isStarted, reminderTimeOf } from '@damson/domain/schedule';
+import { minutesOf } from '@damson/domain/workoutLogs';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -11,7 +12,7 @@ import { useServices } from '../../../src/context/ServicesContext';
 import { nameDay } from '../../../src/i18n/dates';
 import { themedStyles } from '../../../src/theme';
 import { lookOf } from './stateLooks';
-import { formatTime, joinDetails, minutesOf } from './wording';
+import { formatTime, joinDetails } from './wording';
 import WorkoutMenuButton from './WorkoutMenuButton';
 
 const destinationOf = (workout, isHers) => {

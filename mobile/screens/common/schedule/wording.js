@@ -5,9 +5,6 @@ import { formatDate } from '../../../src/i18n/dates';
 
 export const joinDetails = (...parts) => parts.filter(Boolean).join(' · ');
 
-export const minutesOf = ({ startedAt, endedAt }) =>
-    Math.max(1, Math.round(moment(endedAt).diff(startedAt, 'minutes', true)));
-
 export const formatTime = time => formatDate(moment(time, 'HH:mm'), 'time');
 
 /** '5 exercises · about 35 min' */

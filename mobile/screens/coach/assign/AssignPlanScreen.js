@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+import EmptyState from '../../../components/EmptyState';
+import Loadable from '../../../components/Loadable';
+import { ScrollBody } from '../../../components/screen/bodies';
+import Screen from '../../../components/screen/Screen';
+import { usePlans } from '../../../src/queries/plans';
+import { useRoster } from '../../../src/queries/roster';
+import AssignForm from './AssignForm';
+
+const AssignPlanScreen = ({ navigation, route }) => {
+    const { t } = useTranslation();
+    const roster = useRoster();
+    const library = usePlans();
+    const clients = roster.data ?? [];
+    const plans = library.data?.filter(plan => plan.workouts.length > 0) ?? [];
+
+    if (plans.length > 0 && clients.length > 0) {
+        return <AssignForm plans={plans} clients={clients} {...route.params} />;
+    }
+
+    const [lacking, icon, screen] =
+        plans.length === 0
+            ? ['noPlans', 'barbell-outline', 'Library']
+            : ['noClients', 'people-outline', 'Clients'];
+    const { action: label, ...words } = t(`coaching.assign.${lacking}`, { returnObjects: true });
+
+    return (
+        <Screen title={t('coaching.assign.title')}>
+            <ScrollBody>
+                <Loadable of={[roster, library]}>
+                    <EmptyState
+                        icon={icon}
+                        action={{ label, onPress: () => navigation.popTo('Tabs', { screen }) }}
+                        {...words}
+                    />
+                </Loadable>
+            </ScrollBody>
+        </Screen>
+    );
+};
+
+export default AssignPlanScreen;

@@ -1,0 +1,109 @@
+import { sortBy } from '@damson/domain/lists';
+import { matchesSearch } from '@damson/domain/text';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native-actions-sheet';
+import Button from '../../../components/Button';
+import SearchField from '../../../components/form/SearchField';
+import Icon from '../../../components/Icon';
+import { Inline } from '../../../components/layout';
+import Row from '../../../components/Row';
+import { PinnedHeader } from '../../../components/screen/bodies';
+import Sheet from '../../../components/Sheet';
+import { formatDate } from '../../../src/i18n/dates';
+import { themedStyles } from '../../../src/theme';
+import { nameOf } from '../clients/wording';
+
+const ClientOption = ({ client, isChosen, onPress }) => {
+    const { t } = useTranslation();
+    const { plan } = client;
+    return (
+        <Row
+            role="checkbox"
+            aria-checked={isChosen}
+            title={nameOf(client)}
+            detail={
+                plan
+                    ? t(`coaching.assign.on.${plan.status}`, {
+                          title: plan.title,
+                          date: formatDate(plan.endDate),
+                      })
+                    : t('coaching.reason.no_plan')
+            }
+            leading={
+                <Icon
+                    name={isChosen ? 'checkbox' : 'square-outline'}
+                    size={28}
+                    tone={isChosen ? 'primary' : 'outline'}
+                />
+            }
+            chevron={false}
+            onPress={onPress}
+        />
+    );
+};
+
+/** `value` is the ids of those chosen. Clients without a plan come first. */
+const ClientPickerSheet = ({ clients, value, onChange, onClose }) => {
+    const styles = useStyles();
+    const { t } = useTranslation();
+    const sheet = useRef(null);
+    const [search, setSearch] = useState('');
+
+    const found = sortBy(
+        clients.filter(client => matchesSearch(nameOf(client), search)),
+        client => client.plan !== null,
+        client => nameOf(client).toLowerCase(),
+    );
+    const foundIds = found.map(({ id }) => id);
+    const areChosen = ids => ids.length > 0 && ids.every(id => value.includes(id));
+    const toggle = ids =>
+        onChange([...value.filter(id => !ids.includes(id)), ...(areChosen(ids) ? [] : ids)]);
+
+    const footer = (
+        <Inline wrap>
+            <Button
+                grow
+                variant="tinted"
+                label={t(areChosen(foundIds) ? 'coaching.assign.chooseNone' : 'coaching.assign.chooseAll')}
+                onPress={() => toggle(foundIds)}
+            />
+            <Button grow label={t('common.done')} onPress={() => sheet.current.close()} />
+        </Inline>
+    );
+
+    return (
+        <Sheet
+            ref={sheet}
+            scrolls={false}
+            title={t('coaching.assign.clients')}
+            footer={footer}
+            onClose={onClose}
+        >
+            <PinnedHeader>
+                <SearchField label={t('coaching.list.search')} value={search} onChange={setSearch} />
+            </PinnedHeader>
+            <FlatList
+                data={found}
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles.list}
+                ListEmptyComponent={
+                    <Row title={t('coaching.list.noMatch')} detail={t('coaching.list.noMatchDetail')} />
+                }
+                renderItem={({ item }) => (
+                    <ClientOption
+                        client={item}
+                        isChosen={value.includes(item.id)}
+                        onPress={() => toggle([item.id])}
+                    />
+                )}
+            />
+        </Sheet>
+    );
+};
+
+const useStyles = themedStyles(({ size, space }) => ({
+    list: { width: '100%', maxWidth: size.content, alignSelf: 'center', paddingHorizontal: space.lg },
+}));
+
+export default ClientPickerSheet;

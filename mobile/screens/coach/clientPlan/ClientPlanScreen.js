@@ -1,0 +1,54 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import Button from '../../../components/Button';
+import Screen from '../../../components/screen/Screen';
+import { useClient } from '../../../src/queries/roster';
+import { useSchedule } from '../../../src/queries/schedule';
+import NextPlanRow from '../../common/schedule/NextPlanRow';
+import PlanCalendar from '../../common/schedule/PlanCalendar';
+import WithoutPlan from '../../common/schedule/WithoutPlan';
+import { firstNameOf } from '../clients/wording';
+import PlanMenu from './PlanMenu';
+import ResumePlan from './ResumePlan';
+
+const ClientPlanScreen = ({ navigation, route }) => {
+    const { t } = useTranslation();
+    const { clientId, showsNext } = route.params;
+    const name = firstNameOf(useClient(clientId));
+    const { today, plan: current, nextPlan, queries } = useSchedule(clientId);
+    const [isManaging, setIsManaging] = useState(false);
+
+    const plan = (showsNext && nextPlan) || current;
+    const assign = () => navigation.navigate('AssignPlan', { clientId });
+    const manage = (
+        <Button variant="plain" label={t('coaching.plan.manage')} onPress={() => setIsManaging(true)} />
+    );
+
+    return (
+        <Screen title={t('coaching.plan.title', { name })} action={plan ? manage : null}>
+            {plan ? (
+                <PlanCalendar key={plan.id} plan={plan} today={today}>
+                    {plan.status === 'paused' ? <ResumePlan plan={plan} today={today} /> : null}
+                    {nextPlan && nextPlan !== plan ? (
+                        <NextPlanRow
+                            plan={nextPlan}
+                            onPress={() => navigation.push('ClientPlan', { clientId, showsNext: true })}
+                        />
+                    ) : null}
+                </PlanCalendar>
+            ) : (
+                <WithoutPlan
+                    clientId={clientId}
+                    queries={queries}
+                    message={t('coaching.client.no_plan.detail')}
+                    action={{ label: t('coaching.assign.title'), onPress: assign }}
+                />
+            )}
+            {isManaging && plan ? (
+                <PlanMenu plan={plan} onAssign={assign} onClose={() => setIsManaging(false)} />
+            ) : null}
+        </Screen>
+    );
+};
+
+export default ClientPlanScreen;

@@ -1,0 +1,119 @@
+import { repeatsOf } from '@damson/domain/schedule';
+import { tailoringInput } from '@damson/domain/schemas/schedule';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Button from '../../../components/Button';
+import EmptyState from '../../../components/EmptyState';
+import FormField from '../../../components/form/FormField';
+import SegmentsField from '../../../components/form/SegmentsField';
+import Loadable from '../../../components/Loadable';
+import Notice from '../../../components/Notice';
+import { ScrollBody } from '../../../components/screen/bodies';
+import Screen from '../../../components/screen/Screen';
+import Text from '../../../components/Text';
+import { showDone } from '../../../src/banners';
+import useLeaveGuard from '../../../src/hooks/useLeaveGuard';
+import useSchemaForm from '../../../src/hooks/useSchemaForm';
+import { nameDay } from '../../../src/i18n/dates';
+import { useClient } from '../../../src/queries/roster';
+import { useSchedule, useWorkoutActions } from '../../../src/queries/schedule';
+import { describeSize, joinDetails } from '../../common/schedule/wording';
+import { firstNameOf } from '../clients/wording';
+import WorkoutItemsEditor from '../library/WorkoutItemsEditor';
+
+const ItemsField = ({ value, error, onChange }) => (
+    <WorkoutItemsEditor items={value} error={error} onChange={onChange} />
+);
+
+const TailoringForm = ({ workout, repeatCount, today }) => {
+    const { t } = useTranslation();
+    const client = useClient(workout.clientId);
+    const name = firstNameOf(client);
+    const { tailor } = useWorkoutActions(workout.clientId);
+
+    const form = useSchemaForm({
+        schema: tailoringInput,
+        defaultValues: { items: workout.items, fromNowOn: false },
+        onSubmit: async values => {
+            await tailor(workout, values);
+            leave();
+            showDone(t('coaching.tailor.saved', { name }));
+        },
+    });
+    const leave = useLeaveGuard(form.isDirty);
+    const { items, fromNowOn } = form.watch();
+
+    const footer = (
+        <>
+            <Notice message={form.problem} />
+            <Button
+                label={t('common.save')}
+                disabled={!form.isDirty}
+                busy={form.isSubmitting}
+                onPress={form.submit}
+            />
+        </>
+    );
+
+    return (
+        <Screen title={t('coaching.tailor.title', { name })} footer={footer}>
+            <ScrollBody>
+                <View>
+                    <Text role="heading" variant="title">
+                        {workout.title}
+                    </Text>
+                    <Text tone="soft">
+                        {joinDetails(nameDay(workout.date, today), describeSize({ items }))}
+                    </Text>
+                </View>
+                <Notice tone="accent" icon="medkit-outline" message={client?.healthNote} />
+                {repeatCount > 0 ? (
+                    <FormField
+                        form={form}
+                        name="fromNowOn"
+                        as={SegmentsField}
+                        label={t('coaching.tailor.scope')}
+                        hint={t(fromNowOn ? 'coaching.tailor.onwardsDetail' : 'coaching.tailor.onceDetail', {
+                            count: repeatCount,
+                            title: workout.title,
+                        })}
+                        options={[
+                            { value: false, label: t('coaching.tailor.once') },
+                            { value: true, label: t('coaching.tailor.onwards') },
+                        ]}
+                    />
+                ) : null}
+                <FormField form={form} name="items" as={ItemsField} />
+            </ScrollBody>
+        </Screen>
+    );
+};
+
+const TailorWorkoutScreen = ({ route }) => {
+    const { t } = useTranslation();
+    const { clientId, workoutId } = route.params;
+    const { workouts, today, queries } = useSchedule(clientId);
+    const workout = workouts.find(({ id }) => id === workoutId);
+
+    return workout ? (
+        <TailoringForm
+            workout={workout}
+            repeatCount={repeatsOf(workout, workouts, today).length}
+            today={today}
+        />
+    ) : (
+        <Screen>
+            <ScrollBody>
+                <Loadable of={queries}>
+                    <EmptyState
+                        icon="calendar-outline"
+                        title={t('coaching.tailor.gone')}
+                        message={t('coaching.tailor.goneDetail')}
+                    />
+                </Loadable>
+            </ScrollBody>
+        </Screen>
+    );
+};
+
+export default TailorWorkoutScreen;
