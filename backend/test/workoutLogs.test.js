@@ -68,7 +68,7 @@ test('a morning in Auckland is saved on her day, and stays there when she correc
 
     await client.patch('/me', { timeZone: 'America/Los_Angeles' });
     expect((await saveLog(client, { ...body, note: 'Jet lag' }, id)).date).toBe(date);
-    expect((await saveLog(client, { ...body, date })).date).toBe(date);
+    expect((await saveLog(client, { ...body, date }, id)).date).toBe(date);
 });
 
 test('a log is kept when its workout was removed and its coach replaced while she was offline', async () => {

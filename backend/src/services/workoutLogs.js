@@ -57,9 +57,15 @@ const reopenUnlessLogged = (tx, { clientId, scheduledWorkoutId: id }) =>
             ),
         );
 
-const refuseFuture = (app, { timeZone }, log) => {
+/** What is already stored passes, since her today goes back when she flies west. */
+const refuseFuture = (app, { timeZone }, log, before) => {
     const today = dayIn(timeZone, app.now());
-    const field = ['startedAt', 'endedAt'].find(name => dayIn(timeZone, log[name]) > today);
+    const days = {
+        startedAt: dayIn(timeZone, log.startedAt),
+        endedAt: dayIn(timeZone, log.endedAt),
+        date: log.date,
+    };
+    const field = Object.keys(days).find(name => days[name] > today && log[name] !== before?.[name]);
     if (field) {
         throw invalid({ [field]: notInFuture() });
     }
@@ -69,11 +75,10 @@ const refuseFuture = (app, { timeZone }, log) => {
  * Creates or corrects a log, with its workout's state and her bests and badges. `log` is a parsed
  * `workoutLogInput` with its `id`, and with `provider` and `externalId` when it was imported.
  */
-export const saveWorkoutLog = async (app, client, log) => {
-    refuseFuture(app, client, log);
-
-    return withScheduleOf(app.db, client.id, async tx => {
+export const saveWorkoutLog = (app, client, log) =>
+    withScheduleOf(app.db, client.id, async tx => {
         const before = await findLog(tx, client.id, log.id);
+        refuseFuture(app, client, log, before);
         const checked = before ? exerciseIdsOf(before) : [];
         await requireHerExercises(
             tx,
@@ -106,7 +111,6 @@ export const saveWorkoutLog = async (app, client, log) => {
         await followLog(tx, client.id, { before, after });
         return after;
     });
-};
 
 export const deleteWorkoutLog = (app, clientId, id) =>
     withScheduleOf(app.db, clientId, async tx => {
