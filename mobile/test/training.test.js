@@ -88,7 +88,7 @@ test('a workout killed after 4 of 9 sets resumes next day, and is saved on its o
     const { api, services, restart } = await open();
     await press('Start workout', 'Try 32.5 kg × 10', 'Log set 1', 'Log set 2', 'Log set 3', 'Log set 1');
     expect(services.keepAwake.activate).toHaveBeenCalled();
-    expect(screen.getByText('kg per dumbbell')).toBeOnTheScreen();
+    expect(screen.getByText('Weight per dumbbell')).toBeOnTheScreen();
 
     sleepFor(86_400);
     await restart();

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { instantAt, toDayNumber } from '@damson/domain/dates';
-import { nearestLoad } from '@damson/domain/loads';
+import { stepLoad } from '@damson/domain/loads';
 import { addSeconds, numberSets } from '@damson/domain/workoutLogs';
 
 // `logs` says what is special about a log, counting back from her latest, and `missed` counts likewise.
@@ -33,11 +33,13 @@ const STORIES = {
     carol: { time: '16:00', logs: { 0: { effort: 3 } } },
 };
 
-const setsOf = (item, { exercise, units, extraReps = 0 }) => {
+const setsOf = (item, { exercise, units, back, extraReps = 0 }) => {
+    // She began well under the plan's loads, and has worked up to them.
+    const share = Math.max(0.5, 0.98 - back * 0.025);
     const isLoaded = item.suggestedKg && exercise.loadKind !== 'bodyweight';
     return Array.from({ length: item.sets }, () => ({
         exerciseId: exercise.id,
-        weightKg: isLoaded ? nearestLoad(item.suggestedKg, units) : null,
+        weightKg: isLoaded ? stepLoad(item.suggestedKg * share, 1, units) : null,
         reps: item.reps && item.reps + extraReps,
         seconds: item.seconds,
     }));
@@ -75,7 +77,7 @@ export default async ({ coach, clients, timeZone, daysAgo }) => {
                 const exercise = exercises.get(item.swappedForId ?? item.exerciseId);
                 return {
                     itemNo: index + 1,
-                    sets: setsOf(item, { exercise, units: client.units, extraReps }),
+                    sets: setsOf(item, { exercise, units: client.units, back, extraReps }),
                 };
             });
             await save(instantAt(timeZone, date, time), 31 + ((toDayNumber(date) * 5) % 12), {

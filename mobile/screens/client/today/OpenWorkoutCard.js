@@ -11,9 +11,11 @@ import { useMe } from '../../../src/context/MeContext';
 import useToday from '../../../src/hooks/useToday';
 import { timeSince } from '../../../src/i18n/dates';
 import { useOpenWorkout } from '../../../src/queries/openWorkout';
+import { themedStyles } from '../../../src/theme';
 import useEndWorkout from '../training/useEndWorkout';
 
 const OpenWorkoutCard = () => {
+    const styles = useStyles();
     const { t } = useTranslation();
     const navigation = useNavigation();
     const today = useToday(useMe().id);
@@ -27,7 +29,7 @@ const OpenWorkoutCard = () => {
     const progress = t('training.setsLogged', { done, count: total });
 
     return (
-        <Card variant="tinted">
+        <Card style={styles.card}>
             <Column gap="xs">
                 <Text variant="label" tone="primary">
                     {workout.date < today
@@ -61,5 +63,9 @@ const OpenWorkoutCard = () => {
         </Card>
     );
 };
+
+const useStyles = themedStyles(({ colors, space }) => ({
+    card: { borderWidth: 2, borderColor: colors.primary, paddingBottom: space.sm },
+}));
 
 export default OpenWorkoutCard;

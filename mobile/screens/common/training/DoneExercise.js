@@ -33,7 +33,7 @@ const DoneExercise = ({ group, exercises, bestSets, onOpen, onEdit, onAdd }) => 
     const lines = [
         item?.swappedForId && t('training.insteadOf', { name: nameOf(item.exerciseId) }),
         item && t('training.log.planned', { target: describeTarget({ ...item, restSec: 0 }) }),
-        exercise?.loadKind === 'per_dumbbell' && sets.length > 0 && t('training.log.weightPerDumbbell'),
+        exercise?.loadKind === 'per_dumbbell' && sets.length > 0 && t('training.set.perDumbbell'),
     ];
 
     return (

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import FieldFrame from '../../../components/form/FieldFrame';
 import FormField from '../../../components/form/FormField';
 import Stepper from '../../../components/form/Stepper';
 import { Inline } from '../../../components/layout';
@@ -20,15 +21,17 @@ const SetSteppers = ({ form }) => {
     });
 
     return (
-        <Inline wrap gap="md" align="flex-start">
-            {form.isLoaded ? (
-                <FormField
-                    {...field('weightKg')}
-                    unit={form.isPerDumbbell ? t('training.set.perDumbbell', { unit }) : unit}
-                />
-            ) : null}
-            <FormField {...field(amount)} whole unit={t(`training.set.unit.${amount}`)} />
-        </Inline>
+        <FieldFrame hint={form.isPerDumbbell ? t('training.set.perDumbbell') : null}>
+            <Inline wrap gap="md" align="flex-start">
+                {form.isLoaded ? (
+                    <FormField
+                        {...field('weightKg')}
+                        unit={form.isPerDumbbell ? t('training.set.each', { unit }) : unit}
+                    />
+                ) : null}
+                <FormField {...field(amount)} whole unit={t(`training.set.unit.${amount}`)} />
+            </Inline>
+        </FieldFrame>
     );
 };
 

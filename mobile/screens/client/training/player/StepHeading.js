@@ -16,11 +16,13 @@ import { Column, Inline } from '../../../../components/layout';
 import MenuSheet from '../../../../components/MenuSheet';
 import Text from '../../../../components/Text';
 import { describeTarget } from '../../../../src/i18n/targets';
+import { useTheme } from '../../../../src/theme';
 import { nameExercise } from '../../../common/training/wording';
 
 /** The exercise's name and target, and the menu of what she can change about it. */
 const StepHeading = ({ step, exercise, exercises, change, onOpenList }) => {
     const { t } = useTranslation();
+    const { isCramped } = useTheme();
     const [isMenuOpen, setIsMenuOpen] = useState(false);
     const name = nameExercise(exercise);
     const easier = exercises.get(exercise?.easierId);
@@ -51,7 +53,7 @@ const StepHeading = ({ step, exercise, exercises, change, onOpenList }) => {
         <>
             <Inline align="flex-start">
                 <Column grow gap="xs">
-                    <Text role="heading" variant="title">
+                    <Text role="heading" variant={isCramped ? 'section' : 'title'}>
                         {name}
                     </Text>
                     <Text tone="soft">{describeTarget({ ...step.item, ...targetOf(step, exercise) })}</Text>
