@@ -91,6 +91,16 @@ describe('replacing', () => {
         expect(await calendarOf(client)).toEqual(['01-11 scheduled', '01-14 scheduled', '01-19 scheduled']);
     });
 
+    test('leaves nothing of the old plan to be missed once the new one is paused', async () => {
+        const { coach, client, workouts } = await onPlan();
+        const next = await assign(coach, client, await newPlan(coach, { weeks: 1 }), '2027-01-18');
+        await client.patch(`${client.path}/scheduled-workouts/${workouts[0].id}`, { date: '2027-01-21' });
+
+        server.setClock('2027-01-18T12:00:00Z');
+        await coach.patch(`${client.path}/assignments/${next.id}`, { status: 'paused' });
+        expect(await calendarOf(client)).toEqual(['01-18 scheduled']);
+    });
+
     test('a paused plan turns none of its held workouts into missed ones', async () => {
         const { coach, client, path } = await onPlan();
         await coach.patch(path, { status: 'paused' });

@@ -18,6 +18,9 @@ export const statusOn = ({ status, endDate }, today) =>
 export const lastDayOf = (assignment, workouts = []) =>
     latest([dateOfSlot(assignment, { week: assignment.weeks, dayOfWeek: 7 }), ...datesOf(workouts)]);
 
+/** Whether her coach ended or replaced it before its last week was over. */
+export const wasCutShort = assignment => assignment.endDate < lastDayOf(assignment);
+
 /** Moves what was on hold by the fewest whole weeks that leave nothing to do in the past. */
 export const resume = ({ pausedOn, pauses }, workouts, today) => {
     const held = workouts.filter(workout => isOnHold({ ...workout, pausedOn }));

@@ -1,7 +1,7 @@
 import { lastDayOf, statusOn } from '@damson/domain/assignments';
 import { addDays } from '@damson/domain/dates';
 import { stateOn } from '@damson/domain/schedule';
-import { and, desc, eq, getTableColumns, inArray, ne, or, sql } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, gte, inArray, ne, or, sql } from 'drizzle-orm';
 import { listRecords } from './clientRecords.js';
 import { users } from './schema/accounts.js';
 import { assignments, scheduledWorkouts } from './schema/schedule.js';
@@ -35,8 +35,8 @@ const workoutsWithPause = db =>
         .innerJoin(assignments, eq(assignments.id, scheduledWorkouts.assignmentId))
         .as('workouts');
 
-/** The ids of her live plan, her last one, and any other that ended in the last two weeks. */
-const recentAssignmentIds = (db, clientId, today) => {
+/** Matches her live plan, her last one, and any other with a workout since two weeks ago. */
+const isRecentAssignment = (db, idColumn, clientId, today) => {
     const hers = eq(assignments.clientId, clientId);
     const lastEnd = db
         .select({ endDate: assignments.endDate })
@@ -44,11 +44,30 @@ const recentAssignmentIds = (db, clientId, today) => {
         .where(hers)
         .orderBy(desc(assignments.endDate))
         .limit(1);
-    const endedLately = sql`${assignments.endDate} >= least(${addDays(today, -RECENT_DAYS)}::date, ${lastEnd})`;
-    return db
+    const inUse = db
+        .select({ id: scheduledWorkouts.assignmentId })
+        .from(scheduledWorkouts)
+        .where(
+            and(
+                eq(scheduledWorkouts.clientId, clientId),
+                gte(scheduledWorkouts.date, addDays(today, -RECENT_DAYS)),
+            ),
+        );
+    const ids = db
         .select({ id: assignments.id })
         .from(assignments)
-        .where(and(hers, or(ne(assignments.status, 'done'), endedLately)));
+        .where(
+            and(
+                hers,
+                or(
+                    ne(assignments.status, 'done'),
+                    eq(assignments.endDate, lastEnd),
+                    inArray(assignments.id, inUse),
+                ),
+            ),
+        );
+    // As an array it is worked out first, so that the index is used however long her history is.
+    return sql`${idColumn} = any(array${ids})`;
 };
 
 const logsOf = (db, clientId, workouts) => {
@@ -69,7 +88,7 @@ export const listAssignments = async (db, { client, today }, { id, recent, ...qu
     const counted = countedAssignments(db);
     const where = and(
         id && eq(counted.id, id),
-        recent && inArray(counted.id, recentAssignmentIds(db, client.id, today)),
+        recent && isRecentAssignment(db, counted.id, client.id, today),
     );
     const page = await listRecords(
         db,
@@ -85,7 +104,7 @@ export const listWorkouts = async (db, { client, today }, { id, recent, ...query
     const workouts = workoutsWithPause(db);
     const where = and(
         id && eq(workouts.id, id),
-        recent && inArray(workouts.assignmentId, recentAssignmentIds(db, client.id, today)),
+        recent && isRecentAssignment(db, workouts.assignmentId, client.id, today),
     );
     const page = await listRecords(db, workouts, client.id, { ...EVERYTHING, ...query }, { where });
     const logs = new Map((await logsOf(db, client.id, page.items)).map(log => [log.scheduledWorkoutId, log]));

@@ -1,7 +1,7 @@
 import { followPlan, lastDayOf, resume, statusOn } from '@damson/domain/assignments';
-import { addDays, dayIn } from '@damson/domain/dates';
+import { dayIn } from '@damson/domain/dates';
 import { placeWorkouts } from '@damson/domain/schedule';
-import { and, eq, gte, inArray, ne, or } from 'drizzle-orm';
+import { and, eq, gte, inArray, ne, or, sql } from 'drizzle-orm';
 import { lockWorkoutsOf, replaceWorkouts, saveWithLastDay, withScheduleOf } from '../db/schedule.js';
 import { users } from '../db/schema/accounts.js';
 import { plans } from '../db/schema/library.js';
@@ -33,32 +33,26 @@ const requireOwnPlan = async (tx, coachId, planId) => {
 
 /** Ends her plans, but for `exceptId`, before `day`. What she has started, and what lies earlier, stays. */
 const endPlansFrom = async (tx, clientId, day, exceptId) => {
-    const unfinished = await tx
-        .select()
-        .from(assignments)
+    const ending = and(eq(assignments.clientId, clientId), exceptId && ne(assignments.id, exceptId));
+    // What a pause was holding goes too, or it would turn into missed workouts.
+    const from = sql`coalesce(${assignments.pausedOn}, ${day})`;
+
+    const unstarted = tx
+        .select({ id: scheduledWorkouts.id })
+        .from(scheduledWorkouts)
+        .innerJoin(assignments, eq(assignments.id, scheduledWorkouts.assignmentId))
         .where(
             and(
-                eq(assignments.clientId, clientId),
-                or(ne(assignments.status, 'done'), gte(assignments.endDate, day)),
-                exceptId && ne(assignments.id, exceptId),
+                ending,
+                gte(scheduledWorkouts.date, from),
+                inArray(scheduledWorkouts.state, ['scheduled', 'skipped']),
             ),
         );
-
-    for (const assignment of unfinished) {
-        // What a pause was holding goes too, or it would turn into missed workouts.
-        const from = assignment.pausedOn ?? day;
-        await tx
-            .delete(scheduledWorkouts)
-            .where(
-                and(
-                    eq(scheduledWorkouts.assignmentId, assignment.id),
-                    gte(scheduledWorkouts.date, from),
-                    inArray(scheduledWorkouts.state, ['scheduled', 'skipped']),
-                ),
-            );
-        const endDate = assignment.endDate < from ? assignment.endDate : addDays(from, -1);
-        await update(tx, assignment, { status: 'done', pausedOn: null, endDate });
-    }
+    await tx.delete(scheduledWorkouts).where(inArray(scheduledWorkouts.id, unstarted));
+    await tx
+        .update(assignments)
+        .set({ status: 'done', pausedOn: null, endDate: sql`least(${assignments.endDate}, ${from} - 1)` })
+        .where(and(ending, or(ne(assignments.status, 'done'), gte(assignments.endDate, day))));
 };
 
 const assign = async (tx, { client, today }, { id, planId, startDate }) => {

@@ -68,7 +68,13 @@ export const useSchedule = clientId => {
     const plans = (hasWorkouts ? assignments.items : []).map(assignment => {
         const own = workouts.items.filter(workout => workout.assignmentId === assignment.id);
         const completedCount = own.filter(workout => workout.state === 'completed').length;
-        return { ...assignment, workouts: own, completedCount, totalCount: own.length };
+        // A workout that she moved out of an earlier plan shows among the days of this one.
+        const calendar = workouts.items.filter(
+            workout =>
+                workout.assignmentId === assignment.id ||
+                (assignment.status !== 'done' && workout.date >= assignment.startDate),
+        );
+        return { ...assignment, workouts: own, calendar, completedCount, totalCount: own.length };
     });
     const { current, next } = plansOn(plans, today);
 

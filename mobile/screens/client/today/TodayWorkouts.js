@@ -58,7 +58,7 @@ const TodayWorkouts = () => {
                 <Cards schedule={schedule} />
             </Loadable>
             <Button
-                variant="tinted"
+                variant="plain"
                 icon="add"
                 label={t('schedule.logActivity')}
                 onPress={() => setIsLogging(true)}

@@ -7,6 +7,9 @@ import { joinDetails } from '../../common/schedule/wording';
 import ReasonPill from '../clients/ReasonPill';
 import { describeActivity, nameOf } from '../clients/wording';
 
+// The other reasons each get a card of their own beneath.
+const WITHOUT_A_CARD = ['missed', 'quiet'];
+
 const ClientHeader = ({ client }) => {
     const { t } = useTranslation();
     const { isCramped } = useTheme();
@@ -24,9 +27,11 @@ const ClientHeader = ({ client }) => {
                     <Text variant="detail" tone="soft">
                         {about}
                     </Text>
-                    {client.reasons.map(reason => (
-                        <ReasonPill key={reason} client={client} reason={reason} />
-                    ))}
+                    {client.reasons
+                        .filter(reason => WITHOUT_A_CARD.includes(reason))
+                        .map(reason => (
+                            <ReasonPill key={reason} client={client} reason={reason} />
+                        ))}
                 </Inline>
             </Column>
         </Inline>

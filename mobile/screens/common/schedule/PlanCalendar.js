@@ -29,7 +29,7 @@ const PlanCalendar = ({ plan, today, children }) => {
     const { t } = useTranslation();
     const [chosenDay, setChosenDay] = useState(null);
 
-    const weeks = weeksOf(plan, plan.workouts);
+    const weeks = weeksOf(plan, plan.calendar);
     const day = chosenDay ?? plan.pausedOn ?? today;
     const index = Math.max(0, weeks.filter(({ from }) => from <= day).length - 1);
     const week = weeks[index];

@@ -1,3 +1,4 @@
+import { wasCutShort } from '@damson/domain/assignments';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Card from '../../../components/Card';
@@ -7,13 +8,18 @@ import ProgressBar from '../../../components/ProgressBar';
 import Text from '../../../components/Text';
 import { formatDate } from '../../../src/i18n/dates';
 
-const StatusPill = ({ plan: { status, startDate, endDate }, today }) => {
+const StatusPill = ({ plan, today }) => {
     const { t } = useTranslation();
+    const { status, startDate, endDate } = plan;
     if (status === 'paused') {
         return <Pill icon="pause" tone="warning" label={t('schedule.plan.paused')} />;
     }
     if (endDate < today) {
-        return <Pill icon="checkmark" tone="success" label={t('schedule.plan.finished')} />;
+        return wasCutShort(plan) ? (
+            <Pill tone="soft" label={t('schedule.plan.ended')} />
+        ) : (
+            <Pill icon="checkmark" tone="success" label={t('schedule.plan.finished')} />
+        );
     }
     return startDate > today ? (
         <Pill tone="accent" label={t('schedule.plan.starts', { date: formatDate(startDate) })} />

@@ -1,3 +1,4 @@
+import { dayIn } from '@damson/domain/dates';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import Touchable from '../../../../components/Touchable';
@@ -29,7 +30,8 @@ const NextWorkoutCard = ({ occasion, plan, next, today }) => {
 /** What Today says of her plan when there is nothing left to start. */
 const PlanStanding = ({ plan, nextPlan, next, isRestDay, today }) => {
     const { t } = useTranslation();
-    const hasCoach = useMe().coachId !== null;
+    const { coachId, joinedCoachAt, timeZone } = useMe();
+    const hasCoach = coachId !== null;
 
     if ((nextPlan ?? plan)?.status === 'paused') {
         return (
@@ -52,7 +54,18 @@ const PlanStanding = ({ plan, nextPlan, next, isRestDay, today }) => {
             />
         );
     }
-    if (plan && hasCoach) {
+    if (plan?.status === 'active' && plan.workouts.at(-1)?.state !== 'completed') {
+        return (
+            <NoteCard
+                icon={ICONS.rest}
+                tone="accent"
+                title={t('schedule.today.rest')}
+                detail={t('schedule.today.noMore', { plan: plan.title })}
+            />
+        );
+    }
+    // A plan that ended before she joined this coach is no longer news.
+    if (plan && hasCoach && plan.endDate >= dayIn(timeZone, joinedCoachAt)) {
         return <RecapCard plan={plan} />;
     }
     return (

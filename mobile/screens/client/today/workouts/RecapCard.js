@@ -1,3 +1,4 @@
+import { wasCutShort } from '@damson/domain/assignments';
 import { sumBy } from '@damson/domain/lists';
 import { formatNumber } from '@damson/domain/numbers';
 import { minutesOf } from '@damson/domain/workoutLogs';
@@ -19,8 +20,9 @@ const Figure = ({ value, label }) => (
     </View>
 );
 
-const RecapCard = ({ plan: { title, workouts, completedCount, totalCount } }) => {
+const RecapCard = ({ plan }) => {
     const { t } = useTranslation();
+    const { title, workouts, completedCount, totalCount } = plan;
     const logged = workouts.filter(workout => workout.log);
     const weeks = new Set(logged.map(workout => workout.week)).size;
     const minutes = sumBy(logged, workout => minutesOf(workout.log));
@@ -38,7 +40,7 @@ const RecapCard = ({ plan: { title, workouts, completedCount, totalCount } }) =>
         <NoteCard
             icon="ribbon-outline"
             tone="success"
-            title={t('schedule.recap.finished', { title })}
+            title={t(wasCutShort(plan) ? 'schedule.recap.ended' : 'schedule.recap.finished', { title })}
             detail={t('schedule.recap.next')}
         >
             <Card variant="tinted">
