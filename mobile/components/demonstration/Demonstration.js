@@ -15,7 +15,7 @@ const Thumbnail = ({ movement }) => {
     const skeleton = skeletonIn(movement, movement.poses[movement.thumbnailPose ?? 1]);
 
     return (
-        <Stage frame={thumbnailFrame(skeleton)}>
+        <Stage frame={movement.closeUp ?? thumbnailFrame(skeleton)}>
             <Scene movement={movement} skeleton={skeleton} />
         </Stage>
     );

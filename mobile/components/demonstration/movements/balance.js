@@ -24,6 +24,7 @@ export default {
     calf_raise: {
         ...BEHIND_CHAIR,
         poses: [{ heel: 0 }, { heel: 38 }],
+        closeUp: { left: -32, top: 62, width: 72, height: 72 },
         body: ({ heel }) => {
             const legs = [onToes(10, heel), onToes(14, heel)];
             return {

@@ -30,7 +30,7 @@ export default {
         ],
         body: ({ lean, nod }) => {
             const hip = pointOn(BENCH_EDGE, -lean, SHOULDER_BLADES_TO_HIP);
-            const hand = pinned(pointOn(hip, -lean, [12, 7]), 35 - lean);
+            const hand = pinned(pointOn(hip, -lean, [13, 10]), 35 - lean);
             return { hip, lean, nod, legs: feetAt(37), arms: [withDumbbellEnd(hand), gripping(hand)] };
         },
         room: bench(-78, BENCH_EDGE[0] + 1, BENCH_EDGE[1]),

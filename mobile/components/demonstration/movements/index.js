@@ -16,6 +16,7 @@ import squats from './squats';
  * - `between(skeleton)` and `onTop(skeleton)`: layers that move, behind and in front of her near leg
  * - `seconds`: the length of a loop, and `isGait` if it goes round rather than there and back
  * - `thumbnailPose`: the index of the pose that tells it best, if not the second
+ * - `closeUp`: the thumbnail's frame, where all of her would be too small to read
  * - `stepPoses`: the two that tell it without motion, if not the first and last
  */
 export const MOVEMENTS = { ...squats, ...hinges, ...pushes, ...pulls, ...carries, ...core, ...balance };

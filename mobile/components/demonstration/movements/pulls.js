@@ -21,6 +21,7 @@ export default {
         onTop: ({ arms: [arm] }) => [stretched(BAND, arm.grip, BAND_ANCHOR)],
         room: [...wall(BAND_ANCHOR[0]), disc('iron', BAND_ANCHOR, 3)],
         inView: [BAND_ANCHOR],
+        closeUp: { left: -38, top: 178, width: 110, height: 110 },
     },
     one_arm_row: {
         poses: [
@@ -41,7 +42,7 @@ export default {
             { forward: 7, lean: -3 },
         ],
         body: ({ forward, lean }) => ({
-            hip: [0, 42],
+            hip: [0, 40.6],
             lean,
             legs: pair(pinned([72, 26], 60)),
             arms: pair(gripping(pinned([forward, 65]))),
@@ -58,12 +59,12 @@ export default {
     },
     lat_pulldown: {
         poses: [
-            { forward: 17, height: 145, lean: -8 },
+            { forward: 17, height: 144, lean: -8 },
             { forward: 8, height: 94, lean: -16 },
         ],
         thumbnailPose: 0,
         body: ({ forward, height, lean }) => ({
-            hip: [0, 53],
+            hip: [0, 52],
             lean,
             legs: feetAt(40),
             arms: pair(gripping(pinned([forward, height], 175))),
@@ -77,5 +78,6 @@ export default {
             ...pulley(HIGH_PULLEY),
         ],
         inView: [[102, HIGH_PULLEY[1]]],
+        closeUp: { left: -62, top: 164, width: 130, height: 130 },
     },
 };

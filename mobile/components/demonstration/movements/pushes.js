@@ -1,5 +1,5 @@
 import { bench, chair, mat, wall } from '../drawing/equipment';
-import { hipAbove, onToes, pinned } from '../drawing/skeleton';
+import { flatFoot, hipAbove, onToes, pinned } from '../drawing/skeleton';
 import { bothArms, feetAt, lying, pair, standing, withDumbbell, withDumbbellEnd } from './stances';
 
 export default {
@@ -7,10 +7,11 @@ export default {
         poses: [{ lean: 10 }, { lean: 21 }],
         body: ({ lean }) => ({
             ...standing({ thigh: -lean, shin: -lean, lean }),
-            legs: feetAt(-4).reverse(),
+            legs: pair(flatFoot(0)),
             arms: [pinned([71.5, 119], 180), pinned([71.5, 122], 180)],
         }),
         room: wall(74),
+        closeUp: { left: -28, top: 174, width: 124, height: 124 },
     },
     incline_push_up: {
         poses: [{ lean: 46 }, { lean: 59 }],
@@ -64,5 +65,6 @@ export default {
         }),
         room: chair(-16),
         inView: [[-16, 0]],
+        closeUp: { left: -58, top: 172, width: 138, height: 138 },
     },
 };
