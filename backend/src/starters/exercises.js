@@ -109,8 +109,7 @@ export const STARTER_EXERCISES = {
         name: 'Farmer’s carry',
         type: 'time',
         loadKind: 'per_dumbbell',
-        easier: 'single_leg_stand',
-        cues: 'Pick the weights up with a long back. Walk tall with short, even steps and a firm grip. Keep breathing.',
+        cues: 'Pick the weights up with a long back. Walk tall with short, even steps and a firm grip. Go lighter if you start to lean.',
     },
     dead_bug: {
         name: 'Dead bug',

@@ -15,9 +15,15 @@ const useSecondsInFront = () => {
     useFocusEffect(
         useCallback(() => {
             let startedAt;
+            let shown;
             const advance = now => {
                 startedAt ??= now;
-                setFrame(Math.floor(((now - startedAt) / 1000) * FRAMES_PER_SECOND));
+                const due = Math.floor(((now - startedAt) / 1000) * FRAMES_PER_SECOND);
+                // React would render once more just to find that the frame is the same.
+                if (due !== shown) {
+                    shown = due;
+                    setFrame(due);
+                }
                 request = requestAnimationFrame(advance);
             };
             let request = requestAnimationFrame(advance);
