@@ -47,7 +47,7 @@ export const sharedView = (before, after) =>
 
 const NEARBY_DAYS = 7;
 
-const readingNear = (readings, date) => {
+const nearestReading = (readings, date) => {
     const distance = reading => Math.abs(daysBetween(date, reading.date));
     return sortBy(
         readings.filter(reading => distance(reading) <= NEARBY_DAYS),
@@ -57,7 +57,7 @@ const readingNear = (readings, date) => {
 
 /** The values `{ from, to }` read nearest to two days, each within a week. Null without two such readings. */
 export const readingsAround = (readings, fromDay, toDay) => {
-    const [from, to] = [readingNear(readings, fromDay), readingNear(readings, toDay)];
+    const [from, to] = [nearestReading(readings, fromDay), nearestReading(readings, toDay)];
     return from && to && from !== to ? { from: from.value, to: to.value } : null;
 };
 

@@ -7,21 +7,31 @@ import { Refusal } from '../refusals.js';
 // No image is read twice, so a cache would only hold memory and deleted files.
 sharp.cache(false);
 
-const lane = concurrentTasksPerWorker =>
+const LIGHT_PIXELS = 13e6;
+
+const newThread = () =>
     new Piscina({
         filename: new URL('imageWorker.js', import.meta.url).href,
         minThreads: 0,
         maxThreads: 1,
-        concurrentTasksPerWorker,
-        // WebAssembly gives memory back only when its thread ends.
-        idleTimeout: 15_000,
+        concurrentTasksPerWorker: 2,
+        idleTimeout: 60_000,
     });
-
-const LIGHT_PIXELS = 13e6;
 
 // Images wait their turn on disk, which bounds memory. A HEIC or a huge image takes seconds and hundreds of
 // megabytes, so those go one at a time, and the rest do not queue behind them.
-const lanes = { heavy: lane(1), light: lane(2) };
+const lightThread = newThread();
+let lastHeavy = Promise.resolve();
+
+// Each gets a thread of its own, because WebAssembly gives memory back only when its thread ends.
+const runHeavy = image => {
+    const result = lastHeavy.then(() => {
+        const thread = newThread();
+        return thread.run(image).finally(() => thread.destroy());
+    });
+    lastHeavy = Promise.allSettled([result]);
+    return result;
+};
 
 const damaged = () =>
     new Refusal(400, 'unreadable_image', 'This image is damaged or incomplete. Choose another.');
@@ -37,7 +47,7 @@ export const convertImage = async file => {
 
     const isHeic = format === 'heif';
     const isHeavy = isHeic || width * height > LIGHT_PIXELS;
-    const sizes = await lanes[isHeavy ? 'heavy' : 'light'].run({ file, isHeic, icc });
+    const sizes = await (isHeavy ? runHeavy({ file, isHeic, icc }) : lightThread.run({ file }));
     if (!sizes) {
         throw damaged();
     }

@@ -1,18 +1,25 @@
 import { View } from 'react-native';
 
-import { themedStyles } from '../../src/theme';
+import { themedStyles, useTheme } from '../../src/theme';
 import Icon from '../Icon';
 import Text from '../Text';
 
-/** A pill that stays readable over any picture. */
-const ImageBadge = ({ icon, label }) => (
-    <View style={useStyles().badge}>
-        {icon ? <Icon name={icon} size={14} tone="onScrim" /> : null}
-        <Text variant="caption" tone="onScrim" numberOfLines={1}>
-            {label}
-        </Text>
-    </View>
-);
+/** A pill that stays readable over any picture. Where its words would cover a tile, its icon stands alone. */
+const ImageBadge = ({ icon, label }) => {
+    const styles = useStyles();
+    const isIconOnly = useTheme().isCramped && Boolean(icon);
+
+    return (
+        <View style={styles.badge}>
+            {icon ? <Icon name={icon} size={isIconOnly ? 22 : 14} tone="onScrim" /> : null}
+            {isIconOnly ? null : (
+                <Text variant="caption" tone="onScrim" numberOfLines={1}>
+                    {label}
+                </Text>
+            )}
+        </View>
+    );
+};
 
 const useStyles = themedStyles(({ colors, radius, space }) => ({
     badge: {

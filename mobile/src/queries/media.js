@@ -60,8 +60,8 @@ export const useMediaLink = (path, size = 'full') => {
 export const useImageSources = (path, size) => {
     const { images } = useAccount();
     const isOwn = useObservable(images, ({ ownPaths }) => ownPaths.has(path));
-    const fullCopy = useObservable(images, () => images.uriOf(path, 'full'));
-    const thumbnail = useObservable(images, () => images.uriOf(path, 'thumb'));
+    const fullCopy = useObservable(images, () => path && images.uriOf(path, 'full'));
+    const thumbnail = useObservable(images, () => path && images.uriOf(path, 'thumb'));
     const localUri = fullCopy ?? thumbnail;
     const isKept = isOwn && size === 'thumb';
 

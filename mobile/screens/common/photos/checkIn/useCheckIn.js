@@ -1,0 +1,103 @@
+import { ghostFor, UNALIGNED } from '@damson/domain/photos';
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { showDone, showProblem } from '../../../../src/banners';
+import { useMe } from '../../../../src/context/MeContext';
+import { useServices } from '../../../../src/context/ServicesContext';
+import { useConfirm } from '../../../../src/hooks/useConfirm';
+import useLeaveGuard from '../../../../src/hooks/useLeaveGuard';
+import usePickImage from '../../../../src/hooks/usePickImage';
+import { formatDate } from '../../../../src/i18n/dates';
+import { useCheckIns, usePhotoActions } from '../../../../src/queries/photos';
+import { viewInSentence } from '../wording';
+
+/** Steps through `views`. Each photo is saved as she accepts it, so leaving early loses none. */
+const useCheckIn = (views, date) => {
+    const { t } = useTranslation();
+    const { mediaPicker } = useServices();
+    const confirm = useConfirm();
+    const pick = usePickImage();
+    const actions = usePhotoActions();
+    const checkIns = useCheckIns(useMe().id).items;
+    const taken = checkIns.find(checkIn => checkIn.date === date);
+
+    const [step, setStep] = useState(() =>
+        Math.max(
+            views.findIndex(view => !taken?.[view]),
+            0,
+        ),
+    );
+    const [shot, setShot] = useState(null);
+    const [chosenOnlyMe, setOnlyMe] = useState(null);
+    const savedCount = useRef(0);
+    const isSaving = useRef(false);
+    const leave = useLeaveGuard(shot !== null);
+
+    const view = views[step];
+    const existing = taken?.[view];
+    const ghost = ghostFor(checkIns, view, date);
+    // Someone who hid her last photo should not have to remember to hide the next.
+    const onlyMe = chosenOnlyMe ?? (existing ?? ghost)?.onlyMe ?? false;
+
+    const picked = shot?.picked;
+    useEffect(
+        () => () => {
+            if (picked) {
+                mediaPicker.release(picked);
+            }
+        },
+        [picked, mediaPicker],
+    );
+
+    const take = async source => {
+        const chosen = await pick(source);
+        if (chosen) {
+            setShot({ picked: chosen, source, alignment: UNALIGNED });
+        }
+    };
+
+    const advance = () => {
+        if (step + 1 < views.length) {
+            setShot(null);
+            // Hiding carries on to the next view; sharing one view does not unhide another.
+            setOnlyMe(chosenOnlyMe || null);
+            setStep(step + 1);
+            return;
+        }
+        if (savedCount.current > 0) {
+            showDone(t('photos.checkIn.saved', { count: savedCount.current }));
+        }
+        leave();
+    };
+
+    const confirmReplacing = () => {
+        const words = { view: viewInSentence(view), date: formatDate(date, 'dayAndMonth') };
+        return confirm({
+            ...t('photos.checkIn.replace', { returnObjects: true, ...words }),
+            destructive: true,
+        });
+    };
+
+    const store = async () => {
+        if (!existing || (await confirmReplacing())) {
+            await actions.save(picked, { id: existing?.id, date, view, onlyMe, alignment: shot.alignment });
+            savedCount.current += 1;
+            advance();
+        }
+    };
+
+    const accept = async () => {
+        if (!isSaving.current) {
+            isSaving.current = true;
+            await store().catch(showProblem);
+            isSaving.current = false;
+        }
+    };
+
+    const align = alignment => setShot(current => current && { ...current, alignment });
+
+    return { step, view, existing, ghost, shot, onlyMe, setOnlyMe, take, align, accept, skip: advance };
+};
+
+export default useCheckIn;
