@@ -1,4 +1,5 @@
 import { focusManager } from '@tanstack/react-query';
+import { sql } from 'drizzle-orm';
 import fc from 'fast-check';
 
 import { eventually, startNode } from '../backend/test/support/chat.js';
@@ -6,7 +7,7 @@ import { testServer, TODAY } from '../backend/test/support/testServer.js';
 import { headlessPhone } from './support/headlessPhone.js';
 import { patchyNetwork } from './support/patchyNetwork.js';
 
-const server = testServer();
+const server = testServer({ LOG_LEVEL: 'silent' });
 
 const isAcknowledgement = text => /43\d+\[\{"id"/.test(text);
 
@@ -105,4 +106,15 @@ test('a conversation carries on when both tokens expire in the middle of it', as
     await helen.write('Still here');
 
     await expectToShow([helen, joanna], ['Before', 'After', 'Still here']);
+});
+
+test('a message that the server keeps failing to store ends as failed, and the next one goes', async () => {
+    const { helen, stored } = await phonesOnTwoNodes();
+    await server.app.db.execute(sql`alter table messages add check (body <> 'Unstorable')`);
+
+    await helen.write('Unstorable');
+    await helen.write('Next');
+
+    await eventually(() => expect(helen.unsent()).toMatchObject([{ refusal: { code: 'server_fault' } }]));
+    expect(await stored()).toEqual(['Next']);
 });

@@ -1,5 +1,6 @@
 import { and, asc, desc, eq, gt, inArray, isNull, lt, max, sql } from 'drizzle-orm';
 
+import { inTransaction } from '../db/inTransaction.js';
 import { messages } from '../db/schema/chat.js';
 import { requireOwnUpload } from '../media/uploads.js';
 import { notFound } from '../refusals.js';
@@ -16,17 +17,16 @@ const nextSentAt = ({ db, now }, thread) => {
 
 /** Gives `{ message, isReplay }`. A second send of an id gives the first message, unchanged. */
 export const storeMessage = (app, sender, { id, threadId, coachId, body = '', imagePath }) =>
-    app.db.transaction(async tx => {
-        const inTransaction = { db: tx, now: app.now };
-        const thread = await requireThread(inTransaction, sender, threadId, { lock: true });
+    inTransaction(app, async within => {
+        const thread = await requireThread(within, sender, threadId, { lock: true });
         if (coachId && coachId !== thread.coachId) {
             throw notFound();
         }
         if (imagePath) {
-            await requireOwnUpload(inTransaction, { ownerId: sender.id, path: imagePath, purpose: 'chat' });
+            await requireOwnUpload(within, { ownerId: sender.id, path: imagePath, purpose: 'chat' });
         }
 
-        const [message] = await tx
+        const [message] = await within.db
             .insert(messages)
             .values({
                 id,
@@ -35,7 +35,7 @@ export const storeMessage = (app, sender, { id, threadId, coachId, body = '', im
                 senderId: sender.id,
                 body,
                 imagePath,
-                sentAt: nextSentAt(inTransaction, thread),
+                sentAt: nextSentAt(within, thread),
             })
             .onConflictDoNothing({ target: messages.id })
             .returning();
@@ -43,7 +43,7 @@ export const storeMessage = (app, sender, { id, threadId, coachId, body = '', im
             return { message, isReplay: false };
         }
 
-        const [earlier] = await tx
+        const [earlier] = await within.db
             .select()
             .from(messages)
             .where(and(eq(messages.id, id), eq(messages.senderId, sender.id), inThread(thread)));

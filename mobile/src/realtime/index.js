@@ -29,7 +29,7 @@ const createRefresher = queryClient => {
 
 /** An account's live side, outside React: it sends her messages, and keeps her cache up with the server. */
 export const createRealtime = (account, apiUrl) => {
-    const { cache, http } = account;
+    const { cache, http, user } = account;
     const connection = createConnection({ apiUrl, http });
     const refresher = createRefresher(cache.queryClient);
     const heldMessages = createHeldMessages(account);
@@ -50,8 +50,17 @@ export const createRealtime = (account, apiUrl) => {
 
     const seenMessages = createSeenMessages(account, connection, takeReceipt);
 
+    // Its usual fetch also writes her time zone, which two phones of hers would tell each other for ever.
+    const rereadProfile = async () =>
+        cache.absorb({ clientId: user.id, resource: 'profile', recordId: user.id }, await http.get('/me'));
+
     const takeChange = ({ clientId, resource }) => {
-        cache.refresh(clientId, resource);
+        if (clientId === user.id && resource === 'profile') {
+            // Failing that, it is fetched when the socket or the app next comes back.
+            rereadProfile().catch(() => {});
+        } else {
+            cache.refresh(clientId, resource);
+        }
         refresher.soon(ROSTER_KEY);
         if (['profile', 'messages'].includes(resource)) {
             refresher.soon(THREADS_KEY);

@@ -18,23 +18,19 @@ const Conversation = ({ thread }) => {
     const messages = useMessages(thread);
     const name = firstName(thread.name) || t('chat.unnamed');
 
-    return (
-        <>
-            {messages.items.length > 0 ? (
-                <MessageList messages={messages} unread={thread.unread} otherName={name} />
-            ) : (
-                <ScrollBody>
-                    <Loadable of={messages}>
-                        <EmptyState
-                            icon="chatbubbles-outline"
-                            title={t('chat.empty.title', { name })}
-                            message={t(`chat.empty.${role}`)}
-                        />
-                    </Loadable>
-                </ScrollBody>
-            )}
+    return messages.items.length > 0 ? (
+        <MessageList thread={thread} messages={messages} otherName={name} />
+    ) : (
+        <ScrollBody>
+            <Loadable of={messages}>
+                <EmptyState
+                    icon="chatbubbles-outline"
+                    title={t('chat.empty.title', { name })}
+                    message={t(`chat.empty.${role}`)}
+                />
+            </Loadable>
             <TypingLine threadId={thread.id} name={name} />
-        </>
+        </ScrollBody>
     );
 };
 

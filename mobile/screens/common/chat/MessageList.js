@@ -11,6 +11,7 @@ import { localStateOf } from '../../../src/queries/messages';
 import { themedStyles, useTheme } from '../../../src/theme';
 import JumpButton from './JumpButton';
 import MessageRow from './MessageRow';
+import TypingLine from './TypingLine';
 import useReadOnScreen from './useReadOnScreen';
 
 const NEAR_LATEST = 120;
@@ -35,7 +36,11 @@ const OlderStatus = ({ older }) => {
 };
 
 /** Inverted, so that it opens at the newest message without laying out the rest. */
-const MessageList = ({ messages: { items, older }, unread: unreadCount, otherName }) => {
+const MessageList = ({
+    messages: { items, older },
+    thread: { id: threadId, unread: unreadCount },
+    otherName,
+}) => {
     const styles = useStyles();
     const { t } = useTranslation();
     const me = useMe();
@@ -89,6 +94,8 @@ const MessageList = ({ messages: { items, older }, unread: unreadCount, otherNam
                 aria-label={t('chat.messages')}
                 data={items}
                 renderItem={renderMessage}
+                // With clipping, Android cannot select the text of a message.
+                removeClippedSubviews={false}
                 initialNumToRender={14}
                 maintainVisibleContentPosition={keepHerPlace}
                 keyboardShouldPersistTaps="handled"
@@ -99,6 +106,7 @@ const MessageList = ({ messages: { items, older }, unread: unreadCount, otherNam
                 onScrollToIndexFailed={({ index, averageItemLength }) =>
                     list.current.scrollToOffset({ offset: index * averageItemLength, animated: false })
                 }
+                ListHeaderComponent={<TypingLine threadId={threadId} name={otherName} />}
                 ListFooterComponent={<OlderStatus older={older} />}
                 contentContainerStyle={styles.content}
                 {...listProps}
@@ -133,7 +141,6 @@ const useStyles = themedStyles(({ size, space }) => ({
         maxWidth: size.content,
         alignSelf: 'center',
         paddingHorizontal: space.lg,
-        paddingTop: space.xs,
         paddingBottom: space.lg,
     },
 }));

@@ -21,14 +21,8 @@ const TypingLine = ({ threadId, name }) => {
     );
 };
 
-const useStyles = themedStyles(({ scale, size, space }) => ({
-    line: {
-        width: '100%',
-        maxWidth: size.content,
-        minHeight: space.xl * scale + space.xs,
-        alignSelf: 'center',
-        paddingHorizontal: space.xl,
-    },
+const useStyles = themedStyles(({ scale, space }) => ({
+    line: { minHeight: space.xl * scale + space.sm, padding: space.xs },
 }));
 
 export default TypingLine;
