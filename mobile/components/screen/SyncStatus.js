@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -31,13 +31,14 @@ const SyncStatus = () => {
     const styles = useStyles();
     const navigation = useNavigation();
     const { t } = useTranslation();
+    const isReviewing = useRoute().name === 'UnsentChanges';
     const isOnline = useIsOnline();
     const refused = useObservable(
         useAccount().outbox,
         writes => writes.filter(write => write.refusal).length,
     );
 
-    if (refused > 0) {
+    if (refused > 0 && !isReviewing) {
         return (
             <Touchable
                 onPress={() => navigation.navigate('UnsentChanges')}

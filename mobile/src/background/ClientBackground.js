@@ -1,7 +1,9 @@
+import OlderReadings from './OlderReadings';
 import useHealthSync from './useHealthSync';
 import useReminderSync from './useReminderSync';
 import useSnapshotSync from './useSnapshotSync';
 import useWatchSync from './useWatchSync';
+import useWorkoutTimers from './useWorkoutTimers';
 
 const Task = ({ useTask }) => {
     useTask();
@@ -12,9 +14,11 @@ const Task = ({ useTask }) => {
 const ClientBackground = () => (
     <>
         <Task useTask={useSnapshotSync} />
+        <Task useTask={useWorkoutTimers} />
         <Task useTask={useReminderSync} />
         <Task useTask={useHealthSync} />
         <Task useTask={useWatchSync} />
+        <OlderReadings />
     </>
 );
 

@@ -1,14 +1,20 @@
 import { keyOf } from './writes';
 
-const LANES = ['records', 'files'];
+const LANES = ['records', 'files', 'messages'];
 const MAX_FAULTS = 5;
 
-const laneOf = write => (write.file ? 'files' : 'records');
+// A message may wait long for the socket, and a conversation keeps its order, photos included.
+const laneOf = write => {
+    if (write.resource === 'messages') {
+        return 'messages';
+    }
+    return write.file ? 'files' : 'records';
+};
 
 const backoff = failures => Math.min(1000 * 2 ** (failures - 1), 30_000) * (0.75 + Math.random() / 2);
 
 /**
- * Sends the outbox in order, with files in a lane of their own. `deliver(write, signal)` sends one and
+ * Sends the outbox in order, files and messages in their own lanes. `deliver(write, signal)` sends one and
  * removes it. A write that is refused, or keeps failing while the server is up, is set aside.
  */
 export const startCourier = ({ outbox, deliver, isServerUp, retryDelay = backoff }) => {

@@ -15,7 +15,8 @@ export const mergeWrites = (earlier, later) => {
     if (earlier.action === 'delete') {
         return waiting;
     }
-    const replacesFile = earlier.file && later.fields[earlier.file.field] !== undefined;
+    const replacesFile =
+        earlier.file && ![undefined, earlier.file.path].includes(later.fields[earlier.file.field]);
     return {
         ...waiting,
         action: earlier.action === 'put' ? 'put' : later.action,

@@ -1,5 +1,6 @@
 const profile = {
     emailConfirmed: true,
+    hasPassword: true,
     birthYear: null,
     heightCm: null,
     units: 'metric',
