@@ -41,7 +41,7 @@ test('a late change never undoes a completed workout', async () => {
         expect(await client.patch(path, { state, date: '2027-01-13' })).toMatchObject({
             state: 'completed',
             date: TODAY,
-            log: { id: log.id },
+            log: { id: log.id, date: TODAY, startedAt: log.startedAt, endedAt: log.endedAt },
         });
     }
 });

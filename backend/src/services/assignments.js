@@ -1,5 +1,5 @@
 import { followPlan, lastDayOf, resume, statusOn } from '@damson/domain/assignments';
-import { dayIn } from '@damson/domain/dates';
+import { addDays, dayIn } from '@damson/domain/dates';
 import { placeWorkouts } from '@damson/domain/schedule';
 import { and, eq, gte, inArray, ne, or, sql } from 'drizzle-orm';
 import { lockWorkoutsOf, replaceWorkouts, saveWithLastDay, withScheduleOf } from '../db/schedule.js';
@@ -34,25 +34,29 @@ const requireOwnPlan = async (tx, coachId, planId) => {
 /** Ends her plans, but for `exceptId`, before `day`. What she has started, and what lies earlier, stays. */
 const endPlansFrom = async (tx, clientId, day, exceptId) => {
     const ending = and(eq(assignments.clientId, clientId), exceptId && ne(assignments.id, exceptId));
+    const isLive = ne(assignments.status, 'done');
+    const [live] = await tx.select().from(assignments).where(and(ending, isLive));
     // What a pause was holding goes too, or it would turn into missed workouts.
-    const from = sql`coalesce(${assignments.pausedOn}, ${day})`;
+    const from = live?.pausedOn ?? day;
 
-    const unstarted = tx
-        .select({ id: scheduledWorkouts.id })
-        .from(scheduledWorkouts)
-        .innerJoin(assignments, eq(assignments.id, scheduledWorkouts.assignmentId))
+    await tx
+        .delete(scheduledWorkouts)
         .where(
             and(
-                ending,
+                eq(scheduledWorkouts.clientId, clientId),
                 gte(scheduledWorkouts.date, from),
                 inArray(scheduledWorkouts.state, ['scheduled', 'skipped']),
+                exceptId && ne(scheduledWorkouts.assignmentId, exceptId),
             ),
         );
-    await tx.delete(scheduledWorkouts).where(inArray(scheduledWorkouts.id, unstarted));
     await tx
         .update(assignments)
-        .set({ status: 'done', pausedOn: null, endDate: sql`least(${assignments.endDate}, ${from} - 1)` })
-        .where(and(ending, or(ne(assignments.status, 'done'), gte(assignments.endDate, day))));
+        .set({
+            status: 'done',
+            pausedOn: null,
+            endDate: sql`least(${assignments.endDate}, ${addDays(from, -1)})`,
+        })
+        .where(and(ending, or(isLive, gte(assignments.endDate, from))));
 };
 
 const assign = async (tx, { client, today }, { id, planId, startDate }) => {

@@ -1,6 +1,7 @@
 import { assignmentChange, assignmentInput, assignmentRecord } from '@damson/domain/schemas/schedule';
 import { deleteRecord } from '../../db/clientRecords.js';
-import { listAssignments, withScheduleOf } from '../../db/schedule.js';
+import { withScheduleOf } from '../../db/schedule.js';
+import { assignmentReader } from '../../db/scheduleReaders.js';
 import { assignments } from '../../db/schema/schedule.js';
 import { onlyCoach } from '../../http/guards.js';
 import { clientParams, datedQuery, noContent, pageOf, recordParams } from '../../http/shapes.js';
@@ -12,10 +13,8 @@ const writing = body => ({
 });
 
 const assignmentRoutes = async app => {
-    app.snapshotParts.set('assignments', {
-        record: assignmentRecord,
-        load: async request => (await listAssignments(app.db, request, { recent: true })).items,
-    });
+    const read = assignmentReader(app.db);
+    app.snapshotParts.set('assignments', { record: assignmentRecord, load: read.recent });
 
     app.get(
         '/assignments',
@@ -26,13 +25,12 @@ const assignmentRoutes = async app => {
                 response: { 200: pageOf(assignmentRecord) },
             },
         },
-        request => listAssignments(app.db, request, request.query),
+        read.page,
     );
 
     const answerAfter = write => async request => {
-        const { id } = request.params;
-        await write(app, request, { ...request.body, id });
-        return (await listAssignments(app.db, request, { id })).items[0];
+        await write(app, request, { ...request.body, id: request.params.id });
+        return read.one(request);
     };
 
     app.put('/assignments/:id', writing(assignmentInput), answerAfter(saveAssignment));

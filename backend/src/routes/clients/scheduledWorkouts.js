@@ -1,5 +1,5 @@
 import { scheduledWorkoutChange, scheduledWorkoutRecord } from '@damson/domain/schemas/schedule';
-import { listWorkouts } from '../../db/schedule.js';
+import { workoutReader } from '../../db/scheduleReaders.js';
 import { onlyClient, onlyCoach } from '../../http/guards.js';
 import { clientParams, datedQuery, noContent, pageOf, recordParams } from '../../http/shapes.js';
 import { notFound } from '../../refusals.js';
@@ -19,10 +19,8 @@ const guardEachField = async request => {
 };
 
 const scheduledWorkoutRoutes = async app => {
-    app.snapshotParts.set('scheduled-workouts', {
-        record: scheduledWorkoutRecord,
-        load: async request => (await listWorkouts(app.db, request, { recent: true })).items,
-    });
+    const read = workoutReader(app.db);
+    app.snapshotParts.set('scheduled-workouts', { record: scheduledWorkoutRecord, load: read.recent });
 
     app.get(
         '/scheduled-workouts',
@@ -33,7 +31,7 @@ const scheduledWorkoutRoutes = async app => {
                 response: { 200: pageOf(scheduledWorkoutRecord) },
             },
         },
-        request => listWorkouts(app.db, request, request.query),
+        read.page,
     );
 
     app.patch(
@@ -47,9 +45,8 @@ const scheduledWorkoutRoutes = async app => {
             },
         },
         async (request, reply) => {
-            const { id } = request.params;
-            await changeWorkout(app, request, { ...request.body, id });
-            const [workout] = (await listWorkouts(app.db, request, { id })).items;
+            await changeWorkout(app, request, { ...request.body, id: request.params.id });
+            const workout = await read.one(request);
             if (!workout && request.user.role === 'coach') {
                 throw notFound();
             }

@@ -6,10 +6,10 @@ import { useSchedule } from '../../../src/queries/schedule';
 
 const WeekTile = () => {
     const { t } = useTranslation();
-    const { workouts, today } = useSchedule(useMe().id);
+    const { plan, workouts, today } = useSchedule(useMe().id);
     const { done, total } = progressThisWeek(workouts, today);
 
-    return total > 0 ? (
+    return total > 0 && plan?.status !== 'paused' ? (
         <StatTile
             value={t('schedule.week.tally', { done, total })}
             label={t('schedule.week.tile', { count: total })}

@@ -31,6 +31,9 @@ const ClientChoice = ({ clients, chosen, startDate, onChange }) => {
                     onPress={() => setIsPicking(true)}
                 />
             </RowGroup>
+            {chosen.length === 1 ? (
+                <Notice tone="accent" icon="medkit-outline" message={first.healthNote} />
+            ) : null}
             {interrupted.length > 0 ? (
                 <Notice
                     tone="warning"

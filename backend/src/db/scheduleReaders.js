@@ -1,0 +1,127 @@
+import { statusOn } from '@damson/domain/assignments';
+import { addDays } from '@damson/domain/dates';
+import { stateOn } from '@damson/domain/schedule';
+import { and, desc, eq, getTableColumns, gte, inArray, ne, or, sql } from 'drizzle-orm';
+import { listRecords, recordOf } from './clientRecords.js';
+import { assignments, scheduledWorkouts } from './schema/schedule.js';
+import { workoutLogs } from './schema/training.js';
+
+const RECENT_DAYS = 14;
+const CLIENT_ID = sql.placeholder('clientId');
+
+const countedAssignments = db => {
+    const counts = db
+        .select({
+            completedCount: sql`count(*) filter (where ${scheduledWorkouts.state} = 'completed')::int`.as(
+                'completed_count',
+            ),
+            totalCount: sql`count(*)::int`.as('total_count'),
+        })
+        .from(scheduledWorkouts)
+        .where(eq(scheduledWorkouts.assignmentId, assignments.id))
+        .as('counts');
+    const { completedCount, totalCount } = counts;
+    return db
+        .select({ ...getTableColumns(assignments), completedCount, totalCount })
+        .from(assignments)
+        .crossJoinLateral(counts)
+        .as('counted');
+};
+
+const describedWorkouts = db => {
+    const { id, date, startedAt, endedAt } = workoutLogs;
+    const log = db
+        .select({
+            log: sql`json_build_object('id', ${id}, 'date', ${date}, 'span', array[${startedAt}, ${endedAt}])`,
+        })
+        .from(workoutLogs)
+        .where(eq(workoutLogs.scheduledWorkoutId, scheduledWorkouts.id))
+        .limit(1);
+    return db
+        .select({
+            ...getTableColumns(scheduledWorkouts),
+            pausedOn: assignments.pausedOn,
+            log: sql`${log}`.as('log'),
+        })
+        .from(scheduledWorkouts)
+        .innerJoin(assignments, eq(assignments.id, scheduledWorkouts.assignmentId))
+        .as('workouts');
+};
+
+const logFrom = ({ id, date, span }) => {
+    const [startedAt, endedAt] = span.map(instant => new Date(instant).toISOString());
+    return { id, date, startedAt, endedAt };
+};
+
+/** Her live plan, her last one, and any other with a workout on or after `since`. */
+const recentAssignmentIds = db => {
+    const hers = eq(assignments.clientId, CLIENT_ID);
+    const lastEnd = db
+        .select({ endDate: assignments.endDate })
+        .from(assignments)
+        .where(hers)
+        .orderBy(desc(assignments.endDate))
+        .limit(1);
+    const inUse = db
+        .select({ id: scheduledWorkouts.assignmentId })
+        .from(scheduledWorkouts)
+        .where(
+            and(
+                eq(scheduledWorkouts.clientId, CLIENT_ID),
+                gte(scheduledWorkouts.date, sql.placeholder('since')),
+            ),
+        );
+    const isRecent = or(
+        ne(assignments.status, 'done'),
+        eq(assignments.endDate, lastEnd),
+        inArray(assignments.id, inUse),
+    );
+    return db.select({ id: assignments.id }).from(assignments).where(and(hers, isRecent));
+};
+
+/** `page`, `recent` and `one` each take a request, and give records as they stand on her day. */
+const readerOf = (db, source, { name, by, assignmentId, asOf }) => {
+    const recent = db
+        .select()
+        .from(source)
+        // As an array the ids are worked out first, so that an index is used however long her history is.
+        .where(sql`${source[assignmentId]} = any(array${recentAssignmentIds(db)})`)
+        .orderBy(desc(source[by]))
+        .prepare(`recent_${name}`);
+    const one = db
+        .select()
+        .from(source)
+        .where(recordOf(source, CLIENT_ID, sql.placeholder('id')))
+        .prepare(`one_of_${name}`);
+
+    return {
+        page: async ({ client, query, today }) => {
+            const { items, next } = await listRecords(db, source, client.id, query, { by });
+            return { items: items.map(row => asOf(row, today)), next };
+        },
+        recent: async ({ client, today }) => {
+            const rows = await recent.execute({ clientId: client.id, since: addDays(today, -RECENT_DAYS) });
+            return rows.map(row => asOf(row, today));
+        },
+        one: async ({ client, params, today }) => {
+            const [row] = await one.execute({ clientId: client.id, id: params.id });
+            return row && asOf(row, today);
+        },
+    };
+};
+
+export const assignmentReader = db =>
+    readerOf(db, countedAssignments(db), {
+        name: 'assignments',
+        by: 'startDate',
+        assignmentId: 'id',
+        asOf: (row, today) => ({ ...row, status: statusOn(row, today) }),
+    });
+
+export const workoutReader = db =>
+    readerOf(db, describedWorkouts(db), {
+        name: 'scheduled_workouts',
+        by: 'date',
+        assignmentId: 'assignmentId',
+        asOf: (row, today) => ({ ...row, state: stateOn(row, today), log: row.log && logFrom(row.log) }),
+    });
