@@ -57,6 +57,7 @@ const press = async (...names) => {
         const found = await waitFor(
             () => screen.queryAllByLabelText(name).at(-1) ?? screen.getAllByText(name).at(-1),
         );
+        await waitFor(() => expect(found).toBeEnabled());
         fireEvent.press(found);
         await settle();
     }
@@ -181,4 +182,5 @@ test('a walk needs only its minutes', async () => {
     fireEvent.changeText(screen.getByLabelText('Minutes'), '40');
     await press('Save');
     expect(await savedLog(api)).toMatchObject({ title: 'Walk', date: today, sets: [] });
+    expect(await screen.findByText('Activity logged')).toBeOnTheScreen();
 });

@@ -114,7 +114,7 @@ test('two days without signal and a plan edited meanwhile: her log reaches the c
     await tap(phone, 'Done');
 
     await phone.reload();
-    await expect(control(phone, 'button', /^Push.*Completed/)).toBeVisible();
+    await expect(control(phone, 'button', /^Push Done today/)).toBeVisible();
     await goOnline(phone);
     await expect
         .poll(() => itemsOf(client, `workout-logs?from=${TODAY}`, coach))
@@ -154,7 +154,8 @@ test('a swap and a pain report put her at the top of the coach’s list until it
     const top = control(desk, 'button', /Helen|Ada/).first();
     await expect(top).toContainText(/Helen.*Felt pain/);
     await top.click();
-    await tap(desk, /Left shoulder/);
+    await tap(desk, /^Push Today/);
+    await expect(shown(desk, 'Left shoulder')).toBeVisible();
     await expect(control(desk, 'button', /^Wall push-up.*Instead of Bench press.*Swapped/)).toBeVisible();
     await expect(control(desk, 'button', /^Long plank.*Skipped/)).toBeVisible();
     await expect(control(desk, 'button', /^Reply/)).toBeVisible();
@@ -181,7 +182,7 @@ test('a mistyped 150 lb is questioned, and correcting it takes back its best', a
     await expect.poll(() => heaviest(client)).toBe(lb(150));
 
     await goOffline(phone);
-    await tap(phone, /^Push.*Completed/);
+    await tap(phone, /^Push Done today/);
     await tap(phone, 'Set 1: 150 lb × 8 · New best');
     await expect(control(phone, 'textbox', 'Weight')).toHaveValue('150');
     await fill(phone, 'Weight', '12.5');

@@ -8,8 +8,10 @@ import { exerciseResults, personalBests, workoutLogs } from './schema/training.j
 
 const MOST_RECENT_LOGS = 50;
 
+const EACH_METRIC = sql.raw(`unnest('{${BEST_METRICS}}'::text[])`);
+
 /** A subquery of each `exercise_id` that she has logged. It hops along the index, one step an exercise. */
-export const loggedExerciseIds = clientId => sql`(
+const loggedExerciseIds = clientId => sql`(
     with recursive hop as (
         (select exercise_id from exercise_results where client_id = ${clientId} order by exercise_id limit 1)
         union all
@@ -23,7 +25,7 @@ export const loggedExerciseIds = clientId => sql`(
 export const bestsSince = (clientId, exerciseIds, since) => sql`${personalBests.id} = any(array(
     with wanted (exercise_id) as ${exerciseIds}
     select standing.id
-    from wanted, unnest(${sql.param(BEST_METRICS)}::text[]) as metrics (metric), lateral (
+    from wanted, ${EACH_METRIC} as metrics (metric), lateral (
         select id from personal_bests
         where client_id = ${clientId} and exercise_id = wanted.exercise_id and metric = metrics.metric
             and achieved_at < ${since}
@@ -35,7 +37,8 @@ export const bestsSince = (clientId, exerciseIds, since) => sql`${personalBests.
 
 /** The reads of a cold start, planned once. Each takes `{ clientId }`, and the recent ones `since` too. */
 export const prepareTrainingReads = db => {
-    const clientId = sql.placeholder('clientId');
+    // Behind a subquery the value is hidden from the planner, which would otherwise plan every call anew.
+    const clientId = sql`(select ${sql.placeholder('clientId')}::uuid)`;
     const exerciseIds = loggedExerciseIds(clientId);
     const since = sql`(select greatest(${sql.placeholder('since')}::timestamptz, (
         select started_at from workout_logs where client_id = ${clientId}

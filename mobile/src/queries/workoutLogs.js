@@ -45,7 +45,6 @@ export const useWorkoutLog = (clientId, id) => {
         select,
         enabled,
         meta: { persist: false },
-        gcTime: 60_000,
     });
 
     const hasAnswer = !fetched.isLoading && !fetched.error;

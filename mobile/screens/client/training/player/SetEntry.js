@@ -1,5 +1,5 @@
 import { lastLoadOf, logSet, startHold } from '@damson/domain/openWorkout';
-import { useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
@@ -8,9 +8,24 @@ import { Inline } from '../../../../components/layout';
 import SetSteppers from '../../../common/training/SetSteppers';
 import useSetForm from '../../../common/training/useSetForm';
 
+const DOUBLE_TAP_MS = 350;
+
+/** True for a moment after a set, so that a double tap does not log the next one too. */
+const useIsJustLogged = ({ startedAt, lastSetAt }) => {
+    const [isJustLogged, setIsJustLogged] = useState(
+        () => lastSetAt !== startedAt && Date.now() - Date.parse(lastSetAt) < DOUBLE_TAP_MS,
+    );
+    useEffect(() => {
+        const timer = isJustLogged ? setTimeout(() => setIsJustLogged(false), DOUBLE_TAP_MS) : null;
+        return () => clearTimeout(timer);
+    }, [isJustLogged]);
+    return isJustLogged;
+};
+
 /** Her next set, filled in with `proposed`. A timed one can be run against the clock, or simply logged. */
-const SetEntry = ({ step, exercise, lastTime, proposed, change }) => {
+const SetEntry = ({ workout, step, exercise, lastTime, proposed, change }) => {
     const { t } = useTranslation();
+    const isJustLogged = useIsJustLogged(workout);
     const chosen = useRef(null);
 
     const form = useSetForm({
@@ -45,6 +60,7 @@ const SetEntry = ({ step, exercise, lastTime, proposed, change }) => {
                     grow
                     icon="checkmark"
                     label={t('training.set.log', { number: step.sets.length + 1 })}
+                    disabled={isJustLogged}
                     onPress={submitTo(logSet)}
                 />
             </Inline>
