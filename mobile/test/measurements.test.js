@@ -90,9 +90,10 @@ test('a weight shows at once while the server fails, and a double tap adds it on
     const { api } = await renderApp({ records: records(), prepare: fake => fake.fail(/^PUT/, 500) });
     await press('Add weight');
     await type('Weight', '74,6');
-    await press('Save');
-    expect(await screen.findByText('74.6 kg today', { includeHiddenElements: true })).toBeOnTheScreen();
-    await press('Save');
+    const save = screen.getByRole('button', { name: 'Save' });
+    fireEvent.press(save);
+    fireEvent.press(save);
+    expect(await screen.findByText('74.6 kg today')).toBeOnTheScreen();
     await settle();
 
     expect(new Set(api.requests.filter(({ method }) => method === 'PUT').map(({ url }) => url)).size).toBe(1);

@@ -31,7 +31,7 @@ const readingsOf = (client, { days, weighsEvery, quietFor = 1, sites }, daysAgo)
         const every = site === 'weight' ? weighsEvery : 14;
         return Array.from({ length: Math.floor(days / every) + 1 }, (_, index) => {
             const before = index * every;
-            const wobble = (Math.sin(index * 2.1) + Math.sin(index * 0.45) * 0.6) * last * 0.003;
+            const wobble = Math.sin(index * index * 1.7) * last * (site === 'weight' ? 0.006 : 0.003);
             const typed = roundTo(last + (first - last) * (before / days) + wobble, 1);
             return {
                 site,

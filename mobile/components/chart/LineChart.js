@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import useLayoutSize from '../../src/hooks/useLayoutSize';
@@ -8,7 +8,9 @@ import { layOutChart, nearestIndex, timeOf } from './chartLayout';
 import Plot from './Plot';
 import Readout from './Readout';
 
-export const chartHeight = scale => 130 + 50 * scale;
+const READOUT_MS = 6000;
+
+export const chartHeight = scale => 140 + 60 * scale;
 
 /**
  * `points` are `{ date, value }`, oldest first, in the units shown. With a `trend` (a point for each of
@@ -29,8 +31,12 @@ const LineChart = ({ points, trend, goal, formatValue, summary }) => {
     );
     const positions = useMemo(() => layout && points.map(point => layout.x(timeOf(point))), [layout, points]);
 
-    const pointUnder = event => points[nearestIndex(positions, event.nativeEvent.locationX)];
-    const toggle = point => setTouched(point === touched ? null : point);
+    useEffect(() => {
+        const timer = touched && setTimeout(() => setTouched(null), READOUT_MS);
+        return () => clearTimeout(timer);
+    }, [touched]);
+
+    const readPoint = event => setTouched(points[nearestIndex(positions, event.nativeEvent.locationX)]);
     const touchedIndex = points.indexOf(touched);
 
     return (
@@ -56,8 +62,8 @@ const LineChart = ({ points, trend, goal, formatValue, summary }) => {
                     <View
                         style={StyleSheet.absoluteFill}
                         onStartShouldSetResponder={() => true}
-                        onResponderGrant={event => toggle(pointUnder(event))}
-                        onResponderMove={event => setTouched(pointUnder(event))}
+                        onResponderGrant={readPoint}
+                        onResponderMove={readPoint}
                         onResponderTerminate={() => setTouched(null)}
                     />
                 </>

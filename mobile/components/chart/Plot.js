@@ -1,22 +1,17 @@
-import { curveMonotoneX } from 'd3-shape';
+import { curveBasis, curveMonotoneX } from 'd3-shape';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { G, Path } from 'react-native-svg';
 import { LineChart } from 'react-native-svg-charts';
 
 import { useTheme } from '../../src/theme';
-import { timeOf } from './chartLayout';
+import { thinned, timeOf } from './chartLayout';
 
 const MOST_TREND_POINTS = 200;
 const MOST_MARKED_POINTS = 40;
 
 // The library hands its scales to each child, and a shape would pass them on to the platform.
 const Layer = ({ children }) => <G>{children}</G>;
-
-const thinned = trend => {
-    const every = Math.ceil(trend.length / MOST_TREND_POINTS);
-    return trend.filter((_, index) => index % every === 0 || index === trend.length - 1);
-};
 
 /** One path of round-capped specks, so that years of readings are a single native view. */
 const Dots = ({ points, layout: { x, y }, size, color, opacity }) => (
@@ -33,7 +28,7 @@ const Dots = ({ points, layout: { x, y }, size, color, opacity }) => (
 const Plot = ({ points, trend, goal, layout }) => {
     const { colors, isDark } = useTheme();
     const { x, y, inset, gutter, width, valueTicks, showsGoal } = layout;
-    const line = trend ? thinned(trend) : points;
+    const line = trend ? thinned(trend, MOST_TREND_POINTS) : points;
     const marked = trend || points.length > MOST_MARKED_POINTS ? line.slice(-1) : points;
     const across = value => `M${gutter} ${y(value)}H${width}`;
 
@@ -48,7 +43,7 @@ const Plot = ({ points, trend, goal, layout }) => {
             yMin={y.domain()[0]}
             yMax={y.domain()[1]}
             contentInset={inset}
-            curve={curveMonotoneX}
+            curve={trend ? curveBasis : curveMonotoneX}
             svg={{ stroke: colors.primary, strokeWidth: 3, strokeLinecap: 'round', strokeLinejoin: 'round' }}
         >
             <Layer belowChart>

@@ -3,7 +3,7 @@ import { curveMonotoneX, line } from 'd3-shape';
 import Svg, { Path } from 'react-native-svg';
 
 import { useTheme } from '../../src/theme';
-import { timeOf } from './chartLayout';
+import { thinned, timeOf } from './chartLayout';
 
 const [WIDTH, HEIGHT, STROKE] = [52, 26, 2.5];
 
@@ -30,7 +30,7 @@ const Sparkline = ({ points }) => {
     return (
         <Svg aria-hidden width={WIDTH} height={HEIGHT}>
             <Path
-                d={draw(points)}
+                d={draw(thinned(points, 8))}
                 fill="none"
                 stroke={colors.accent}
                 strokeWidth={STROKE}

@@ -12,6 +12,12 @@ const GOAL_REACH = 3;
 
 export const timeOf = point => Date.parse(point.date);
 
+/** About `count` of `points`, evenly picked, with the first and the last. */
+export const thinned = (points, count) => {
+    const every = Math.ceil(points.length / count);
+    return points.filter((_, index) => index % every === 0 || index === points.length - 1);
+};
+
 const valueAxis = (values, goal) => {
     const [low, high] = [Math.min(...values), Math.max(...values)];
     const reach = GOAL_REACH * Math.max(high - low, high * 0.025);
@@ -19,6 +25,11 @@ const valueAxis = (values, goal) => {
     const [min, max] = showsGoal ? [Math.min(low, goal), Math.max(high, goal)] : [low, high];
     const margin = min === max ? 1 : Math.max((max - min) * 0.08, 0.2);
     return { domain: [Math.max(0, min - margin), max + margin], showsGoal };
+};
+
+const roundValues = domain => {
+    const { ticks } = scaleLinear().domain(domain);
+    return ticks(4).length > 5 ? ticks(2.5) : ticks(4);
 };
 
 const dateStyle = (day, days) => {
@@ -46,18 +57,16 @@ const dateTicks = (x, ends, { width, dateWidth }) => {
         ticks.length > 1 && ticks.slice(1).every((tick, index) => tick.left - ticks[index].left >= dateWidth);
 
     const round = days.map(day => placed(day, dateStyle(day, days)));
-    const thinned = [1, 2, 3, 4].map(every => round.filter((_, index) => index % every === 0));
+    const sparser = [1, 2, 3, 4].map(every => round.filter((_, index) => index % every === 0));
     const atEnds = ends.map(day => placed(day, 'short'));
-    return [...thinned, atEnds].find(fits) ?? atEnds.slice(1);
+    return [...sparser, atEnds].find(fits) ?? atEnds.slice(1);
 };
 
 /** Where everything goes in a chart of `width` and `height`, with her text at `scale`. */
 export const layOutChart = ({ points, trend = [], goal, width, height, scale }) => {
     const values = [...points, ...trend].map(point => point.value);
     const { domain, showsGoal } = valueAxis(values, goal);
-    const valueTicks = scaleLinear()
-        .domain(domain)
-        .ticks(4)
+    const valueTicks = roundValues(domain)
         .filter(value => Number.isInteger(value) || !values.every(Number.isInteger))
         .map(value => ({ value, label: formatNumber(value, 2) }));
 

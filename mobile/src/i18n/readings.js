@@ -24,6 +24,9 @@ export const describeChange = (units, first, last, today) => {
     });
 };
 
+export const describeLast = (units, { site, value, date }, today) =>
+    t('measurements.last', { amount: units.format(value, quantityOf(site)), when: timeSince(date, today) });
+
 export const describeOrigin = reading =>
     isImported(reading)
         ? t(reading.provider ? 'measurements.fromProvider' : 'measurements.imported', {

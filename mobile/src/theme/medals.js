@@ -148,7 +148,7 @@ export const drawMedal = (kind, unlit) => {
         ? {
               light: unlit.card,
               mid: unlit.sunken,
-              dark: unlit.line,
+              dark: unlit.outline,
               ink: unlit.outline,
               ribbon: unlit.line,
               stripe: unlit.sunken,
@@ -161,7 +161,7 @@ export const drawMedal = (kind, unlit) => {
         <path d="${rim}" fill="${dark}" stroke="${dark}" stroke-width="2" transform="translate(0 2)"/>
         <path d="${rim}" fill="${light}" stroke="${dark}" stroke-width="1.5"/>
         <path d="${face}" fill="${mid}" stroke="${dark}" stroke-width="1.5"/>
-        <g fill="${dark}" stroke="${dark}" transform="translate(0 1.3)">${emblem}</g>
+        <g fill="${dark}" stroke="${dark}" transform="translate(0 1.3)">${unlit ? '' : emblem}</g>
         <g fill="${ink}" stroke="${ink}">${emblem}</g>
     </g></svg>`;
 };

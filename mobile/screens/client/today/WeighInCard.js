@@ -8,7 +8,7 @@ import Text from '../../../components/Text';
 import { useMe } from '../../../src/context/MeContext';
 import useToday from '../../../src/hooks/useToday';
 import useUnits from '../../../src/hooks/useUnits';
-import { timeSince } from '../../../src/i18n/dates';
+import { describeLast } from '../../../src/i18n/readings';
 import { useRecentReadings } from '../../../src/queries/measurements';
 import AddReadingsSheet from '../../common/measurements/AddReadingsSheet';
 import WeightTrendRow from '../../common/measurements/WeightTrendRow';
@@ -21,13 +21,6 @@ const WeighInCard = () => {
     const last = useRecentReadings(clientId).daily.weight.at(-1);
     const [isAdding, setIsAdding] = useState(false);
 
-    const detail = last
-        ? t('measurements.last', {
-              amount: units.format(last.value, 'mass'),
-              when: timeSince(last.date, today),
-          })
-        : t('measurements.weighIn.first');
-
     return (
         <>
             {last?.date === today ? (
@@ -38,7 +31,7 @@ const WeighInCard = () => {
                         label={t('measurements.add.weight')}
                         leading={<IconTile icon="scale-outline" />}
                         title={t('measurements.weighIn.title')}
-                        detail={detail}
+                        detail={last ? describeLast(units, last, today) : t('measurements.weighIn.first')}
                         trailing={
                             <Text variant="strong" tone="primary">
                                 {t('common.add')}

@@ -16,6 +16,8 @@ import { useGoals } from '../../../src/queries/goals';
 import { themedStyles } from '../../../src/theme';
 import Confetti from './Confetti';
 
+const ROOM_FOR_UNDO = 152;
+
 const GoalReachedScreen = ({ navigation, route }) => {
     const styles = useStyles();
     const { t } = useTranslation();
@@ -67,8 +69,8 @@ const GoalReachedScreen = ({ navigation, route }) => {
 };
 
 const useStyles = themedStyles(({ colors, radius, space }) => ({
-    scrim: { flex: 1, backgroundColor: colors.scrim },
-    content: { flexGrow: 1, padding: space.lg, justifyContent: 'center' },
+    scrim: { flex: 1, backgroundColor: `${colors.cinema}A6` },
+    content: { flexGrow: 1, padding: space.lg, paddingBottom: ROOM_FOR_UNDO, justifyContent: 'center' },
     card: { width: '100%', maxWidth: 420, alignSelf: 'center', gap: space.xl, borderRadius: radius.sheet },
     stage: { height: 190, alignItems: 'center', justifyContent: 'center' },
 }));

@@ -1,4 +1,3 @@
-import { quantityOf } from '@damson/domain/measurements';
 import { day } from '@damson/domain/schemas/fields';
 import { SITE_RANGES, SITES } from '@damson/domain/schemas/measurements';
 import { typedNumberIn } from '@damson/domain/schemas/numbers';
@@ -8,7 +7,6 @@ import { z } from 'zod';
 
 import Button from '../../../components/Button';
 import FormField from '../../../components/form/FormField';
-import NumberField from '../../../components/form/NumberField';
 import { DateField } from '../../../components/form/pickerFields';
 import Notice from '../../../components/Notice';
 import Sheet from '../../../components/Sheet';
@@ -16,8 +14,8 @@ import { showUndo } from '../../../src/banners';
 import useSchemaForm from '../../../src/hooks/useSchemaForm';
 import useToday from '../../../src/hooks/useToday';
 import useUnits from '../../../src/hooks/useUnits';
-import { timeSince } from '../../../src/i18n/dates';
 import { useReadingActions, useRecentReadings } from '../../../src/queries/measurements';
+import SiteField from './SiteField';
 import useConfirmReadings from './useConfirmReadings';
 
 const perSite = valueOf => Object.fromEntries(SITES.map(site => [site, valueOf(site)]));
@@ -58,21 +56,10 @@ const AddReadingsSheet = ({ clientId, site: firstSite, onClose }) => {
         },
     });
 
-    const hintFor = site => {
-        const last = daily[site].at(-1);
-        const lastValue =
-            last &&
-            t('measurements.last', {
-                amount: units.format(last.value, quantityOf(site)),
-                when: timeSince(last.date, today),
-            });
-        return [lastValue, t(`measurements.how.${site}`)].filter(Boolean).join('\n');
-    };
-
     return (
         <Sheet
             ref={sheet}
-            title={t(`measurements.add.${sites.length === 1 ? firstSite : 'any'}`)}
+            title={t(sites.length === 1 ? `measurements.add.${firstSite}` : 'measurements.form.several')}
             hasChanges={form.isDirty}
             onClose={onClose}
             footer={
@@ -95,10 +82,10 @@ const AddReadingsSheet = ({ clientId, site: firstSite, onClose }) => {
                     key={site}
                     form={form}
                     name={site}
-                    as={NumberField}
-                    label={t(`measurements.site.${site}`)}
-                    unit={units.name(quantityOf(site))}
-                    hint={hintFor(site)}
+                    as={SiteField}
+                    site={site}
+                    last={daily[site].at(-1)}
+                    today={today}
                     autoFocus={site === firstSite}
                     onSubmitEditing={sites.length === 1 ? form.submit : undefined}
                 />
