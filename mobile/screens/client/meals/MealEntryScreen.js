@@ -1,0 +1,82 @@
+import { usualMeals } from '@damson/domain/meals';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import Button from '../../../components/Button';
+import IconButton from '../../../components/IconButton';
+import { Column } from '../../../components/layout';
+import Notice from '../../../components/Notice';
+import { ScrollBody } from '../../../components/screen/bodies';
+import Screen from '../../../components/screen/Screen';
+import { useMe } from '../../../src/context/MeContext';
+import { MEAL_IDEAS } from '../../../src/foods';
+import useToday from '../../../src/hooks/useToday';
+import { explain } from '../../../src/i18n/explain';
+import { describeOrigin } from '../../../src/i18n/readings';
+import { useNutrition, useRecentMeals } from '../../../src/queries/nutrition';
+import FoodChooser from './FoodChooser';
+import MealFields from './MealFields';
+import useMealForm from './useMealForm';
+
+const MealEntryScreen = ({ route }) => {
+    const { date, slot, mealId, ideaName } = route.params;
+    const { t } = useTranslation();
+    const clientId = useMe().id;
+    const today = useToday(clientId);
+    const recent = useRecentMeals(clientId).items;
+    const { day } = useNutrition(clientId, date);
+    // As it was on opening: moving or deleting it takes it out of this day before the screen has gone.
+    const [meal] = useState(() => day.meals.find(({ id }) => id === mealId));
+
+    const entry = useMealForm({ meal, date, slot, idea: MEAL_IDEAS.find(({ name }) => name === ideaName) });
+    const { form } = entry;
+    const chosenSlot = form.watch('slot');
+    const usual = useMemo(() => (meal ? [] : usualMeals(recent, chosenSlot)), [meal, recent, chosenSlot]);
+    const origin = meal && describeOrigin(meal);
+    const refusal = meal?.pending?.refusal;
+
+    const footer = (
+        <>
+            <Notice message={form.problem} />
+            <Button label={t('nutrition.entry.save')} busy={form.isSubmitting} onPress={form.submit} />
+        </>
+    );
+
+    return (
+        <Screen
+            title={
+                meal
+                    ? t('nutrition.entry.edit')
+                    : t('nutrition.addTo', { slot: t(`nutrition.slotInSentence.${chosenSlot}`) })
+            }
+            action={
+                meal ? (
+                    <IconButton
+                        icon="trash-outline"
+                        tone="danger"
+                        label={t('nutrition.entry.delete')}
+                        onPress={entry.deleteMeal}
+                    />
+                ) : null
+            }
+            footer={footer}
+        >
+            <ScrollBody>
+                <Column gap="lg">
+                    {refusal ? <Notice tone="warning" message={explain(refusal)} /> : null}
+                    {origin ? (
+                        <Notice
+                            tone="accent"
+                            icon="download-outline"
+                            message={t('nutrition.entry.imported', { origin })}
+                        />
+                    ) : null}
+                    <FoodChooser entry={entry} usual={usual} />
+                    <MealFields entry={entry} today={today} />
+                </Column>
+            </ScrollBody>
+        </Screen>
+    );
+};
+
+export default MealEntryScreen;

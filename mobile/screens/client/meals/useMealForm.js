@@ -1,0 +1,107 @@
+import { withServings } from '@damson/domain/foods';
+import { likelyTime, slotAt } from '@damson/domain/meals';
+import { mealForm } from '@damson/domain/schemas/nutrition';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { showProblem, showUndo } from '../../../src/banners';
+import { useConfirm } from '../../../src/hooks/useConfirm';
+import useLeaveGuard from '../../../src/hooks/useLeaveGuard';
+import useSchemaForm from '../../../src/hooks/useSchemaForm';
+import { newId } from '../../../src/ids';
+import { useMealActions } from '../../../src/queries/nutrition';
+import { figuresFromText, figuresToText, fillIn } from '../../common/nutrition/figures';
+import rightNow from './rightNow';
+import useMealPhoto from './useMealPhoto';
+
+const newMeal = ({ date, slot = slotAt(rightNow().time), idea }) => ({
+    ...idea,
+    date,
+    slot,
+    time: likelyTime({ date, slot }, rightNow()),
+});
+
+const toFormValues = meal => ({
+    date: meal.date,
+    slot: meal.slot,
+    time: meal.time ?? null,
+    name: meal.name ?? '',
+    note: meal.note ?? '',
+    ...figuresToText(meal),
+});
+
+/** All that Meal Entry does, to a `meal` of hers or to a new one at a `date`, perhaps from an `idea`. */
+const useMealForm = ({ meal, ...start }) => {
+    const { t } = useTranslation();
+    const confirm = useConfirm();
+    const { save, remove, restore } = useMealActions();
+    // Made once, so that a second tap while the screen slides away saves the same meal.
+    const [id] = useState(() => meal?.id ?? newId());
+    const photo = useMealPhoto(meal);
+    const [servings, setServings] = useState(start.idea?.servings ?? []);
+    const [defaultValues] = useState(() => toFormValues(meal ?? newMeal(start)));
+    const offeredTime = useRef(meal ? undefined : defaultValues.time);
+
+    const form = useSchemaForm({
+        schema: mealForm,
+        defaultValues,
+        onSubmit: async values => {
+            await save({ ...values, id, ...(photo.isChanged && { photoPath: null }) }, photo.picked);
+            leave();
+            if (!meal) {
+                showUndo(t(`nutrition.logged.${values.slot}`), () => remove(id));
+            }
+        },
+    });
+    const leave = useLeaveGuard(form.isDirty || photo.isChanged);
+
+    /** The time follows the slot and the day, until she sets it herself. */
+    const offerTime = earlierMeal => {
+        if (form.getValues('time') === offeredTime.current) {
+            offeredTime.current = likelyTime(form.getValues(), rightNow(), earlierMeal);
+            fillIn(form, { time: offeredTime.current });
+        }
+    };
+
+    const describeAs = figures => fillIn(form, { name: figures.name, ...figuresToText(figures) });
+
+    const changeServings = next => {
+        const values = form.getValues();
+        describeAs(withServings({ name: values.name, ...figuresFromText(values) }, servings, next));
+        setServings(next);
+    };
+
+    const copy = earlierMeal => {
+        describeAs(earlierMeal);
+        offerTime(earlierMeal);
+        setServings([]);
+    };
+
+    // A photo goes with its meal and cannot be brought back, so that deletion asks in place of an Undo.
+    const deleteMeal = async () => {
+        const question = {
+            ...t('nutrition.entry.deleteQuestion', { returnObjects: true }),
+            destructive: true,
+        };
+        if (meal.photoPath && !(await confirm(question))) {
+            return;
+        }
+        await remove(meal.id);
+        leave();
+        if (!meal.photoPath) {
+            showUndo(t('nutrition.entry.deleted'), () => restore(meal));
+        }
+    };
+
+    return {
+        form,
+        photo,
+        servings,
+        changeServings,
+        copy,
+        offerTime,
+        deleteMeal: () => deleteMeal().catch(showProblem),
+    };
+};
+
+export default useMealForm;

@@ -1,0 +1,70 @@
+import { useTranslation } from 'react-i18next';
+
+import { Column, Inline } from '../../../components/layout';
+import PrivateImage from '../../../components/media/PrivateImage';
+import Pill from '../../../components/Pill';
+import Row from '../../../components/Row';
+import Text from '../../../components/Text';
+import useIsOnline from '../../../src/hooks/useIsOnline';
+import { describeOrigin } from '../../../src/i18n/readings';
+import { themedStyles } from '../../../src/theme';
+import { describeMacro, formatAmount, formatMealTime, joinDetails } from './wording';
+
+const UnsentPill = ({ write }) => {
+    const { t } = useTranslation();
+    const isOnline = useIsOnline();
+
+    if (write.refusal) {
+        return <Pill tone="warning" icon="alert-circle" label={t('media.refused')} />;
+    }
+    // With signal and no photo it is gone in a moment, and the pill would only flicker.
+    return write.file || !isOnline ? (
+        <Pill tone="soft" icon="cloud-upload-outline" label={t('media.pending')} />
+    ) : null;
+};
+
+const MealRow = ({ meal, onPress }) => {
+    const styles = useStyles();
+    const { t } = useTranslation();
+
+    // The photo is beside the row and not in it, since it turns into a button of its own when it fails.
+    return (
+        <Inline gap="md">
+            {meal.photoPath ? (
+                <PrivateImage
+                    bare
+                    path={meal.photoPath}
+                    label={t('nutrition.photo.of', { name: meal.name })}
+                    style={styles.photo}
+                    onPress={onPress}
+                />
+            ) : null}
+            <Column grow>
+                <Row
+                    title={meal.name}
+                    detail={joinDetails(
+                        formatMealTime(meal),
+                        describeMacro(meal, 'proteinG'),
+                        describeOrigin(meal),
+                        meal.note && t('nutrition.hasNote'),
+                    )}
+                    trailing={
+                        <Column gap="xs" style={styles.figure}>
+                            <Text variant="strong">{formatAmount(meal.kcal, 'kcal')}</Text>
+                            {meal.pending ? <UnsentPill write={meal.pending} /> : null}
+                        </Column>
+                    }
+                    chevron={false}
+                    onPress={onPress}
+                />
+            </Column>
+        </Inline>
+    );
+};
+
+const useStyles = themedStyles(({ isCramped, radius }) => ({
+    photo: { width: 52, height: 52, borderRadius: radius.control },
+    figure: { alignItems: isCramped ? 'flex-start' : 'flex-end' },
+}));
+
+export default MealRow;
