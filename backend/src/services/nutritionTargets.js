@@ -11,12 +11,13 @@ export const saveTarget = (app, target, today) =>
             .from(nutritionTargets)
             .where(recordOf(nutritionTargets, target.clientId, target.id))
             .for('update');
-        if (earlier && NUTRIENTS.every(nutrient => earlier[nutrient] === target[nutrient])) {
-            return saveRecord(tx, nutritionTargets, target);
+        const hasSameFigures = NUTRIENTS.every(nutrient => earlier?.[nutrient] === target[nutrient]);
+        const startDate = target.startDate ?? (hasSameFigures ? earlier.startDate : today);
+        if (hasSameFigures && startDate === earlier.startDate) {
+            return earlier;
         }
 
-        const { startDate = today } = target;
-        if (earlier?.startDate < startDate) {
+        if (earlier && earlier.startDate <= today && earlier.startDate < startDate) {
             await tx.insert(nutritionTargets).values({ ...earlier, id: undefined });
         }
         return saveRecord(tx, nutritionTargets, { ...target, startDate, createdAt: app.now().toISOString() });
