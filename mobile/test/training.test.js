@@ -106,6 +106,31 @@ test('a workout killed after 4 of 9 sets resumes next day, and is saved on its o
     );
 });
 
+test('she edits, removes and adds sets and skips an exercise, and her note outlives a restart', async () => {
+    const { api, restart } = await open();
+    await press('Start workout', 'Log set 1', 'Decrease Reps', 'Log set 2', /^Set 2: 30 kg × 9/);
+    fireEvent.changeText(screen.getAllByLabelText('Weight')[0], '35');
+    await press('Save');
+    await waitFor(() => expect(screen.queryByText('Remove set')).not.toBeOnTheScreen());
+    await press(/^Set 1: 30 kg × 10/, 'Remove set');
+    await screen.findByLabelText(/^Set 1: 35 kg × 9/);
+
+    await press('Options for Squat', 'Add a set');
+    await waitFor(() => expect(screen.getAllByText('To do').length).toBe(2));
+    await press('Options for Squat', 'Skip this exercise');
+    await screen.findByText('Exercise 2 of 3');
+    await press('Finish', 'Hard');
+    fireEvent.changeText(screen.getByLabelText('Note'), ' Short on time ');
+
+    await restart();
+    await press('Save', 'Save workout');
+    expect(await savedLog(api)).toMatchObject({
+        sets: [{ setNo: 1, weightKg: 35, reps: 9 }],
+        effort: 4,
+        note: 'Short on time',
+    });
+});
+
 test('a 90 s rest has 30 s left after the phone was locked for 60', async () => {
     await open();
     await press('Start workout');
@@ -168,6 +193,16 @@ test('history keeps her recent logs through a 500, and she can chart, correct an
             { weightKg: 30, reps: 12 },
             { weightKg: 27.5, reps: 12 },
         ]),
+    );
+
+    await waitFor(() => expect(screen.queryByText('Remove set')).not.toBeOnTheScreen());
+    await press('Edit details', 'Easy', 'Save');
+    await waitFor(() =>
+        expect(api.records['workout-logs'][0]).toMatchObject({
+            effort: 2,
+            startedAt: lastWeek.startedAt,
+            endedAt: lastWeek.endedAt,
+        }),
     );
 
     await press('Delete this log');

@@ -24,7 +24,7 @@ const STORIES = {
                 effort: 4,
                 pain: true,
                 swaps: true,
-                note: 'Right shoulder pinched, so I took the easier version.',
+                note: 'Sharp twinge in my lower back while warming up, so I took the easier version.',
             },
         },
     },
@@ -45,11 +45,10 @@ const setsOf = (item, { exercise, units, back, extraReps = 0 }) => {
     }));
 };
 
-/** The first press that has an easier version, or else the first of any exercise that has. */
+/** Swaps the first exercise that has an easier version. */
 const withSwap = (items, exercises) => {
     const easier = item => exercises.get(item.exerciseId).easierId;
-    const isPress = item => /press/i.test(exercises.get(item.exerciseId).name);
-    const swapped = items.filter(isPress).find(easier) ?? items.find(easier);
+    const swapped = items.find(easier);
     return items.map(item => (item === swapped ? { ...item, swappedForId: easier(item) } : item));
 };
 
