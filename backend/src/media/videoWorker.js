@@ -1,8 +1,7 @@
-import { appendFile } from 'node:fs/promises';
+import { appendFile, open } from 'node:fs/promises';
 
 import {
     Conversion,
-    EncodedPacketSink,
     FilePathSource,
     FilePathTarget,
     Input,
@@ -15,6 +14,29 @@ import {
 // Nothing is encoded again, so the picture must be one that both iOS and Android decode.
 const PLAYABLE = ['avc', 'hevc'];
 
+// mediabunny reads such a file as a shorter video, so only the stated size of the frames' box can tell.
+const isCutShort = async path => {
+    const file = await open(path);
+    try {
+        const { size } = await file.stat();
+        const header = Buffer.alloc(16);
+        let end = 0;
+        while (end + header.length <= size) {
+            await file.read(header, 0, header.length, end);
+            // 1 points to a longer size, and 0 means "to the end of the file".
+            const stated = header.readUInt32BE(0);
+            const length = stated === 1 ? Number(header.readBigUInt64BE(8)) : stated;
+            if (length < 8) {
+                return false;
+            }
+            end += length;
+        }
+        return end > size && header.toString('latin1', 4, 8) === 'mdat';
+    } finally {
+        await file.close();
+    }
+};
+
 const faultOf = async input => {
     const [video, audio] = [await input.getPrimaryVideoTrack(), await input.getPrimaryAudioTrack()];
     if (!video) {
@@ -23,9 +45,7 @@ const faultOf = async input => {
     if (!PLAYABLE.includes(await video.getCodec()) || (audio && !(await audio.getCodec()))) {
         return 'unplayable_video';
     }
-    // A file that was cut short would otherwise pass as a shorter video.
-    const lastFrame = await new EncodedPacketSink(video).getPacket(Infinity);
-    return lastFrame ? null : 'unreadable_video';
+    return null;
 };
 
 // Counted, since the library's estimate falls short when the frame rate rises, as in a screen recording.
@@ -43,7 +63,7 @@ const rewrite = async ({ sourceFile, targetFile }) => {
     });
 
     try {
-        const fault = await faultOf(input);
+        const fault = (await isCutShort(sourceFile)) ? 'unreadable_video' : await faultOf(input);
         if (fault) {
             return fault;
         }

@@ -36,7 +36,8 @@ export const keepUsedExercises = ({ db }, clientId) =>
                 select ${scheduledWorkouts.items} as entries
                 from ${scheduledWorkouts} where ${scheduledWorkouts.clientId} = ${clientId}
                 union all
-                select ${workoutLogs.sets} from ${workoutLogs} where ${workoutLogs.clientId} = ${clientId}
+                select ${workoutLogs.sets} || ${workoutLogs.planned}
+                from ${workoutLogs} where ${workoutLogs.clientId} = ${clientId}
             ) as history, jsonb_array_elements(entries) as entry
             union
             select ${exercises.easierId} from ${exercises} join used using (id)

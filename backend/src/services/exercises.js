@@ -1,8 +1,8 @@
-import { and, eq, inArray, notExists, sql } from 'drizzle-orm';
+import { and, eq, inArray, notExists } from 'drizzle-orm';
 
 import { users } from '../db/schema/accounts.js';
 import { exercises, keptExercises } from '../db/schema/library.js';
-import { workoutLogs } from '../db/schema/training.js';
+import { exerciseResults } from '../db/schema/training.js';
 import { discardUpload, requireOwnUpload } from '../media/uploads.js';
 import { invalid, notFound } from '../refusals.js';
 
@@ -79,15 +79,10 @@ const isInNoHistory = (db, { id, coachId }) =>
         notExists(db.select().from(keptExercises).where(eq(keptExercises.exerciseId, id))),
         notExists(
             db
-                .select({ id: workoutLogs.id })
-                .from(workoutLogs)
-                .innerJoin(users, eq(users.id, workoutLogs.clientId))
-                .where(
-                    and(
-                        eq(users.coachId, coachId),
-                        sql`${workoutLogs.sets} @> ${JSON.stringify([{ exerciseId: id }])}`,
-                    ),
-                ),
+                .select({ logId: exerciseResults.logId })
+                .from(exerciseResults)
+                .innerJoin(users, eq(users.id, exerciseResults.clientId))
+                .where(and(eq(users.coachId, coachId), eq(exerciseResults.exerciseId, id))),
         ),
     );
 

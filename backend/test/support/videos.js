@@ -17,14 +17,10 @@ export const HOME = '+51.5007-000.1246/';
 
 export const openVideo = bytes => new Input({ formats: ALL_FORMATS, source: new BufferSource(bytes) });
 
-/**
- * A clip as a phone saves it: QuickTime, with its index last and the position of `HOME`. `retime` moves
- * each frame, from seconds to seconds.
- */
+/** A clip as a phone saves it: QuickTime, with its index last and the position of `HOME`. */
 export const makeVideo = async ({
     format = new MovOutputFormat({ fastStart: false }),
     rotation = 0,
-    retime = seconds => seconds,
 } = {}) => {
     const track = await openVideo(await readFile(CLIP)).getPrimaryVideoTrack();
     const decoderConfig = await track.getDecoderConfig();
@@ -35,7 +31,7 @@ export const makeVideo = async ({
 
     await output.start();
     for await (const frame of new EncodedPacketSink(track).packets()) {
-        await frames.add(frame.clone({ timestamp: retime(frame.timestamp) }), { decoderConfig });
+        await frames.add(frame, { decoderConfig });
     }
     await output.finalize();
     return Buffer.from(output.target.buffer);

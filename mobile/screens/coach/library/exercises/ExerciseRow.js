@@ -4,7 +4,8 @@ import ExerciseThumbnail from '../../../../components/exercise/ExerciseThumbnail
 import Row from '../../../../components/Row';
 import { useTheme } from '../../../../src/theme';
 
-const ExerciseRow = ({ exercise, ...props }) => {
+/** With large text a `mark` takes the thumbnail's place. */
+const ExerciseRow = ({ exercise, mark, ...props }) => {
     const { t } = useTranslation();
     const { isCramped } = useTheme();
     const facts = [
@@ -20,7 +21,8 @@ const ExerciseRow = ({ exercise, ...props }) => {
                 .filter(Boolean)
                 .map(fact => t(`library.exercise.${fact}`))
                 .join(' · ')}
-            leading={isCramped ? null : <ExerciseThumbnail exercise={exercise} />}
+            leading={isCramped ? mark : <ExerciseThumbnail exercise={exercise} />}
+            trailing={isCramped ? null : mark}
             {...props}
         />
     );

@@ -16,7 +16,7 @@ import ExerciseRow from './ExerciseRow';
 const asCheckbox = isChosen => ({
     role: 'checkbox',
     'aria-checked': isChosen,
-    trailing: (
+    mark: (
         <Icon
             name={isChosen ? 'checkmark-circle' : 'ellipse-outline'}
             size={28}

@@ -22,7 +22,9 @@ const RetireButton = ({ exercise, onGone }) => {
             await writer.save({ ...exercise, archived: false });
             showDone(done);
         } else if (await confirm({ ...question, destructive: true })) {
-            await writer.remove(exercise.id);
+            await (exercise.deletable
+                ? writer.remove(exercise.id)
+                : writer.save({ ...exercise, archived: true }));
             onGone();
             showDone(done);
         }

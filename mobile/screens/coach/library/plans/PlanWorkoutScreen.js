@@ -9,12 +9,14 @@ import { ScrollBody } from '../../../../components/screen/bodies';
 import Screen from '../../../../components/screen/Screen';
 import { nameWeekday } from '../../../../src/i18n/dates';
 import { usePlanDraft } from '../../../../src/queries/planDrafts';
+import { useTheme } from '../../../../src/theme';
 import { describeSize } from '../../../common/schedule/wording';
 import WorkoutItemsEditor from '../WorkoutItemsEditor';
 
 /** One workout of a plan's draft. A new one joins the draft with its first change, so backing out leaves nothing. */
 const PlanWorkoutScreen = ({ navigation, route }) => {
     const { t } = useTranslation();
+    const { isCramped } = useTheme();
     const { plan, change } = usePlanDraft(route.params.planId);
     const [showsFaults, setShowsFaults] = useState(false);
     const workout = plan.workouts.find(({ id }) => id === route.params.workout.id) ?? route.params.workout;
@@ -27,7 +29,10 @@ const PlanWorkoutScreen = ({ navigation, route }) => {
 
     return (
         <Screen
-            title={t('library.workout.place', { week: workout.week, day: nameWeekday(workout.dayOfWeek) })}
+            title={t('library.workout.place', {
+                week: workout.week,
+                day: nameWeekday(workout.dayOfWeek, isCramped ? 'weekdayShort' : 'weekday'),
+            })}
             footer={<Button label={t('common.done')} onPress={finish} />}
         >
             <ScrollBody>

@@ -25,7 +25,10 @@ const RepeatSheet = ({ plan, week, onRepeat, onClose }) => {
     const form = useSchemaForm({
         schema: z.object({ until: typedNumberIn(range) }),
         defaultValues: { until: String(Math.max(plan.weeks, range.min)) },
-        onSubmit: values => sheet.current.close(() => onRepeat(values.until)),
+        onSubmit: values => {
+            onRepeat(values.until);
+            sheet.current.close();
+        },
     });
     const until = parseWhole(form.watch('until'));
     const replaced = plan.workouts.filter(workout => workout.week > week && workout.week <= until).length;

@@ -1,5 +1,7 @@
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import Text from '../../../../components/Text';
 import Touchable from '../../../../components/Touchable';
@@ -10,9 +12,24 @@ const WeekStrip = ({ plan, week, onChange }) => {
     const styles = useStyles();
     const { t } = useTranslation();
     const filled = new Set(plan.workouts.map(workout => workout.week));
+    const isStill = useReducedMotion();
+    const strip = useRef(null);
+    const fullWidth = useRef(0);
+
+    // The chosen week stays in view, third from the left, also when a copy or a fault has led to it.
+    useEffect(() => {
+        strip.current.scrollTo({
+            x: (fullWidth.current / plan.weeks) * Math.max(week - 3, 0),
+            animated: !isStill,
+        });
+    }, [week, plan.weeks, isStill]);
 
     return (
         <ScrollView
+            ref={strip}
+            onContentSizeChange={width => {
+                fullWidth.current = width;
+            }}
             horizontal
             showsHorizontalScrollIndicator={false}
             keyboardShouldPersistTaps="handled"
