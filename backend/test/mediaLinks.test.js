@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { PASSWORD } from '../../dev/logins.js';
 import { smallJpeg } from './support/images.js';
 import { addPhoto } from './support/media.js';
@@ -87,3 +89,18 @@ test.each(['progress', 'meal', 'chat'])(
         expect((await coach.request('GET', `${path}/link`)).status).toBe(404);
     },
 );
+
+test('a meal’s image is shown to her coach, and to no other', async () => {
+    const { client, coach } = await sharedPhoto();
+    const { path } = await client.upload('meal', await smallJpeg());
+    await client.put(`${client.path}/meals/${randomUUID()}`, {
+        date: TODAY,
+        slot: 'lunch',
+        name: 'Soup',
+        kcal: 300,
+        photoPath: path,
+    });
+
+    expect(await statusOf((await coach.get(`${path}/link`)).url)).toBe(200);
+    expect((await (await server.newCoach()).request('GET', `${path}/link`)).status).toBe(404);
+});

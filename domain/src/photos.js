@@ -67,7 +67,11 @@ export const timeApart = (from, to) => {
     if (days < 14) {
         return { unit: 'days', count: days };
     }
-    return days <= 26 * 7
-        ? { unit: 'weeks', count: Math.round(days / 7) }
-        : { unit: 'months', count: Math.round(days / (365.25 / 12)) };
+    if (days <= 26 * 7) {
+        return { unit: 'weeks', count: Math.round(days / 7) };
+    }
+    const years = days / 365.25;
+    return years < 2
+        ? { unit: 'months', count: Math.round(years * 12) }
+        : { unit: 'years', count: Math.round(years * 2) / 2 };
 };

@@ -82,6 +82,7 @@ test.each([
     ['2026-12-25', 13, 'days'],
     ['2026-10-15', 12, 'weeks'],
     ['2026-01-07', 12, 'months'],
-])('%s and 7 January 2027 are %i %s apart', (from, count, unit) => {
+    ['2022-06-01', 4.5, 'years'],
+])('%s and 7 January 2027 are %d %s apart', (from, count, unit) => {
     expect(timeApart(from, '2027-01-07')).toEqual({ count, unit });
 });

@@ -235,6 +235,18 @@ test('a grid that failed to load offers Retry, and fills when a slow answer come
     expect(await find('Front, 3 Mar 2025')).toBeOnTheScreen();
 });
 
+test('signing out clears the phone of her photos, sent or not', async () => {
+    const { api, services } = await openPhotos({ photos: ALBUM });
+    api.fail(/^POST \/media/, 0);
+    await takeFrontPhoto();
+    expect(services.files.stored.size).toBe(ALBUM.length + 1);
+
+    await press('Settings');
+    await press(/^Sign out/);
+
+    await waitFor(() => expect([...services.files.stored]).toEqual([]));
+});
+
 test('the coach sees the grid with no way to add, and nothing is kept on her phone', async () => {
     const { services } = await renderApp({
         user: JOANNA,

@@ -31,7 +31,8 @@ const heicToJpeg = async (file, icc) => {
     const jpeg = await sharp(data, { raw: { width, height, channels: 4 } })
         .flatten({ background: 'white' })
         .resize(within(FULL_EDGE))
-        .jpeg({ quality: 100, chromaSubsampling: '4:4:4' })
+        // Optimising would hold the whole image in memory, for a copy that is read once.
+        .jpeg({ quality: 100, chromaSubsampling: '4:4:4', optimiseCoding: false })
         .toBuffer();
     return icc ? withProfile(jpeg, icc) : jpeg;
 };

@@ -4,20 +4,21 @@ import { PHOTO_VIEWS } from '@damson/domain/photos';
 
 import { drawFigure } from '../drawFigure.js';
 
+// On days when she also measured herself, so that the grid and Compare have figures to show.
 const ALBUMS = {
     helen: {
         checkIns: [
-            { age: 86, fullness: 1.25 },
-            { age: 58, fullness: 0.9, hidden: 'back' },
-            { age: 30, fullness: 0.6, views: ['front', 'side'] },
-            { age: 2, fullness: 0.25 },
+            { age: 85, fullness: 1.25 },
+            { age: 57, fullness: 0.9, hidden: 'back' },
+            { age: 29, fullness: 0.6, views: ['front', 'side'] },
+            { age: 1, fullness: 0.25 },
         ],
     },
     priya: {
         looks: { skin: '#B9835C', hair: '#262024', top: '#1F7A86' },
         checkIns: [
-            { age: 70, fullness: 0.6 },
-            { age: 7, fullness: 0.1 },
+            { age: 71, fullness: 0.6 },
+            { age: 8, fullness: 0.1 },
         ],
     },
 };

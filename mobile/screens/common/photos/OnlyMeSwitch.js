@@ -5,10 +5,12 @@ import SwitchRow from '../../../components/form/SwitchRow';
 import IconTile from '../../../components/IconTile';
 import { useMe } from '../../../src/context/MeContext';
 
-const OnlyMeSwitch = ({ value, onChange }) => {
+/** `isUnsent` is for a change that the server has yet to hear of: until then, the coach still sees the photo. */
+const OnlyMeSwitch = ({ value, isUnsent, onChange }) => {
     const { t } = useTranslation();
     const { coachId, coachName } = useMe();
-    const state = value ? 'on' : 'off';
+    const hidden = isUnsent ? 'unsent' : 'on';
+    const state = value ? hidden : 'off';
 
     return (
         <SwitchRow

@@ -49,6 +49,7 @@ const PhotoViewerScreen = ({ navigation, route }) => {
         }
     };
 
+    const isBeingHidden = photo.pending?.action === 'patch' && photo.pending.fields.onlyMe;
     const herControls = {
         action: (
             <>
@@ -68,6 +69,7 @@ const PhotoViewerScreen = ({ navigation, route }) => {
         footer: (
             <OnlyMeSwitch
                 value={photo.onlyMe}
+                isUnsent={isBeingHidden}
                 onChange={onlyMe => actions.change(photo, { onlyMe }).catch(showProblem)}
             />
         ),

@@ -35,7 +35,7 @@ const RefusedPhoto = ({ photo }) => {
     return (
         <Column gap="sm">
             <Notice
-                message={t('photos.refused.message', {
+                message={t(pending.file ? 'photos.refused.photo' : 'photos.refused.change', {
                     view: viewInSentence(view),
                     reason: explain(pending.refusal),
                 })}
