@@ -1,4 +1,4 @@
-import { date, integer, pgTable, text, uniqueIndex } from 'drizzle-orm/pg-core';
+import { date, index, integer, pgTable, text, uniqueIndex } from 'drizzle-orm/pg-core';
 
 import { instant, primaryId } from '../columns.js';
 import { ownedByUser } from './accounts.js';
@@ -33,4 +33,11 @@ export const dailyStats = pgTable(
         source: text().notNull(),
     },
     table => [uniqueIndex().on(table.clientId, table.date, table.source)],
+);
+
+/** Every record ever imported, as it last came in. It outlives the record, so that a deleted one stays so. */
+export const importLedger = pgTable(
+    'import_ledger',
+    { id: primaryId(), clientId: ownedByUser(), fingerprint: text().notNull() },
+    table => [index().on(table.clientId)],
 );

@@ -1,0 +1,18 @@
+import { importInput, importReport } from '@damson/domain/schemas/devices';
+
+import { onlyClient } from '../../http/guards.js';
+import { clientParams } from '../../http/shapes.js';
+import { importRecords } from '../../imports/importRecords.js';
+
+const importRoutes = async app => {
+    app.post(
+        '/imports',
+        {
+            preValidation: onlyClient,
+            schema: { params: clientParams, body: importInput, response: { 200: importReport } },
+        },
+        ({ client, body, today }) => importRecords(app, client, body, today),
+    );
+};
+
+export default importRoutes;

@@ -1,0 +1,16 @@
+import { randomUUID } from 'node:crypto';
+
+import { TODAY } from '../support/testServer.js';
+
+export default async ({ coach, client }) => {
+    const body = { provider: 'Phone' };
+    const { id } = await client.put(`${client.path}/device-links/${randomUUID()}`, body);
+    const records = [{ kind: 'daily_stat', externalId: 'steps', date: TODAY, steps: 4000 }];
+    return [
+        { route: 'POST /clients/:clientId/imports', as: client, body: { ...body, records } },
+        { route: 'GET /clients/:clientId/daily-stats', as: coach },
+        { route: 'GET /clients/:clientId/device-links', as: coach },
+        { route: 'PUT /clients/:clientId/device-links/:id', as: client, params: { id }, body },
+        { route: 'DELETE /clients/:clientId/device-links/:id', as: client, params: { id } },
+    ];
+};
