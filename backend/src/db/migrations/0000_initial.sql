@@ -90,6 +90,12 @@ CREATE TABLE "device_links" (
 	"last_sync_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "import_ledger" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"client_id" uuid NOT NULL,
+	"fingerprint" text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "goals" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"client_id" uuid NOT NULL,
@@ -298,6 +304,7 @@ ALTER TABLE "messages" ADD CONSTRAINT "messages_thread_id_users_id_fk" FOREIGN K
 ALTER TABLE "messages" ADD CONSTRAINT "messages_coach_id_users_id_fk" FOREIGN KEY ("coach_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "daily_stats" ADD CONSTRAINT "daily_stats_client_id_users_id_fk" FOREIGN KEY ("client_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "device_links" ADD CONSTRAINT "device_links_client_id_users_id_fk" FOREIGN KEY ("client_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "import_ledger" ADD CONSTRAINT "import_ledger_client_id_users_id_fk" FOREIGN KEY ("client_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "goals" ADD CONSTRAINT "goals_client_id_users_id_fk" FOREIGN KEY ("client_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "habit_entries" ADD CONSTRAINT "habit_entries_client_id_users_id_fk" FOREIGN KEY ("client_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "habit_entries" ADD CONSTRAINT "habit_entries_habit_id_habits_id_fk" FOREIGN KEY ("habit_id") REFERENCES "public"."habits"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -334,6 +341,7 @@ CREATE INDEX "messages_unread_index" ON "messages" USING btree ("thread_id","coa
 CREATE INDEX "messages_image_path_index" ON "messages" USING btree ("image_path");--> statement-breakpoint
 CREATE UNIQUE INDEX "daily_stats_client_id_date_source_index" ON "daily_stats" USING btree ("client_id","date","source");--> statement-breakpoint
 CREATE UNIQUE INDEX "device_links_client_id_provider_index" ON "device_links" USING btree ("client_id","provider");--> statement-breakpoint
+CREATE INDEX "import_ledger_client_id_index" ON "import_ledger" USING btree ("client_id");--> statement-breakpoint
 CREATE INDEX "goals_client_id_created_at_index" ON "goals" USING btree ("client_id","created_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "habit_entries_habit_id_date_index" ON "habit_entries" USING btree ("habit_id","date");--> statement-breakpoint
 CREATE INDEX "habit_entries_client_id_date_index" ON "habit_entries" USING btree ("client_id","date");--> statement-breakpoint
