@@ -4,7 +4,7 @@ import { inTransaction } from '../db/inTransaction.js';
 import { messages } from '../db/schema/chat.js';
 import { requireOwnUpload } from '../media/uploads.js';
 import { notFound } from '../refusals.js';
-import { inThread, otherPersonIn, requireThread } from './threads.js';
+import { chatEnded, inThread, otherPersonIn, requireThread } from './threads.js';
 
 // Strictly rising within a thread whatever the nodes' clocks say, so that a `since` skips nothing.
 const nextSentAt = ({ db, now }, thread) => {
@@ -20,7 +20,7 @@ export const storeMessage = (app, sender, { id, threadId, coachId, body = '', im
     inTransaction(app, async within => {
         const thread = await requireThread(within, sender, threadId, { lock: true });
         if (coachId && coachId !== thread.coachId) {
-            throw notFound();
+            throw chatEnded();
         }
         if (imagePath) {
             await requireOwnUpload(within, { ownerId: sender.id, path: imagePath, purpose: 'chat' });

@@ -3,11 +3,14 @@ import { alias } from 'drizzle-orm/pg-core';
 
 import { users } from '../db/schema/accounts.js';
 import { messages } from '../db/schema/chat.js';
-import { notFound } from '../refusals.js';
+import { Refusal } from '../refusals.js';
 
 // A thread is `{ id, coachId }`: a client and her current coach. What she wrote to another is no part of it.
 
 const PREVIEW_LENGTH = 120;
+
+/** Also the answer for a thread that was never hers. */
+export const chatEnded = () => new Refusal(404, 'not_found', 'The chat that this was for has ended.');
 
 export const inThread = ({ id, coachId }) => and(eq(messages.threadId, id), eq(messages.coachId, coachId));
 
@@ -24,7 +27,7 @@ export const requireThread = async ({ db }, user, threadId, { lock = false } = {
         .where(and(eq(users.id, threadId), isThreadOf(user)));
     const [thread] = await (lock ? query.for('no key update') : query);
     if (!thread) {
-        throw notFound();
+        throw chatEnded();
     }
     return thread;
 };

@@ -92,6 +92,7 @@ const MessageList = ({
                 ref={list}
                 inverted
                 aria-label={t('chat.messages')}
+                tabIndex={0}
                 data={items}
                 renderItem={renderMessage}
                 // With clipping, Android cannot select the text of a message.
