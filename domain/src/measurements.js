@@ -9,30 +9,33 @@ export const recentCountOf = site => (site === 'weight' ? 100 : 24);
 
 export const isImported = reading => reading.source === 'import';
 
-/** Each day's readings, oldest day first. Within a day, the one that counts comes last. */
-const byDay = readings => {
+/** The one that counts comes last. */
+const ranked = sameDay =>
+    sortBy(
+        sameDay,
+        reading => !isImported(reading),
+        reading => reading.recordedAt,
+        reading => reading.id,
+    );
+
+/** Oldest day first. Most days have one reading; `choose` picks among the ranked readings of the others. */
+const chosenByDay = (readings, choose) => {
     const days = groupBy(readings, reading => reading.date);
-    const ranked = sameDay =>
-        sortBy(
-            sameDay,
-            reading => !isImported(reading),
-            reading => reading.recordedAt,
-            reading => reading.id,
-        );
-    return [...days.keys()].sort().map(date => ranked(days.get(date)));
+    return [...days.keys()].sort().flatMap(date => {
+        const sameDay = days.get(date);
+        return sameDay.length === 1 ? sameDay[0] : choose(ranked(sameDay));
+    });
 };
 
 /** For charts and goals: one of a site's readings a day, oldest first. Her own wins, else the newest import. */
-export const oneADay = readings => byDay(readings).map(sameDay => sameDay.at(-1));
+export const oneADay = readings => chosenByDay(readings, sameDay => sameDay.at(-1));
 
 /** For a site's list: each source's newest reading of each day, newest first. */
 export const newestPerSource = readings =>
-    byDay(readings)
-        .flatMap(sameDay => [
-            ...groupBy(sameDay, reading => isImported(reading) && reading.provider).values(),
-        ])
-        .map(sameSource => sameSource.at(-1))
-        .reverse();
+    chosenByDay(readings, sameDay => {
+        const sources = groupBy(sameDay, reading => isImported(reading) && reading.provider);
+        return [...sources.values()].map(sameSource => sameSource.at(-1));
+    }).reverse();
 
 /** The points of the last `months` up to `day`, or all of them for null. */
 export const withinMonths = (points, months, day) => {

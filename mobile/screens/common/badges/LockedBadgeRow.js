@@ -24,7 +24,7 @@ const LockedBadgeRow = ({ badge: { kind, level, habit } }) => {
                         ? t('badges.nearest', { habit: habit.title, streak: habit.streak, level })
                         : t(`badges.howToEarn.${level ? 'streak' : kind}`, { level })}
                 </Text>
-                {habit ? <ProgressBar fraction={habit.streak / level} label={name} tone="warning" /> : null}
+                {habit ? <ProgressBar fraction={habit.streak / level} label={name} /> : null}
             </Column>
         </Inline>
     );

@@ -61,6 +61,8 @@ const SiteScreen = ({ route }) => {
             <ListBody
                 joined
                 data={readings.items}
+                initialNumToRender={5}
+                maxToRenderPerBatch={6}
                 windowSize={7}
                 onRefresh={readings.refetch}
                 ListHeaderComponent={count > 0 ? header : null}
