@@ -7,6 +7,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import BannerHost from './components/BannerHost';
 import RootNavigator from './navigation/RootNavigator';
 import CrashScreen from './screens/common/CrashScreen';
+import { RemindersProvider } from './src/context/RemindersContext';
 import { ServicesProvider } from './src/context/ServicesContext';
 import { SessionProvider } from './src/context/SessionContext';
 import { ThemeProvider } from './src/theme';
@@ -18,7 +19,9 @@ const App = ({ services }) => (
                 <ThemeProvider textScale={services.textScale}>
                     <ErrorBoundary FallbackComponent={CrashScreen}>
                         <SessionProvider>
-                            <RootNavigator />
+                            <RemindersProvider>
+                                <RootNavigator />
+                            </RemindersProvider>
                         </SessionProvider>
                     </ErrorBoundary>
                     <BannerHost />

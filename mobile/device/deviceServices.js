@@ -1,4 +1,5 @@
 import { activateKeepAwake, deactivateKeepAwake } from '@sayem314/react-native-keep-awake';
+import { Linking } from 'react-native';
 
 import confirm from './confirm';
 import DatePicker from './DatePicker';
@@ -16,6 +17,7 @@ const deviceServices = {
     files,
     keepAwake: { activate: activateKeepAwake, deactivate: deactivateKeepAwake },
     mediaPicker,
+    openSystemSettings: () => Linking.openSettings(),
     shareDownload,
     shareText,
     tokenStore,

@@ -13,6 +13,8 @@ const PHONE = {
     timezoneId: 'UTC',
     locale: 'en-GB',
     reducedMotion: 'reduce',
+    // Whatever is not listed is denied.
+    permissions: ['notifications', 'camera', 'clipboard-write'],
 };
 
 // Chromium itself reports each request that fails, which journeys cause on purpose.

@@ -1,1 +1,3 @@
-export default {};
+import DevicesScreen from '../../screens/client/devices/DevicesScreen';
+
+export default { client: { Devices: DevicesScreen } };

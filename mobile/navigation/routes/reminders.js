@@ -1,1 +1,3 @@
-export default {};
+import RemindersScreen from '../../screens/client/reminders/RemindersScreen';
+
+export default { client: { Reminders: RemindersScreen } };

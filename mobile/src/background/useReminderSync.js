@@ -1,3 +1,56 @@
-const useReminderSync = () => null;
+import { planReminders, timerAlertOf } from '@damson/domain/reminders';
+import { focusManager } from '@tanstack/react-query';
+import { t } from 'i18next';
+import moment from 'moment-timezone';
+import { useEffect, useRef } from 'react';
+
+import { showProblem } from '../banners';
+import { useKeepReminders } from '../context/RemindersContext';
+import useObservable from '../hooks/useObservable';
+import { useOpenWorkout } from '../queries/openWorkout';
+import { useNotificationPermission, useReminderAgenda } from '../queries/reminders';
+import usePushToken from './usePushToken';
+import useReminderTaps from './useReminderTaps';
+
+const inFront = { get: () => focusManager.isFocused(), subscribe: focusManager.subscribe };
+
+const inWords = ({ id, at, kind, refId, title }) => ({
+    id,
+    at,
+    title,
+    body: t(`reminders.alert.${kind}`),
+    data: { kind, refId },
+});
+
+/** Keeps the PushService in step with her plan, her habits and her open workout. */
+const useReminderSync = () => {
+    const keep = useKeepReminders();
+    const { granted, token } = useNotificationPermission() ?? {};
+    const agenda = useReminderAgenda();
+    const isInFront = useObservable(inFront);
+    const { workout } = useOpenWorkout();
+    // While the app is in front, its own timer tells her.
+    const unwatched = isInFront ? null : workout;
+    const timerAlerts = useRef([]);
+
+    usePushToken(token);
+    useReminderTaps();
+
+    useEffect(() => {
+        if (!agenda || granted === undefined) {
+            return;
+        }
+        const now = new Date().toISOString();
+        const running = timerAlertOf(unwatched);
+        // The app may be awake enough to end the timer, which must not take back the alert as it rings.
+        const rung = timerAlerts.current.filter(({ id, at }) => unwatched && at <= now && id !== running?.id);
+        timerAlerts.current = running ? [running, ...rung] : rung;
+
+        const wanted = granted
+            ? [...timerAlerts.current, ...planReminders(agenda, { now, timeZone: moment.tz.guess(true) })]
+            : [];
+        keep(wanted.map(inWords)).catch(showProblem);
+    }, [keep, granted, agenda, unwatched, isInFront]);
+};
 
 export default useReminderSync;

@@ -2,7 +2,6 @@ import { firstName } from '@damson/domain/text';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Inline } from '../../../components/layout';
 import { ScrollBody } from '../../../components/screen/bodies';
 import Screen from '../../../components/screen/Screen';
 import Text from '../../../components/Text';
@@ -11,13 +10,13 @@ import useToday from '../../../src/hooks/useToday';
 import { formatDate } from '../../../src/i18n/dates';
 import { useRefreshClient } from '../../../src/queries/records';
 import ActivityTiles from './ActivityTiles';
+import DevicePrompt from './DevicePrompt';
 import JoinCoachCard from './JoinCoachCard';
 import NotificationsNotice from './NotificationsNotice';
 import OpenWorkoutCard from './OpenWorkoutCard';
 import TodayHabits from './TodayHabits';
 import TodayReminders from './TodayReminders';
 import TodayWorkouts from './TodayWorkouts';
-import WeekTile from './WeekTile';
 import WeighInCard from './WeighInCard';
 
 const partOfDay = () => {
@@ -47,13 +46,11 @@ const TodayScreen = () => {
                 <JoinCoachCard />
                 <OpenWorkoutCard />
                 <TodayWorkouts />
-                <Inline wrap align="stretch" gap="md">
-                    <ActivityTiles />
-                    <WeekTile />
-                </Inline>
+                <ActivityTiles />
                 <NotificationsNotice />
                 <TodayHabits />
                 <WeighInCard />
+                <DevicePrompt />
                 <TodayReminders />
             </ScrollBody>
         </Screen>

@@ -16,5 +16,6 @@ export default () => {
         confirm: jest.fn(async () => true),
         DatePicker: props => <View testID="picker" {...props} />,
         keepAwake: { activate: jest.fn(), deactivate: jest.fn() },
+        openSystemSettings: jest.fn(async () => {}),
     };
 };
