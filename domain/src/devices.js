@@ -5,8 +5,14 @@ const FIRST_SYNC_DAYS = 30;
 /** A wearable may hand its records to the phone days late. */
 const OVERLAP_DAYS = 7;
 
-export const firstDayToSync = (syncedOn, today) =>
-    syncedOn && syncedOn <= today ? addDays(syncedOn, -OVERLAP_DAYS) : addDays(today, -FIRST_SYNC_DAYS);
+/** `syncedOn` is the day this phone last synced. A new phone goes by the link's `lastSyncAt`, if that is long ago. */
+export const firstDayToSync = ({ syncedOn, lastSyncAt }, today) => {
+    if (syncedOn && syncedOn <= today) {
+        return addDays(syncedOn, -OVERLAP_DAYS);
+    }
+    const lastDay = lastSyncAt?.slice(0, 10) ?? today;
+    return [addDays(today, -FIRST_SYNC_DAYS), addDays(lastDay, -OVERLAP_DAYS)].sort()[0];
+};
 
 /** Two sources measure the same night, so the longer stands. */
 export const sleepOn = (stats, day) =>

@@ -1,11 +1,16 @@
 import { firstDayToSync, sleepOn } from '../src/devices.js';
 
 test.each([
-    ['a first sync reads 30 days', undefined, '2026-12-12'],
-    ['a later one goes back a week before the last, however long ago that was', '2026-10-08', '2026-10-01'],
-    ['a last sync by a clock that ran ahead hides nothing', '2028-01-01', '2026-12-12'],
-])('%s', (name, syncedOn, from) => {
-    expect(firstDayToSync(syncedOn, '2027-01-11')).toBe(from);
+    ['a first sync reads 30 days', {}, '2026-12-12'],
+    [
+        'a later one goes back a week before the last, however long ago that was',
+        { syncedOn: '2026-10-08' },
+        '2026-10-01',
+    ],
+    ['a last sync by a clock that ran ahead hides nothing', { syncedOn: '2028-01-01' }, '2026-12-12'],
+    ['a new phone carries on from the old one', { lastSyncAt: '2026-10-08T09:00:00.000Z' }, '2026-10-01'],
+])('%s', (name, last, from) => {
+    expect(firstDayToSync(last, '2027-01-11')).toBe(from);
 });
 
 test('a night that two sources measured is the longer, not their sum', () => {

@@ -67,9 +67,10 @@ export const useSyncOptions = () => {
     const { http, cache, user } = useAccount();
     const setStatus = useSetStatus();
 
-    const sync = async ({ provider }, last) => {
+    const sync = async ({ provider, lastSyncAt }, last) => {
         const today = moment().format('YYYY-MM-DD');
-        const records = await health.read(provider, { from: firstDayToSync(last?.syncedOn, today) });
+        const from = firstDayToSync({ ...last, lastSyncAt }, today);
+        const records = await health.read(provider, { from });
         const refused = await sendImports(http, { clientId: user.id, provider, records });
         await cache.refresh(user.id, 'imports');
         return { syncedOn: today, refusedCount: refused.length, refused: refused.slice(0, REFUSALS_KEPT) };

@@ -36,6 +36,9 @@ const describeRefusal = ({ kind, date, startedAt, message }) => {
 const describeRefused = ({ refusedCount: count, refused }) =>
     count > 0 ? [t('devices.refused', { count }), ...refused.map(describeRefusal)].join('\n') : null;
 
+const describeFailure = (error, provider) =>
+    error.status === undefined ? t('devices.unreadable', { provider }) : explain(error);
+
 const SyncControls = ({ device }) => {
     const { provider } = device;
     const today = useToday(useMe().id);
@@ -66,7 +69,11 @@ const SyncControls = ({ device }) => {
             <Notice tone="warning" message={describeRefused(sync.data ?? {})} />
             <Notice
                 tone="warning"
-                message={sync.error && !sync.isFetching && !device.pending ? explain(sync.error) : null}
+                message={
+                    sync.error && !sync.isFetching && !device.pending
+                        ? describeFailure(sync.error, provider)
+                        : null
+                }
             />
             <Notice message={disconnecting.problem} />
             <Inline wrap gap="md">

@@ -1,20 +1,18 @@
 import { useTranslation } from 'react-i18next';
 
-import Card from '../../../components/Card';
-import { TimeField } from '../../../components/form/pickerFields';
 import Loadable from '../../../components/Loadable';
 import RowGroup from '../../../components/RowGroup';
 import { ScrollBody } from '../../../components/screen/bodies';
 import Screen from '../../../components/screen/Screen';
 import Section from '../../../components/Section';
 import Text from '../../../components/Text';
-import { showProblem } from '../../../src/banners';
 import { useMe } from '../../../src/context/MeContext';
 import { useHabitActions, useHabits } from '../../../src/queries/habits';
 import { useUpdateProfile } from '../../../src/queries/profile';
 import { describeSchedule } from '../../common/habits/wording';
 import SettingRow from '../../common/settings/SettingRow';
 import PermissionNotice from './PermissionNotice';
+import TimeRow from './TimeRow';
 
 const RemindersScreen = ({ navigation }) => {
     const { t } = useTranslation();
@@ -30,33 +28,31 @@ const RemindersScreen = ({ navigation }) => {
                 <PermissionNotice />
                 <Text tone="soft">{t('reminders.lead')}</Text>
                 <Section title={t('reminders.workouts')}>
-                    <Card>
-                        <TimeField
-                            clearable
-                            label={t('reminders.usualTime')}
-                            hint={t('reminders.usualTimeHint')}
-                            value={workoutReminderTime}
-                            onChange={time => updateProfile({ workoutReminderTime: time }).catch(showProblem)}
+                    <RowGroup>
+                        <TimeRow
+                            title={t('reminders.usualTime')}
+                            time={workoutReminderTime}
+                            onSave={time => updateProfile({ workoutReminderTime: time })}
                         />
-                    </Card>
+                    </RowGroup>
+                    <Text variant="detail" tone="soft">
+                        {t('reminders.usualTimeHint')}
+                    </Text>
                 </Section>
                 <Section title={t('habits.title')}>
                     <Loadable of={habits}>
                         {active.length > 0 ? (
-                            <Card>
+                            <RowGroup>
                                 {active.map(habit => (
-                                    <TimeField
-                                        clearable
+                                    <TimeRow
                                         key={habit.id}
-                                        label={habit.title}
-                                        hint={describeSchedule(habit)}
-                                        value={habit.reminderTime}
-                                        onChange={reminderTime =>
-                                            save({ ...habit, reminderTime }).catch(showProblem)
-                                        }
+                                        title={habit.title}
+                                        detail={describeSchedule(habit)}
+                                        time={habit.reminderTime}
+                                        onSave={reminderTime => save({ ...habit, reminderTime })}
                                     />
                                 ))}
-                            </Card>
+                            </RowGroup>
                         ) : (
                             <RowGroup>
                                 <SettingRow

@@ -1,0 +1,54 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { planWithWorkoutsOn, WALK } from './support/agenda';
+import { renderApp, settle } from './support/renderApp';
+
+// The release entry hands in no PushService, HealthSource or BillingService. These are the places where
+// their controls would be, each with the way there.
+const PLACES = {
+    Today: [],
+    Settings: ['Settings'],
+    'a workout’s menu': ['Options for Legs, Today'],
+    'a habit': ['All habits', /^A walk/],
+    'the habit editor': ['All habits', /^A walk/, 'Edit'],
+};
+const NOT_HANDED_IN = /remind|notification|\bconnect|device|membership|18:00|07:30/i;
+const FAILURE = /Something went wrong|Your phone could not/;
+
+const goTo = async place => {
+    const app = await renderApp({ records: { ...planWithWorkoutsOn(0), habits: [WALK] } });
+    await screen.findByText('A walk');
+    for (const name of PLACES[place]) {
+        fireEvent.press(await screen.findByRole('button', { name }));
+        await settle();
+    }
+    return app;
+};
+
+const buttons = () => screen.getAllByRole('button', { disabled: false, selected: false });
+const wordsOn = node => (typeof node === 'string' ? node : node.children.map(wordsOn).join(''));
+
+test.each(Object.keys(PLACES))('%s offers nothing that the release has no service for', async place => {
+    await goTo(place);
+
+    expect(screen.queryAllByText(NOT_HANDED_IN).map(wordsOn)).toEqual([]);
+    expect(screen.queryAllByLabelText(NOT_HANDED_IN)).toHaveLength(0);
+});
+
+test.each(['Today', 'Settings'])('in the release, every button of %s does something', async place => {
+    await goTo(place);
+    for (const index of buttons().keys()) {
+        screen.unmount();
+        const { api } = await goTo(place);
+        const button = buttons()[index];
+        const name = button.props.accessibilityLabel ?? wordsOn(button);
+        const state = () => ({ name, words: wordsOn(screen.root), requests: api.requests.length });
+        const before = state();
+
+        fireEvent.press(button);
+
+        await waitFor(() => expect(state()).not.toEqual(before));
+        await settle();
+        expect([name, ...screen.queryAllByText(FAILURE).map(wordsOn)]).toEqual([name]);
+    }
+});
