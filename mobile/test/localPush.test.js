@@ -3,7 +3,11 @@ import notifee, { AuthorizationStatus, EventType } from 'react-native-notify-kit
 
 import localPush from '../../dev/phone/localPush';
 
-jest.mock('react-native-notify-kit', () => require('react-native-notify-kit/jest-mock'));
+jest.mock('react-native-notify-kit', () => {
+    const mock = require('react-native-notify-kit/jest-mock');
+    mock.default.getInitialNotification.mockResolvedValue(null);
+    return mock;
+});
 
 const [[inBackground]] = notifee.onBackgroundEvent.mock.calls;
 const reminder = { id: 'rest', title: 'Legs', body: 'Rest is over.', data: { kind: 'rest', refId: 'legs' } };
