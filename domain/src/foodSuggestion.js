@@ -36,11 +36,12 @@ export const suggestFood = ({ meals, target, time, ideas }) => {
     }
 
     const aim = leftOf(nutrient) / Math.max(toCome.length, 1);
+    const hasHad = idea => meals.some(meal => meal.name.toLowerCase() === idea.name.toLowerCase());
     return {
         nutrient,
         left: leftOf(nutrient),
         isAtMost: meals.some(meal => isBlank(meal[nutrient])),
         slot,
-        ideas: withVegetarianChoice(sortBy(fitting(slot), idea => distanceFrom(aim, idea[nutrient]))),
+        ideas: withVegetarianChoice(sortBy(fitting(slot), hasHad, idea => distanceFrom(aim, idea[nutrient]))),
     };
 };

@@ -35,6 +35,17 @@ export const searchByName = (items, search) => {
     );
 };
 
+const JOINING_WORDS = ['a', 'an', 'and', '&', 'in', 'of', 'on', 'the', 'with'];
+
+/** For a dish that is not listed, such as "eggs on toast": the best few for each of its words. */
+export const searchByEachWord = (items, search) => [
+    ...new Set(
+        wordsOf(search)
+            .filter(word => !JOINING_WORDS.includes(word) && !/\d/.test(word))
+            .flatMap(word => searchByName(items, word).slice(0, 4)),
+    ),
+];
+
 export const gramsOf = ({ portion, count }) => portion.grams * count;
 
 export const nutrientsOf = servings =>

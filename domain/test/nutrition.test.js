@@ -12,7 +12,10 @@ const TODAY = '2027-01-11';
 const holds = (...property) => fc.assert(fc.property(...property), { seed: 65, numRuns: 500 });
 const between = (min, max) => fc.integer({ min, max });
 
+const anyName = fc.constantFrom('Soup', 'Salad', 'Eggs');
+
 const anyMeal = fc.record({
+    name: anyName,
     slot: fc.constantFrom(...MEAL_SLOTS),
     kcal: between(0, 900),
     ...Object.fromEntries(MACROS.map(macro => [macro, fc.option(between(0, 60), { freq: 3 })])),
@@ -167,6 +170,7 @@ describe('the food suggestion', () => {
 
     test('names only what fits her calories, for a meal that she has not had, with a vegetarian choice', () => {
         const anyIdea = fc.record({
+            name: anyName,
             slots: fc.subarray(MEAL_SLOTS, { minLength: 1 }),
             kcal: between(100, 700),
             proteinG: between(5, 55),
@@ -202,14 +206,21 @@ describe('the food suggestion', () => {
         expect(suggestions).toBeGreaterThan(250);
     });
 
-    test('spreads her protein over the meals to come, and covers it with the last', () => {
-        const ideas = [20, 38, 60].map(proteinG => ({ slots: MEAL_SLOTS, kcal: 400, proteinG }));
+    test('spreads her protein over the meals to come, and covers it with a last one that is no repeat', () => {
+        const ideas = [20, 38, 60].map(proteinG => ({
+            name: `Dish ${proteinG}`,
+            slots: MEAL_SLOTS,
+            kcal: 400,
+            proteinG,
+        }));
+        const lunch = { slot: 'lunch', kcal: 600, proteinG: 55 };
         const best = (time, meals) => {
             const suggestion = suggestFood({ meals, target, time, ideas });
             return [suggestion.slot, suggestion.ideas[0].proteinG];
         };
 
         expect(best('07:00', [])).toEqual(['breakfast', 38]);
-        expect(best('18:00', [{ slot: 'lunch', kcal: 600, proteinG: 55 }])).toEqual(['dinner', 60]);
+        expect(best('18:00', [{ ...lunch, name: 'Soup' }])).toEqual(['dinner', 60]);
+        expect(best('18:00', [{ ...lunch, name: 'dish 60' }])).toEqual(['dinner', 38]);
     });
 });

@@ -6,6 +6,7 @@ import IconButton from '../../components/IconButton';
 import Loadable from '../../components/Loadable';
 import { ScrollBody } from '../../components/screen/bodies';
 import Screen from '../../components/screen/Screen';
+import Section from '../../components/Section';
 import { useMe } from '../../src/context/MeContext';
 import { useNutrition } from '../../src/queries/nutrition';
 import { useRefreshClient } from '../../src/queries/records';
@@ -52,7 +53,9 @@ const NutritionScreen = ({ navigation }) => {
                             />
                         ))
                     )}
-                    <NutritionLinks clientId={clientId} days={days} />
+                    <Section title={t('nutrition.yourWeek')}>
+                        <NutritionLinks clientId={clientId} days={days} />
+                    </Section>
                 </Loadable>
             </ScrollBody>
         </Screen>

@@ -16,6 +16,9 @@ const monthAround = date => {
     return { from: addDays(first, -6), to: addDays(addMonths(first, 1), -1) };
 };
 
+// One that she set just before joining a coach must not pass for the coach's.
+const withoutForbidden = targets => targets.filter(target => target.pending?.refusal?.status !== 403);
+
 const useRecentOrOlder = ({ isOlder, params, ...list }) => {
     const recent = useSnapshot(list);
     const older = useWholeList({ ...list, params, enabled: isOlder });
@@ -32,7 +35,12 @@ export const useNutrition = (clientId, date) => {
         params: monthAround(date),
         select: inEatenOrder,
     });
-    const targets = useRecentOrOlder({ clientId, isOlder, resource: 'nutrition-targets' });
+    const targets = useRecentOrOlder({
+        clientId,
+        isOlder,
+        resource: 'nutrition-targets',
+        select: withoutForbidden,
+    });
     const days = useMemo(
         () => sevenDaysTo(date, meals.items, targets.items),
         [date, meals.items, targets.items],

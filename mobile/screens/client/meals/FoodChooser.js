@@ -1,4 +1,4 @@
-import { searchByName } from '@damson/domain/foods';
+import { searchByEachWord, searchByName } from '@damson/domain/foods';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -22,7 +22,8 @@ const FoodChooser = ({ entry: { form, servings, changeServings, copy }, usual })
     const search = text.trim();
 
     const inMeal = food => servings.find(serving => serving.food === food);
-    const foods = search ? searchByName(FOODS, search).slice(0, MAX_RESULTS) : [];
+    const named = search ? searchByName(FOODS, search) : [];
+    const foods = (named.length > 0 ? named : searchByEachWord(FOODS, search)).slice(0, MAX_RESULTS);
     const offered = servings.length > 0 ? [] : usual;
     const meals = search ? searchByName(offered, search) : offered;
 
@@ -76,7 +77,7 @@ const FoodChooser = ({ entry: { form, servings, changeServings, copy }, usual })
                 <ServingRows title={t('nutrition.search.inMeal')} servings={servings} onPress={open} />
             )}
             <RecentMeals meals={meals} onCopy={copyMeal} onLog={logMeal} />
-            {search && foods.length + meals.length === 0 ? (
+            {search && named.length + meals.length === 0 ? (
                 <Notice
                     tone="accent"
                     icon="search-outline"

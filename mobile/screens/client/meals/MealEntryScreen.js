@@ -1,8 +1,10 @@
 import { usualMeals } from '@damson/domain/meals';
+import { MEAL_SLOTS } from '@damson/domain/schemas/nutrition';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import Button from '../../../components/Button';
+import SegmentsField from '../../../components/form/SegmentsField';
 import IconButton from '../../../components/IconButton';
 import { Column } from '../../../components/layout';
 import Notice from '../../../components/Notice';
@@ -11,6 +13,7 @@ import Screen from '../../../components/screen/Screen';
 import { useMe } from '../../../src/context/MeContext';
 import { MEAL_IDEAS } from '../../../src/foods';
 import useToday from '../../../src/hooks/useToday';
+import { formatDate } from '../../../src/i18n/dates';
 import { explain } from '../../../src/i18n/explain';
 import { describeOrigin } from '../../../src/i18n/readings';
 import { useNutrition, useRecentMeals } from '../../../src/queries/nutrition';
@@ -30,7 +33,7 @@ const MealEntryScreen = ({ route }) => {
 
     const entry = useMealForm({ meal, date, slot, idea: MEAL_IDEAS.find(({ name }) => name === ideaName) });
     const { form } = entry;
-    const chosenSlot = form.watch('slot');
+    const [chosenSlot, chosenDate] = form.watch(['slot', 'date']);
     const usual = useMemo(() => (meal ? [] : usualMeals(recent, chosenSlot)), [meal, recent, chosenSlot]);
     const origin = meal && describeOrigin(meal);
     const refusal = meal?.pending?.refusal;
@@ -71,6 +74,16 @@ const MealEntryScreen = ({ route }) => {
                             message={t('nutrition.entry.imported', { origin })}
                         />
                     ) : null}
+                    <SegmentsField
+                        options={MEAL_SLOTS.map(value => ({ value, label: t(`nutrition.slot.${value}`) }))}
+                        value={chosenSlot}
+                        hint={
+                            chosenDate === today
+                                ? null
+                                : t('nutrition.entry.forDay', { day: formatDate(chosenDate, 'long') })
+                        }
+                        onChange={value => entry.move({ slot: value })}
+                    />
                     <FoodChooser entry={entry} usual={usual} />
                     <MealFields entry={entry} today={today} />
                 </Column>

@@ -1,22 +1,14 @@
-import { MEAL_SLOTS } from '@damson/domain/schemas/nutrition';
 import { useTranslation } from 'react-i18next';
 
 import FormField from '../../../components/form/FormField';
 import { DateField, TimeField } from '../../../components/form/pickerFields';
-import SegmentsField from '../../../components/form/SegmentsField';
 import { Inline } from '../../../components/layout';
 import FigureFields from '../../common/nutrition/FigureFields';
-import { fillIn } from '../../common/nutrition/figures';
 import PhotoField from './PhotoField';
 
-const MealFields = ({ entry: { form, photo, offerTime }, today }) => {
+const MealFields = ({ entry: { form, photo, move }, today }) => {
     const { t } = useTranslation();
     const propsOf = name => ({ form, name, label: t(`nutrition.entry.${name}`) });
-
-    const move = place => {
-        fillIn(form, place);
-        offerTime();
-    };
 
     return (
         <>
@@ -26,12 +18,7 @@ const MealFields = ({ entry: { form, photo, offerTime }, today }) => {
                 onSubmitEditing={() => form.setFocus('kcal')}
             />
             <FigureFields form={form} hint={t('nutrition.entry.macrosHint')} />
-            <FormField
-                {...propsOf('slot')}
-                as={SegmentsField}
-                options={MEAL_SLOTS.map(value => ({ value, label: t(`nutrition.slot.${value}`) }))}
-                onChange={slot => move({ slot })}
-            />
+
             <Inline wrap align="flex-start">
                 <FormField
                     {...propsOf('date')}

@@ -4,10 +4,11 @@ import { mealForm } from '@damson/domain/schemas/nutrition';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { showProblem, showUndo } from '../../../src/banners';
+import { showDone, showProblem, showUndo } from '../../../src/banners';
 import { useConfirm } from '../../../src/hooks/useConfirm';
 import useLeaveGuard from '../../../src/hooks/useLeaveGuard';
 import useSchemaForm from '../../../src/hooks/useSchemaForm';
+import { formatDate } from '../../../src/i18n/dates';
 import { newId } from '../../../src/ids';
 import { useMealActions } from '../../../src/queries/nutrition';
 import { figuresFromText, figuresToText, fillIn } from '../../common/nutrition/figures';
@@ -42,18 +43,30 @@ const useMealForm = ({ meal, ...start }) => {
     const [defaultValues] = useState(() => toFormValues(meal ?? newMeal(start)));
     const offeredTime = useRef(meal ? undefined : defaultValues.time);
 
+    // She goes back to the day that she came from, so she is told when the meal went to another.
+    const announce = ({ date, slot }) => {
+        const elsewhere =
+            date !== start.date && t('nutrition.entry.savedFor', { day: formatDate(date, 'long') });
+        if (!meal) {
+            showUndo(elsewhere || t(`nutrition.logged.${slot}`), () => remove(id));
+        } else if (elsewhere) {
+            showDone(elsewhere);
+        }
+    };
+
     const form = useSchemaForm({
         schema: mealForm,
         defaultValues,
         onSubmit: async values => {
-            await save({ ...values, id, ...(photo.isChanged && { photoPath: null }) }, photo.picked);
-            leave();
-            if (!meal) {
-                showUndo(t(`nutrition.logged.${values.slot}`), () => remove(id));
+            if (hasChanges || !meal || meal.pending?.refusal) {
+                await save({ ...values, id, ...(photo.isChanged && { photoPath: null }) }, photo.picked);
             }
+            leave();
+            announce(values);
         },
     });
-    const leave = useLeaveGuard(form.isDirty || photo.isChanged);
+    const hasChanges = form.isDirty || photo.isChanged;
+    const leave = useLeaveGuard(hasChanges);
 
     /** The time follows the slot and the day, until she sets it herself. */
     const offerTime = earlierMeal => {
@@ -61,6 +74,11 @@ const useMealForm = ({ meal, ...start }) => {
             offeredTime.current = likelyTime(form.getValues(), rightNow(), earlierMeal);
             fillIn(form, { time: offeredTime.current });
         }
+    };
+
+    const move = place => {
+        fillIn(form, place);
+        offerTime();
     };
 
     const describeAs = figures => fillIn(form, { name: figures.name, ...figuresToText(figures) });
@@ -99,7 +117,7 @@ const useMealForm = ({ meal, ...start }) => {
         servings,
         changeServings,
         copy,
-        offerTime,
+        move,
         deleteMeal: () => deleteMeal().catch(showProblem),
     };
 };

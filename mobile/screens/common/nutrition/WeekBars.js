@@ -80,6 +80,11 @@ const WeekBars = ({ days, nutrient, today }) => {
                         <Text variant="caption" tone={day.date === today ? 'text' : 'soft'} align="center">
                             {formatDate(day.date, 'weekdayShort').slice(0, isCramped ? 1 : undefined)}
                         </Text>
+                        {isCramped || amountOn(day, nutrient) === null ? null : (
+                            <Text variant="caption" align="center" numberOfLines={1} adjustsFontSizeToFit>
+                                {formatNumber(day.totals[nutrient])}
+                            </Text>
+                        )}
                     </View>
                 ))}
             </View>
@@ -89,7 +94,7 @@ const WeekBars = ({ days, nutrient, today }) => {
 
 const useStyles = themedStyles(({ colors, space }) => ({
     headline: { flexShrink: 1 },
-    days: { flexDirection: 'row' },
+    days: { flexDirection: 'row', marginTop: space.xs },
     day: { flex: 1, gap: space.xs },
     plot: {
         height: 104,
