@@ -27,12 +27,21 @@ export const searchByName = (items, search) => {
     const namesOf = item => `${item.name} ${item.also ?? ''}`;
     const misses = (text, fits) => words.filter(word => !wordsOf(text).some(own => fits(own, word))).length;
 
+    const found = items
+        .filter(item => matchesSearch(namesOf(item), words.join(' ')))
+        .map(item => ({
+            item,
+            inexact: misses(namesOf(item), (own, word) => own === word),
+            outsideName: misses(item.name, (own, word) => own.startsWith(word)),
+            length: wordsOf(item.name).length,
+        }));
+
     return sortBy(
-        items.filter(item => matchesSearch(namesOf(item), words.join(' '))),
-        item => misses(namesOf(item), (own, word) => own === word),
-        item => misses(item.name, (own, word) => own.startsWith(word)),
-        item => wordsOf(item.name).length,
-    );
+        found,
+        match => match.inexact,
+        match => match.outsideName,
+        match => match.length,
+    ).map(match => match.item);
 };
 
 const JOINING_WORDS = ['a', 'an', 'and', '&', 'in', 'of', 'on', 'the', 'with'];
