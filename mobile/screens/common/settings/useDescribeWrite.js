@@ -17,13 +17,16 @@ const KINDS = {
         place: ({ clientId, habitId }) => ['Habit', { clientId, habitId }],
     },
     habits: { icon: 'repeat-outline', place: ({ clientId, id }) => ['Habit', { clientId, habitId: id }] },
-    meals: { icon: 'restaurant-outline', place: ({ date }) => tab('Nutrition', { date }) },
+    meals: { icon: 'restaurant-outline', place: ({ id, date }) => ['MealEntry', { mealId: id, date }] },
     measurements: { icon: 'analytics-outline', place: progress('measurements') },
     messages: {
         icon: 'chatbubble-ellipses-outline',
         place: ({ clientId }, me) => (me.id === clientId ? tab('Chat') : ['Thread', { clientId }]),
     },
-    'nutrition-targets': { icon: 'pie-chart-outline', place: () => tab('Nutrition') },
+    'nutrition-targets': {
+        icon: 'pie-chart-outline',
+        place: ({ clientId }) => ['NutritionTarget', { clientId }],
+    },
     photos: { icon: 'camera-outline', place: progress('photos') },
     profile: { icon: 'person-outline', place: () => ['Profile'] },
     'scheduled-workouts': { icon: 'calendar-outline', place: () => tab('Plan') },
