@@ -140,3 +140,18 @@ test('the snapshot holds three weeks of meals, and every target that applies to 
     expect(snapshot.meals.map(meal => meal.kcal)).toEqual([0, 20]);
     expect(snapshot['nutrition-targets'].map(target => target.fatG)).toEqual([21, 20, 0]);
 });
+
+test('an imported meal that she has corrected keeps her version when it is imported again', async () => {
+    const client = await server.newClient();
+    const importWith = kcal =>
+        client.post(`${client.path}/imports`, {
+            provider: 'Food diary',
+            records: [{ ...SOUP, kind: 'meal', externalId: 'soup', kcal }],
+        });
+    await importWith(320);
+    const [meal] = await listOf(client, 'meals');
+    await client.put(`${client.path}/meals/${meal.id}`, { ...SOUP, kcal: 400, source: 'app' });
+    await importWith(330);
+
+    expect(await listOf(client, 'meals')).toMatchObject([{ kcal: 400 }]);
+});
