@@ -1,6 +1,6 @@
 import { subscribe } from 'node:diagnostics_channel';
 
-import { testServer } from './support/testServer.js';
+import { testServer, TODAY } from './support/testServer.js';
 
 // Each file in access/ makes records for a coach and her client, and gives one good request per route:
 // `{ route, as, params?, query?, body?, chosenIds? }`, or `{ route, public: true }`. `chosenIds` names body
@@ -23,7 +23,7 @@ const UUID = /[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/;
 const household = async describeRequests => {
     const coach = await server.newCoach();
     const client = await server.newClient({ coach });
-    const all = await describeRequests({ coach, client, server });
+    const all = await describeRequests({ coach, client, server, today: TODAY });
     const requests = all
         .filter(request => !request.public)
         .map(request => ({ ...request, params: { clientId: client.id, ...request.params } }));

@@ -1,11 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
-import { TODAY } from '../support/testServer.js';
-
-export default async ({ coach, client }) => {
+export default async ({ coach, client, today }) => {
     const body = { provider: 'Phone' };
     const { id } = await client.put(`${client.path}/device-links/${randomUUID()}`, body);
-    const records = [{ kind: 'daily_stat', externalId: 'steps', date: TODAY, steps: 4000 }];
+    const records = [{ kind: 'daily_stat', externalId: 'steps', date: today, steps: 4000 }];
     return [
         { route: 'POST /clients/:clientId/imports', as: client, body: { ...body, records } },
         { route: 'GET /clients/:clientId/daily-stats', as: coach },

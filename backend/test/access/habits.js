@@ -1,8 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { TODAY } from '../support/testServer.js';
-
-export default async ({ client, coach }) => {
+export default async ({ client, coach, today }) => {
     const body = { title: 'A walk', kind: 'check', days: [1] };
     const { id } = await client.put(`${client.path}/habits/${randomUUID()}`, body);
 
@@ -12,7 +10,7 @@ export default async ({ client, coach }) => {
         {
             route: 'PUT /clients/:clientId/habits/:id/entries/:date',
             as: client,
-            params: { id, date: TODAY },
+            params: { id, date: today },
             body: { value: 1 },
         },
         { route: 'GET /clients/:clientId/habit-entries', as: client, query: { habitId: id } },

@@ -1,9 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import { TODAY } from '../support/testServer.js';
-
-export default async ({ coach, client }) => {
-    const body = { site: 'weight', date: TODAY, value: 70 };
+export default async ({ coach, client, today }) => {
+    const body = { site: 'weight', date: today, value: 70 };
     const { id } = await client.put(`${client.path}/measurements/${randomUUID()}`, body);
 
     return [

@@ -1,13 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
 import { smallJpeg } from '../support/images.js';
-import { TODAY } from '../support/testServer.js';
 
-export default async ({ client, coach }) => {
+export default async ({ client, coach, today }) => {
     const { path: photoPath } = await client.upload('meal', await smallJpeg());
     const meal = {
         params: { id: randomUUID() },
-        body: { date: TODAY, slot: 'lunch', name: 'Lentil soup', kcal: 320, photoPath },
+        body: { date: today, slot: 'lunch', name: 'Lentil soup', kcal: 320, photoPath },
     };
     const target = {
         params: { id: randomUUID() },

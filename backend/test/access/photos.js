@@ -1,12 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
 import { smallJpeg } from '../support/images.js';
-import { TODAY } from '../support/testServer.js';
 
-export default async ({ client, coach }) => {
+export default async ({ client, coach, today }) => {
     const upload = await client.upload('progress', await smallJpeg());
     const params = { id: randomUUID() };
-    const body = { date: TODAY, view: 'front', path: upload.path };
+    const body = { date: today, view: 'front', path: upload.path };
     await client.put(`${client.path}/photos/${params.id}`, body);
 
     const form = new FormData();

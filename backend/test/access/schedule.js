@@ -1,9 +1,8 @@
 import { assign, newPlan, workoutsOf } from '../support/schedule.js';
-import { TODAY } from '../support/testServer.js';
 
-export default async ({ coach, client }) => {
+export default async ({ coach, client, today }) => {
     const plan = await newPlan(coach);
-    const assignment = await assign(coach, client, plan, TODAY);
+    const assignment = await assign(coach, client, plan, today);
     const [workout] = await workoutsOf(client);
     const params = { id: assignment.id };
     const patchWorkout = {
@@ -20,7 +19,7 @@ export default async ({ coach, client }) => {
             route: 'PUT /clients/:clientId/assignments/:id',
             as: coach,
             params,
-            body: { planId: plan.id, startDate: TODAY },
+            body: { planId: plan.id, startDate: today },
         },
         { route: 'PATCH /clients/:clientId/assignments/:id', as: coach, params, body: { status: 'paused' } },
         { route: 'DELETE /clients/:clientId/assignments/:id', as: coach, params },

@@ -1,8 +1,7 @@
 import { assign, complete, newPlan, workoutsOf } from '../support/schedule.js';
-import { TODAY } from '../support/testServer.js';
 
-export default async ({ coach, client }) => {
-    await assign(coach, client, await newPlan(coach), TODAY);
+export default async ({ coach, client, today }) => {
+    await assign(coach, client, await newPlan(coach), today);
     const [workout] = await workoutsOf(client);
     const { id, scheduledWorkoutId, startedAt, endedAt, sets, planned } = await complete(client, workout);
     const logs = '/clients/:clientId/workout-logs';
