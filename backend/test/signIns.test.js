@@ -34,6 +34,14 @@ test('signing out ends both tokens at once', async () => {
     expect((await refresh(tokens)).status).toBe(401);
 });
 
+test('her push token is kept until she signs out', async () => {
+    const { email, tokens, pushToken } = await server.newClient({ pushToken: 'her-token' });
+    await server.stranger.post('/auth/logout', tokens);
+    const { user } = await server.stranger.post('/auth/login', { email, password: PASSWORD });
+
+    expect([pushToken, user.pushToken]).toEqual(['her-token', null]);
+});
+
 test('a profile leaves the server without its secrets', async () => {
     const client = await server.newClient({ coach: await server.newCoach() });
     const profile = await client.get('/me');

@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import deviceStorage from '../src/offline/deviceStorage';
+import { fakePush } from './support/fakePush';
 import { HELEN, JOANNA } from './support/people';
 import { renderApp, settle } from './support/renderApp';
 
@@ -107,7 +108,7 @@ test('a link that reaches the open app without signal can be tried again', async
 });
 
 test('onboarding keeps her answers through a restart and a failed save, and stores her push token', async () => {
-    const push = { register: async () => ({ granted: true, token: 'her-token' }) };
+    const push = fakePush({ granted: true, canAsk: false, token: 'her-token' });
     const { api, restart } = await renderApp({
         user: { ...NEWCOMER, emailConfirmed: false },
         services: { push },

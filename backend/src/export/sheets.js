@@ -4,13 +4,15 @@ import { and, eq, getTableName, inArray, or } from 'drizzle-orm';
 import { ownedTables } from '../db/ownedTables.js';
 import { signIns } from '../db/schema/accounts.js';
 import { messages } from '../db/schema/chat.js';
+import { importLedger } from '../db/schema/devices.js';
 import { exercises, keptExercises } from '../db/schema/library.js';
 import { uploads } from '../db/schema/media.js';
 import { workoutLogs } from '../db/schema/training.js';
 import { ownProfileOf } from '../services/profiles.js';
 
 // Sign-ins are secrets. Uploads come as the files themselves, and kept exercises as names beside their ids.
-const LEFT_OUT = [signIns, uploads, keptExercises];
+// The import ledger holds only hashes.
+const LEFT_OUT = [signIns, uploads, keptExercises, importLedger];
 
 const PROFILE_FIELDS = Object.keys(ownProfile.omit({ pushToken: true, hasPassword: true }).shape);
 

@@ -1,8 +1,8 @@
 import { createHash, createHmac, randomBytes } from 'node:crypto';
 
-import { and, eq, gt, or } from 'drizzle-orm';
+import { and, eq, gt, inArray, isNotNull, or } from 'drizzle-orm';
 
-import { signIns } from '../db/schema/accounts.js';
+import { signIns, users } from '../db/schema/accounts.js';
 import { signedOut } from '../refusals.js';
 import { ownProfileOf } from './profiles.js';
 
@@ -63,6 +63,12 @@ export const refreshSignIn = async (app, refreshToken) => {
 };
 
 export const endSignIns = async ({ db, events }, where) => {
-    const ended = await db.delete(signIns).where(where).returning({ id: signIns.id });
+    const ended = await db.delete(signIns).where(where).returning();
+    // Her push token may be that of a phone that she has left. One that is still signed in sends its own again.
+    const userIds = ended.map(signIn => signIn.userId);
+    await db
+        .update(users)
+        .set({ pushToken: null })
+        .where(and(inArray(users.id, userIds), isNotNull(users.pushToken)));
     events.emit('signInsEnded', { signInIds: ended.map(signIn => signIn.id) });
 };
