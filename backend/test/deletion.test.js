@@ -52,6 +52,8 @@ test('deletion ends her tokens and links at once, and the job then leaves nothin
         Promise.all(links.map(async ({ url }) => (await fetch(url, { method: 'HEAD' })).status));
     await server.stranger.post('/auth/magic', { email });
     const token = new URL(mailedLink(server.mails, email)).searchParams.get('token');
+    // The job also tidies up after everyone, which must not count as a change to Amara.
+    await eraseDeletedAccounts(server.app);
     const [hers, amaras] = [await tracesOf(helen), await tracesOf(amara)];
     const amarasBefore = await linesWith(amaras);
     expect(await linesWith(hers)).toContainEqual(expect.stringMatching(/full\.jpg$/));

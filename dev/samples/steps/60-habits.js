@@ -20,7 +20,7 @@ const HABITS = {
     carol: [{ habit: WATER, age: 9, lapses: [6] }],
 };
 
-export default async ({ coach, clients, daysAgo }) => {
+export default async ({ coach, clients, daysAgo, travelTo }) => {
     for (const [name, habits] of Object.entries(HABITS)) {
         const client = clients[name];
         for (const { habit, age, lapses, todayValue } of habits) {
@@ -30,6 +30,7 @@ export default async ({ coach, clients, daysAgo }) => {
             for (let ago = age; ago >= 0; ago--) {
                 const value = ago === 0 ? todayValue : (habit.targetCount ?? 1);
                 if (value && !lapses.includes(ago) && habit.days.includes(weekdayOf(daysAgo(ago)))) {
+                    travelTo(daysAgo(ago), '20:00');
                     await client.put(`${path}/entries/${daysAgo(ago)}`, { value });
                 }
             }

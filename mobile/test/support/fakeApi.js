@@ -28,6 +28,7 @@ export const installFakeApi = ({ user: firstUser, records = {} }) => {
         'POST /auth/login': () => ({ ...issueTokens(), user }),
         'POST /auth/refresh': issueTokens,
         'POST /auth/logout': () => null,
+        'GET /coach/invite': () => ({ code: 'PLUM2345' }),
         'GET /me': () => user,
         'PATCH /me': ({ body }) => (user = { ...user, ...body }),
     };
