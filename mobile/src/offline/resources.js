@@ -12,3 +12,5 @@ export const FOLLOWERS = {
 
 /** Every list of records has a key that starts so, and holds pages of `{ items, next }`. */
 export const recordsKey = (clientId, resource) => ['clients', clientId, resource];
+
+export const ROSTER_KEY = ['coach', 'roster'];

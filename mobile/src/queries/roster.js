@@ -4,8 +4,7 @@ import { useCallback } from 'react';
 import { fetchRoster, removeClient } from '../api/roster';
 import { useAccount } from '../context/AccountContext';
 import { useMe } from '../context/MeContext';
-
-export const ROSTER_KEY = ['coach', 'roster'];
+import { ROSTER_KEY } from '../offline/resources';
 
 export const useRoster = options => {
     const { http } = useAccount();

@@ -2,8 +2,8 @@ import { newestFirst } from '@damson/domain/workoutLogs';
 import { useCallback, useMemo } from 'react';
 
 import { useAccount } from '../context/AccountContext';
+import { ROSTER_KEY } from '../offline/resources';
 import { usePagedList, useSnapshot, useWholeList } from './records';
-import { ROSTER_KEY } from './roster';
 import { usePendingWrites, useWriter } from './writes';
 
 const resource = 'workout-logs';

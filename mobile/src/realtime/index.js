@@ -1,10 +1,10 @@
+import { ROSTER_KEY } from '../offline/resources';
 import { createConnection } from './connection';
 import { createHeldMessages } from './heldMessages';
 import { createSeenMessages } from './seenMessages';
 import { createThreadList, THREADS_KEY } from './threadList';
 import { createTyping } from './typing';
 
-const ROSTER_KEY = ['coach', 'roster'];
 const GATHER_MS = 500;
 
 /** Fetches a query again shortly, once for a whole burst of events. */

@@ -11,9 +11,9 @@ import { useConfirm } from '../../../src/hooks/useConfirm';
 import useTask from '../../../src/hooks/useTask';
 import useToday from '../../../src/hooks/useToday';
 import { formatDate, timeSince } from '../../../src/i18n/dates';
+import { joinDetails } from '../../../src/i18n/details';
 import { explain } from '../../../src/i18n/explain';
 import { useDeviceActions, useDeviceSync } from '../../../src/queries/devices';
-import { joinDetails } from '../../common/schedule/wording';
 
 const describeLastSync = (at, today) =>
     at

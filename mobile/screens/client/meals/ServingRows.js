@@ -4,7 +4,8 @@ import Row from '../../../components/Row';
 import RowGroup from '../../../components/RowGroup';
 import Section from '../../../components/Section';
 import Text from '../../../components/Text';
-import { describeMacro, describeServing, formatAmount, joinDetails } from '../../common/nutrition/wording';
+import { joinDetails } from '../../../src/i18n/details';
+import { describeMacro, describeServing, formatAmount } from '../../common/nutrition/wording';
 
 const ServingRows = ({ title, servings, onPress }) =>
     servings.length === 0 ? null : (

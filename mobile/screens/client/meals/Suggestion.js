@@ -11,9 +11,10 @@ import Sheet from '../../../components/Sheet';
 import Text from '../../../components/Text';
 import Touchable from '../../../components/Touchable';
 import { MEAL_IDEAS } from '../../../src/foods';
+import { joinDetails } from '../../../src/i18n/details';
 import { onWaking } from '../../../src/offline/connectivity';
 import { themedStyles, useTheme } from '../../../src/theme';
-import { describeBriefly, formatAmount, joinDetails } from '../../common/nutrition/wording';
+import { describeBriefly, formatAmount } from '../../common/nutrition/wording';
 import rightNow from './rightNow';
 
 /** The time at which she last came to this screen, so that the advice never changes under her finger. */

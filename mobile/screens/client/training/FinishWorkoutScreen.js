@@ -12,9 +12,9 @@ import Screen from '../../../components/screen/Screen';
 import Text from '../../../components/Text';
 import { useMe } from '../../../src/context/MeContext';
 import useSchemaForm from '../../../src/hooks/useSchemaForm';
+import { joinDetails } from '../../../src/i18n/details';
 import { useOpenWorkout } from '../../../src/queries/openWorkout';
 import FeedbackFields from '../../common/training/FeedbackFields';
-import { joinFacts } from '../../common/training/wording';
 import useEndWorkout from './useEndWorkout';
 
 const FinishForm = ({ workout, change }) => {
@@ -52,7 +52,7 @@ const FinishForm = ({ workout, change }) => {
                 <Column gap="xl">
                     <Column gap="xs">
                         <Text variant="detail" tone="soft">
-                            {joinFacts(workout.title, t('training.setsLogged', { done, count: total }))}
+                            {joinDetails(workout.title, t('training.setsLogged', { done, count: total }))}
                         </Text>
                         <Text role="heading" variant="title">
                             {t('training.finish.heading')}

@@ -17,11 +17,11 @@ import Text from '../../../components/Text';
 import { useMe } from '../../../src/context/MeContext';
 import useToday from '../../../src/hooks/useToday';
 import { nameDay } from '../../../src/i18n/dates';
+import { joinDetails } from '../../../src/i18n/details';
 import { describeTarget } from '../../../src/i18n/targets';
 import { useClientExercises } from '../../../src/queries/exercises';
 import WorkoutMenuButton, { WorkoutMenuHost } from '../../common/schedule/WorkoutMenuButton';
 import ExerciseRow from '../../common/training/ExerciseRow';
-import { joinFacts } from '../../common/training/wording';
 import OpenWorkoutCard from '../today/OpenWorkoutCard';
 
 const Outline = ({ scheduled: { title, date, items }, exercises, today }) => {
@@ -38,7 +38,7 @@ const Outline = ({ scheduled: { title, date, items }, exercises, today }) => {
                     {title}
                 </Text>
                 <Text tone="soft">
-                    {joinFacts(
+                    {joinDetails(
                         t('training.exerciseCount', { count: items.length }),
                         t('training.overview.about', { count: estimateMinutes(items) }),
                     )}
@@ -49,7 +49,7 @@ const Outline = ({ scheduled: { title, date, items }, exercises, today }) => {
                     <ExerciseRow
                         key={index}
                         exercise={exercises.get(item.exerciseId)}
-                        detail={joinFacts(describeTarget(item), item.note)}
+                        detail={joinDetails(describeTarget(item), item.note)}
                         onPress={() => setPreviewed(exercises.get(item.exerciseId))}
                     />
                 ))}

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import ChoiceCards from '../../../components/form/ChoiceCards';
 import Section from '../../../components/Section';
-import { joinDetails } from '../../common/schedule/wording';
+import { joinDetails } from '../../../src/i18n/details';
 
 /** Folds down to the chosen plan, so that the dates come into view. */
 const PlanChoice = ({ plans, plan, onChange }) => {

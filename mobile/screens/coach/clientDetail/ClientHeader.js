@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import Avatar from '../../../components/Avatar';
 import { Column, Inline } from '../../../components/layout';
 import Text from '../../../components/Text';
+import { joinDetails } from '../../../src/i18n/details';
 import { useTheme } from '../../../src/theme';
-import { joinDetails } from '../../common/schedule/wording';
 import ReasonPill from '../clients/ReasonPill';
 import { describeActivity, nameOf } from '../clients/wording';
 

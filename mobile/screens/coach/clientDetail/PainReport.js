@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import Notice from '../../../components/Notice';
 import useToday from '../../../src/hooks/useToday';
 import { timeSince } from '../../../src/i18n/dates';
-import { joinDetails } from '../../common/schedule/wording';
+import { joinDetails } from '../../../src/i18n/details';
 
 const PainReport = ({ clientId, report: { logId, date, title, note } }) => {
     const navigation = useNavigation();

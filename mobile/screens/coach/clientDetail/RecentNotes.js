@@ -6,8 +6,8 @@ import RowGroup from '../../../components/RowGroup';
 import Section from '../../../components/Section';
 import useToday from '../../../src/hooks/useToday';
 import { nameDay } from '../../../src/i18n/dates';
+import { joinDetails } from '../../../src/i18n/details';
 import { useRecentLogs } from '../../../src/queries/workoutLogs';
-import { joinDetails } from '../../common/schedule/wording';
 
 const MAX_NOTES = 3;
 

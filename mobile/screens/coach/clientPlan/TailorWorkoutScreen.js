@@ -15,9 +15,10 @@ import { showDone } from '../../../src/banners';
 import useLeaveGuard from '../../../src/hooks/useLeaveGuard';
 import useSchemaForm from '../../../src/hooks/useSchemaForm';
 import { nameDay } from '../../../src/i18n/dates';
+import { joinDetails } from '../../../src/i18n/details';
 import { useClient } from '../../../src/queries/roster';
 import { useSchedule, useWorkoutActions } from '../../../src/queries/schedule';
-import { describeSize, joinDetails } from '../../common/schedule/wording';
+import { describeSize } from '../../common/schedule/wording';
 import { firstNameOf } from '../clients/wording';
 import WorkoutItemsEditor from '../library/WorkoutItemsEditor';
 

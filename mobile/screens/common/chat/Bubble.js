@@ -6,6 +6,7 @@ import Icon from '../../../components/Icon';
 import PrivateImage from '../../../components/media/PrivateImage';
 import Text from '../../../components/Text';
 import { formatDate } from '../../../src/i18n/dates';
+import { joinDetails } from '../../../src/i18n/details';
 import { localStateOf } from '../../../src/queries/messages';
 import { themedStyles } from '../../../src/theme';
 
@@ -58,7 +59,7 @@ const Bubble = ({ message, isMine, otherName }) => {
                 ) : null}
                 <View style={styles.status}>
                     <Text variant="caption" tone={isMine ? 'onPrimary' : 'soft'}>
-                        {status.join(' · ')}
+                        {joinDetails(...status)}
                     </Text>
                     {isMine ? <Icon name={STATE_ICONS[state]} size={16} tone="onPrimary" /> : null}
                 </View>

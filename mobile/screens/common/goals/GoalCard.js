@@ -11,6 +11,7 @@ import ProgressBar from '../../../components/ProgressBar';
 import Text from '../../../components/Text';
 import useUnits from '../../../src/hooks/useUnits';
 import { formatDate } from '../../../src/i18n/dates';
+import { joinDetails } from '../../../src/i18n/details';
 import { formatGoalValue, nameGoal } from '../../../src/i18n/goals';
 import { themedStyles, useTheme } from '../../../src/theme';
 
@@ -69,7 +70,7 @@ const GoalCard = ({ goal, today, onOpenMenu, onUpdate }) => {
                     <Text variant="section">{name}</Text>
                     {standing.length > 0 ? (
                         <Text variant="detail" tone="soft">
-                            {standing.join(' · ')}
+                            {joinDetails(...standing)}
                         </Text>
                     ) : null}
                 </View>

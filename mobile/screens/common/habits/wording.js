@@ -3,6 +3,7 @@ import { formatNumber } from '@damson/domain/numbers';
 import { t } from 'i18next';
 
 import { nameWeekday } from '../../../src/i18n/dates';
+import { joinDetails } from '../../../src/i18n/details';
 
 const NAMED_DAYS = { '1,2,3,4,5,6,7': 'habits.everyDay', '1,2,3,4,5': 'habits.weekdays' };
 
@@ -25,10 +26,8 @@ export const describeCount = (habit, date, value, key = 'habits.count') =>
     }).trim();
 
 export const describeSchedule = ({ days, kind, targetCount, unit }) =>
-    [
+    joinDetails(
         kind === 'count' &&
             t('habits.target', { target: formatNumber(targetCount), unit: unit ?? '' }).trim(),
         NAMED_DAYS[days] ? t(NAMED_DAYS[days]) : days.map(day => nameWeekday(day, 'weekdayShort')).join(', '),
-    ]
-        .filter(Boolean)
-        .join(' · ');
+    );

@@ -1,24 +1,14 @@
 import { quantityOf } from '@damson/domain/measurements';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Inline } from '../../../components/layout';
-import Pill from '../../../components/Pill';
 import Row from '../../../components/Row';
 import { RowSlice } from '../../../components/RowGroup';
 import Text from '../../../components/Text';
+import UnsentPill from '../../../components/UnsentPill';
 import useUnits from '../../../src/hooks/useUnits';
 import { nameDay } from '../../../src/i18n/dates';
 import { describeOrigin } from '../../../src/i18n/readings';
-
-const UnsentPill = ({ write }) => {
-    const { t } = useTranslation();
-    return write.refusal ? (
-        <Pill tone="warning" icon="alert-circle" label={t('measurements.refused')} />
-    ) : (
-        <Pill tone="soft" icon="cloud-upload-outline" label={t('measurements.pending')} />
-    );
-};
 
 const ReadingRow = ({ reading, today, isFirst, isLast, onEdit }) => (
     <RowSlice isFirst={isFirst} isLast={isLast}>

@@ -13,11 +13,12 @@ import { ScrollBody } from '../../../components/screen/bodies';
 import Screen from '../../../components/screen/Screen';
 import Text from '../../../components/Text';
 import { formatDate } from '../../../src/i18n/dates';
+import { joinDetails } from '../../../src/i18n/details';
 import { describeOrigin } from '../../../src/i18n/readings';
 import { useNutrition } from '../../../src/queries/nutrition';
 import { themedStyles } from '../../../src/theme';
 import ReplyButton from '../chat/ReplyButton';
-import { formatAmount, formatMealTime, joinDetails } from './wording';
+import { formatAmount, formatMealTime } from './wording';
 
 const Meal = ({ meal }) => {
     const styles = useStyles();

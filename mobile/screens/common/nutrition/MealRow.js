@@ -2,26 +2,13 @@ import { useTranslation } from 'react-i18next';
 
 import { Column, Inline } from '../../../components/layout';
 import PrivateImage from '../../../components/media/PrivateImage';
-import Pill from '../../../components/Pill';
 import Row from '../../../components/Row';
 import Text from '../../../components/Text';
-import useIsOnline from '../../../src/hooks/useIsOnline';
+import UnsentPill from '../../../components/UnsentPill';
+import { joinDetails } from '../../../src/i18n/details';
 import { describeOrigin } from '../../../src/i18n/readings';
 import { themedStyles } from '../../../src/theme';
-import { describeMacro, formatAmount, formatMealTime, joinDetails } from './wording';
-
-const UnsentPill = ({ write }) => {
-    const { t } = useTranslation();
-    const isOnline = useIsOnline();
-
-    if (write.refusal) {
-        return <Pill tone="warning" icon="alert-circle" label={t('media.refused')} />;
-    }
-    // With signal and no photo it is gone in a moment, and the pill would only flicker.
-    return write.file || !isOnline ? (
-        <Pill tone="soft" icon="cloud-upload-outline" label={t('media.pending')} />
-    ) : null;
-};
+import { describeMacro, formatAmount, formatMealTime } from './wording';
 
 const MealRow = ({ meal, onPress }) => {
     const styles = useStyles();

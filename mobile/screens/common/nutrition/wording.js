@@ -6,10 +6,9 @@ import { t } from 'i18next';
 import moment from 'moment';
 
 import { formatDate } from '../../../src/i18n/dates';
+import { joinDetails } from '../../../src/i18n/details';
 
 export const NUTRIENT_TONES = { kcal: 'primary', proteinG: 'success', carbsG: 'accent', fatG: 'warning' };
-
-export const joinDetails = (...parts) => parts.filter(Boolean).join(' · ');
 
 export const unitOf = nutrient => t(nutrient === 'kcal' ? 'nutrition.unit.kcal' : 'nutrition.unit.grams');
 

@@ -16,9 +16,10 @@ import { useServices } from '../../../src/context/ServicesContext';
 import useTask from '../../../src/hooks/useTask';
 import useToday from '../../../src/hooks/useToday';
 import { formatDate, nameDay } from '../../../src/i18n/dates';
+import { joinDetails } from '../../../src/i18n/details';
 import { useWorkoutActions } from '../../../src/queries/schedule';
 import ReminderField from './ReminderField';
-import { describeSize, joinDetails } from './wording';
+import { describeSize } from './wording';
 
 const FURTHEST_MOVE_DAYS = 365;
 

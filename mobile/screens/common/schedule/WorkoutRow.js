@@ -10,9 +10,10 @@ import Row from '../../../components/Row';
 import { useMe } from '../../../src/context/MeContext';
 import { useServices } from '../../../src/context/ServicesContext';
 import { nameDay } from '../../../src/i18n/dates';
+import { joinDetails } from '../../../src/i18n/details';
 import { themedStyles } from '../../../src/theme';
 import { lookOf } from './stateLooks';
-import { formatTime, joinDetails } from './wording';
+import { formatTime } from './wording';
 import WorkoutMenuButton from './WorkoutMenuButton';
 
 const destinationOf = (workout, isHers) => {

@@ -3,8 +3,6 @@ import { t } from 'i18next';
 import moment from 'moment';
 import { formatDate } from '../../../src/i18n/dates';
 
-export const joinDetails = (...parts) => parts.filter(Boolean).join(' · ');
-
 export const formatTime = time => formatDate(moment(time, 'HH:mm'), 'time');
 
 /** '5 exercises · about 35 min' */

@@ -14,6 +14,7 @@ import Text from '../../../components/Text';
 import { showDone } from '../../../src/banners';
 import useTask from '../../../src/hooks/useTask';
 import { formatDate } from '../../../src/i18n/dates';
+import { joinDetails } from '../../../src/i18n/details';
 import { useMembership, useMembershipActions } from '../../../src/queries/membership';
 
 const Standing = ({ plan, renewsAt }) => {
@@ -28,7 +29,7 @@ const Standing = ({ plan, renewsAt }) => {
                     {t(plan ? 'settings.membership.member' : 'settings.membership.invitation')}
                 </Text>
                 <Text tone="soft" align="center">
-                    {plan ? [plan.name, renewal].filter(Boolean).join(' · ') : t('settings.membership.why')}
+                    {plan ? joinDetails(plan.name, renewal) : t('settings.membership.why')}
                 </Text>
             </Column>
         </Card>

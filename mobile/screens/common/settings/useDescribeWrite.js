@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useMe } from '../../../src/context/MeContext';
 import { formatDate } from '../../../src/i18n/dates';
+import { joinDetails } from '../../../src/i18n/details';
 import { useRecordOf } from '../../../src/queries/unsent';
 
 const tab = (screen, params) => ['Tabs', { screen, params }, { pop: true }];
@@ -65,7 +66,7 @@ const useDescribeWrite = write => {
     return {
         icon: KINDS[kind].icon,
         title: action === 'delete' ? t('settings.unsent.deleted', { kind: kindName }) : kindName,
-        detail: [nameOf(record), record.date && formatDate(record.date)].filter(Boolean).join(' · '),
+        detail: joinDetails(nameOf(record), record.date && formatDate(record.date)),
         place: isFixable ? KINDS[kind].place?.(record, me) : undefined,
     };
 };

@@ -11,6 +11,7 @@ import Text from '../../../components/Text';
 import useToday from '../../../src/hooks/useToday';
 import useUnits from '../../../src/hooks/useUnits';
 import { formatDate, nameDay } from '../../../src/i18n/dates';
+import { joinDetails } from '../../../src/i18n/details';
 import { useClientExercises } from '../../../src/queries/exercises';
 import { usePersonalBests } from '../../../src/queries/personalBests';
 import { useClient } from '../../../src/queries/roster';
@@ -18,7 +19,7 @@ import { useExerciseLogs } from '../../../src/queries/workoutLogs';
 import { NoSetsYet } from './LoggedExercises';
 import MonthlyLogs from './MonthlyLogs';
 import ProgressCard from './ProgressCard';
-import { describeMark, describeSet, joinFacts, nameExercise } from './wording';
+import { describeMark, describeSet, nameExercise } from './wording';
 
 const Bests = ({ clientId, exerciseId }) => {
     const { t } = useTranslation();
@@ -54,7 +55,7 @@ const ExerciseHistoryScreen = ({ navigation, route }) => {
     const renderRow = log => (
         <Row
             title={nameDay(log.date, today)}
-            detail={joinFacts(
+            detail={joinDetails(
                 ...log.sets.filter(set => set.exerciseId === exerciseId).map(set => describeSet(set, units)),
             )}
             onPress={() => navigation.push('WorkoutLog', { clientId, logId: log.id })}

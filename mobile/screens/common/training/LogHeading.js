@@ -6,7 +6,8 @@ import Pill from '../../../components/Pill';
 import Text from '../../../components/Text';
 import useToday from '../../../src/hooks/useToday';
 import { nameDay } from '../../../src/i18n/dates';
-import { describeLength, joinFacts, nameLog } from './wording';
+import { joinDetails } from '../../../src/i18n/details';
+import { describeLength, nameLog } from './wording';
 
 /** When it was, and how she said it went. */
 const LogHeading = ({ log }) => {
@@ -32,7 +33,7 @@ const LogHeading = ({ log }) => {
                     {nameLog(log)}
                 </Text>
                 <Text tone="soft">
-                    {joinFacts(
+                    {joinDetails(
                         nameDay(log.date, today),
                         describeLength(log),
                         log.sets.length > 0 && t('training.setCount', { count: log.sets.length }),

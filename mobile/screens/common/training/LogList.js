@@ -7,10 +7,11 @@ import Pill from '../../../components/Pill';
 import Row from '../../../components/Row';
 import useToday from '../../../src/hooks/useToday';
 import { nameDay } from '../../../src/i18n/dates';
+import { joinDetails } from '../../../src/i18n/details';
 import { useLogHistory } from '../../../src/queries/workoutLogs';
 import { useTheme } from '../../../src/theme';
 import MonthlyLogs from './MonthlyLogs';
-import { describeLength, joinFacts, nameLog } from './wording';
+import { describeLength, nameLog } from './wording';
 
 /** `logActivity` is a button's props for the client, and null for her coach. */
 const LogList = ({ clientId, logActivity }) => {
@@ -26,7 +27,7 @@ const LogList = ({ clientId, logActivity }) => {
             <Row
                 leading={isCramped ? null : <IconTile {...tile} />}
                 title={nameLog(log)}
-                detail={joinFacts(nameDay(log.date, today), describeLength(log), log.provider)}
+                detail={joinDetails(nameDay(log.date, today), describeLength(log), log.provider)}
                 trailing={
                     log.pain ? (
                         <Pill tone="danger" icon="alert-circle" label={t('training.feltPain')} />

@@ -10,11 +10,12 @@ import { ListBody } from '../../../components/screen/bodies';
 import useToday from '../../../src/hooks/useToday';
 import useUnits from '../../../src/hooks/useUnits';
 import { timeSince } from '../../../src/i18n/dates';
+import { joinDetails } from '../../../src/i18n/details';
 import { useClientExercises } from '../../../src/queries/exercises';
 import { usePersonalBests } from '../../../src/queries/personalBests';
 import { useRecentLogs } from '../../../src/queries/workoutLogs';
 import ExerciseRow from './ExerciseRow';
-import { describeMark, joinFacts, nameExercise } from './wording';
+import { describeMark, nameExercise } from './wording';
 
 export const NoSetsYet = () => {
     const { t } = useTranslation();
@@ -49,7 +50,7 @@ const LoggedExercises = ({ clientId }) => {
             <RowSlice isFirst={index === 0} isLast={index === ids.length - 1}>
                 <ExerciseRow
                     exercise={exercises.get(exerciseId)}
-                    detail={joinFacts(
+                    detail={joinDetails(
                         standing,
                         t('training.history.lastDone', { when: timeSince(lastDays.get(exerciseId), today) }),
                     )}

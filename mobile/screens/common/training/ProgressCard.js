@@ -10,7 +10,8 @@ import Segments from '../../../components/Segments';
 import Text from '../../../components/Text';
 import useUnits from '../../../src/hooks/useUnits';
 import { formatDate } from '../../../src/i18n/dates';
-import { describeMark, joinFacts } from './wording';
+import { joinDetails } from '../../../src/i18n/details';
+import { describeMark } from './wording';
 
 const QUANTITIES = { max_weight: 'mass', max_volume: 'mass' };
 
@@ -39,7 +40,7 @@ const ProgressCard = ({ logs, exerciseId }) => {
         <Card>
             <View accessible>
                 <Text variant="detail" tone="soft">
-                    {joinFacts(measure, formatDate(last.date))}
+                    {joinDetails(measure, formatDate(last.date))}
                 </Text>
                 <Text variant="figure">{describe(last.value)}</Text>
             </View>

@@ -5,8 +5,8 @@ import Icon from '../../../components/Icon';
 import Pill from '../../../components/Pill';
 import Row from '../../../components/Row';
 import Text from '../../../components/Text';
+import { joinDetails } from '../../../src/i18n/details';
 import { themedStyles } from '../../../src/theme';
-import { joinFacts } from './wording';
 
 /** `mark` is 'ticked', 'current' or 'plain'. */
 const SetRow = ({ number, mark = 'plain', title, detail, isBest, onPress }) => {
@@ -25,7 +25,7 @@ const SetRow = ({ number, mark = 'plain', title, detail, isBest, onPress }) => {
             )}
         </View>
     );
-    const summary = joinFacts(title, best, detail);
+    const summary = joinDetails(title, best, detail);
 
     return (
         <Row

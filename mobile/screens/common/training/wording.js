@@ -3,8 +3,6 @@ import { t } from 'i18next';
 
 import { describeSeconds } from '../../../src/i18n/targets';
 
-export const joinFacts = (...facts) => facts.filter(Boolean).join(' · ');
-
 export const nameExercise = exercise => exercise?.name ?? t('training.unknownExercise');
 
 export const nameLog = log => log.title ?? t('training.untitled');

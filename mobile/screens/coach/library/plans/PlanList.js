@@ -12,6 +12,7 @@ import Pill from '../../../../components/Pill';
 import { ListBody } from '../../../../components/screen/bodies';
 import Text from '../../../../components/Text';
 import Touchable from '../../../../components/Touchable';
+import { joinDetails } from '../../../../src/i18n/details';
 import { useLibraryExercises } from '../../../../src/queries/exercises';
 import { usePlanDrafts } from '../../../../src/queries/planDrafts';
 import { useFreshPlans } from '../../../../src/queries/plans';
@@ -32,10 +33,10 @@ const PlanCard = ({ plan }) => {
                     <Column grow gap="xs">
                         <Text variant="section">{plan.title.trim() || t('library.plan.untitled')}</Text>
                         <Text variant="detail" tone="soft">
-                            {[
+                            {joinDetails(
                                 t('library.plan.weekCount', { count: plan.weeks }),
                                 t('library.plan.workoutCount', { count: workouts.length }),
-                            ].join(' · ')}
+                            )}
                         </Text>
                     </Column>
                     <Icon name="chevron-forward" size={20} tone="soft" />

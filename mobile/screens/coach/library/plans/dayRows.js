@@ -7,8 +7,9 @@ import { Column, Inline } from '../../../../components/layout';
 import Row from '../../../../components/Row';
 import Text from '../../../../components/Text';
 import { nameWeekday } from '../../../../src/i18n/dates';
+import { joinDetails } from '../../../../src/i18n/details';
 import { themedStyles, useTheme } from '../../../../src/theme';
-import { describeSize, joinDetails } from '../../../common/schedule/wording';
+import { describeSize } from '../../../common/schedule/wording';
 
 const DayRow = ({ day, isRest, title, ...props }) => {
     const styles = useStyles();
