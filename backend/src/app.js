@@ -5,8 +5,10 @@ import autoload from '@fastify/autoload';
 import helmet from '@fastify/helmet';
 import Fastify from 'fastify';
 
+import { answerFailure } from './http/failures.js';
 import { loggerOptions } from './logging.js';
 import { smtpMailer } from './mail/smtpMailer.js';
+import { notFound } from './refusals.js';
 
 const folder = name => fileURLToPath(new URL(name, import.meta.url));
 
@@ -16,7 +18,11 @@ const folder = name => fileURLToPath(new URL(name, import.meta.url));
  * `{ signInIds }` to whoever is connected.
  */
 export const buildApp = async ({ settings, now = () => new Date(), mailer = smtpMailer(settings) }) => {
-    const app = Fastify({ logger: loggerOptions(settings.LOG_LEVEL), trustProxy: settings.TRUSTED_PROXIES });
+    const app = Fastify({ logger: loggerOptions(settings.LOG_LEVEL), trustProxy: settings.TRUSTED_PROXIES,
+        frameworkErrors: (error, request, reply) => answerFailure(notFound(), request, reply),
+        // A busy machine makes the start slow, which is no reason to give it up.
+        pluginTimeout: 120_000,
+    });
 
     app.decorate('settings', settings);
     app.decorate('now', now);
