@@ -4,13 +4,10 @@ import fastifyPlugin from 'fastify-plugin';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 
-import { invalidFrom } from '../refusals.js';
+import { parseInput } from '../http/parseInput.js';
 
 const schemas = async app => {
-    app.setValidatorCompiler(({ schema }) => input => {
-        const { data, error } = schema.safeParse(input);
-        return error ? { error: invalidFrom(error) } : { value: data };
-    });
+    app.setValidatorCompiler(({ schema }) => input => parseInput(schema, input));
 
     // A response schema is the list of fields that may leave. Compiling on first use keeps the start quick.
     app.setSerializerCompiler(({ schema }) => {

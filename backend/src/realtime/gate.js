@@ -1,4 +1,5 @@
-import { invalidFrom, Refusal, signedOut } from '../refusals.js';
+import { parseInput } from '../http/parseInput.js';
+import { Refusal, signedOut } from '../refusals.js';
 import { readAccessToken } from '../services/signIns.js';
 import { roomOfSignIn, roomsOfUsers } from './rooms.js';
 
@@ -35,11 +36,11 @@ export const serveEvents = (app, io, events) => {
     const answer = async (socket, { input, handle }, payload) => {
         try {
             const caller = await admit(socket);
-            const { data, error } = input.safeParse(payload);
+            const { value, error } = parseInput(input, payload);
             if (error) {
-                throw invalidFrom(error);
+                throw error;
             }
-            return await handle(app, { ...caller, socket }, data);
+            return await handle(app, { ...caller, socket }, value);
         } catch (error) {
             return { error: describe(error) };
         }
