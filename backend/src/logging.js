@@ -10,4 +10,14 @@ const serializers = {
     }),
 };
 
-export const loggerOptions = level => ({ level, serializers });
+// Libraries log an error under its own message, and pino does so too when it is given no other.
+function logMethod([details, message, ...rest], write) {
+    const err = details instanceof Error ? details : details?.err;
+    if (err && (message ?? err.message) === err.message) {
+        write.call(this, { err }, 'Unexpected error');
+    } else {
+        write.call(this, details, message, ...rest);
+    }
+}
+
+export const loggerOptions = level => ({ level, serializers, hooks: { logMethod } });

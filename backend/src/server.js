@@ -15,6 +15,8 @@ closeWithGrace({ delay: 15_000, logger: app.log }, async ({ err }) => {
     if (err) {
         app.log.error({ err }, 'Stopping after a fault');
     }
+    // Fastify closes only the connections that are idle now, and would wait on the rest once they are too.
+    setInterval(() => app.server.closeIdleConnections(), 100);
     await jobs.stop();
     await app.close();
 });
