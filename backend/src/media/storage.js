@@ -1,4 +1,4 @@
-import { mkdir, mkdtemp, readdir, rename, rm, stat } from 'node:fs/promises';
+import { mkdir, mkdtemp, open, readdir, rename, rm, stat } from 'node:fs/promises';
 import path from 'node:path';
 
 import { mediaKindOf } from '@damson/domain/media';
@@ -30,10 +30,18 @@ export const withScratchFolder = async (app, work) => {
     }
 };
 
+// A new name outlasts a power cut only once its folder is flushed. Windows does not allow that.
+const flushFolder = async folder => {
+    const handle = await open(folder);
+    await handle.sync().catch(unless('EPERM')).finally(() => handle.close());
+};
+
 /** Of two tries at the same upload, the first to finish stays. */
 export const moveIntoPlace = async (app, id, folder) => {
-    await mkdir(path.dirname(folderOf(app, id)), { recursive: true });
-    await rename(folder, folderOf(app, id)).catch(unless('ENOTEMPTY'));
+    const place = folderOf(app, id);
+    await mkdir(path.dirname(place), { recursive: true });
+    await rename(folder, place).catch(unless('ENOTEMPTY'));
+    await Promise.all([place, path.dirname(place), app.settings.MEDIA_DIR].map(flushFolder));
 };
 
 /** Only a server that was killed leaves one behind. */

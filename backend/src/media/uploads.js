@@ -38,13 +38,8 @@ export const requireOwnUpload = async ({ db }, { ownerId, path, purpose }) => {
     }
 };
 
-/** Removes the upload unless a record still points at it. Call it once the change is committed. */
-export const discardUpload = async (app, path) => {
-    if (!path) {
-        return;
-    }
-    const id = mediaIdOf(path);
-    await app.db.transaction(async tx => {
+const removeIfUnattached = (app, id) =>
+    app.db.transaction(async tx => {
         // Waits for a record that is being attached, which the next statement then sees.
         await selectUpload(tx, id).for('update');
         const { rowCount } = await tx.delete(uploads).where(and(eq(uploads.id, id), isUnattached));
@@ -52,6 +47,15 @@ export const discardUpload = async (app, path) => {
             await removeFiles(app, id);
         }
     });
+
+/**
+ * Removes the upload unless a record still points at it. Call it once the change is committed. That change
+ * stands whatever happens here, so a failure is left for the sweep to make good.
+ */
+export const discardUpload = async (app, path) => {
+    if (path) {
+        await removeIfUnattached(app, mediaIdOf(path)).catch(err => app.log.error({ err }, 'An upload was not removed'));
+    }
 };
 
 export const discardUploadsOf = async (app, ownerId) => {
