@@ -1,3 +1,61 @@
-const useWatchSync = () => null;
+import { useEffect, useMemo, useRef } from 'react';
+
+import { showProblem } from '../banners';
+import { useAccount } from '../context/AccountContext';
+import { useServices } from '../context/ServicesContext';
+import { useSession } from '../context/SessionContext';
+import { onWaking } from '../offline/connectivity';
+import { createWatchInbox, showOnWatch } from '../offline/watchInbox';
+import { useOpenWorkout } from '../queries/openWorkout';
+import { useSendWatchSteps, useTakeWatchEvent, useWatchFace } from '../queries/watch';
+
+/** Keeps the watch's face current, and turns what she does on it into her records. */
+const useWatchSync = () => {
+    const { watch } = useServices();
+    const session = useSession();
+    const account = useAccount();
+    const face = useWatchFace();
+    const hasRecords = face !== null;
+    const openId = useOpenWorkout().workout?.id;
+    const take = useTakeWatchEvent();
+    const latestTake = useRef(take);
+
+    useSendWatchSteps();
+
+    useEffect(() => {
+        latestTake.current = take;
+    });
+
+    const link = useMemo(() => {
+        // Asked of the session, because this hook outlives a sign-out by a render.
+        const isSignedIn = () => session.get().account === account;
+        const inbox = {
+            watch,
+            userId: account.user.id,
+            isSignedIn,
+            take: event => latestTake.current(event),
+        };
+        return { collect: createWatchInbox(inbox), show: text => isSignedIn() && showOnWatch(watch, text) };
+    }, [watch, session, account]);
+
+    useEffect(() => {
+        if (!watch || !face) {
+            return undefined;
+        }
+        link.show(face);
+        return onWaking(() => link.show(face));
+    }, [watch, link, face]);
+
+    // Also when the open workout changes, since events about another one wait for it to close.
+    useEffect(() => {
+        if (!watch || !hasRecords) {
+            return undefined;
+        }
+        const collect = () => link.collect().catch(showProblem);
+        const stops = [watch.onEvent(collect), onWaking(collect)];
+        collect();
+        return () => stops.forEach(stop => stop());
+    }, [watch, link, hasRecords, openId]);
+};
 
 export default useWatchSync;

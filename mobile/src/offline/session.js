@@ -1,12 +1,13 @@
 import { createPublicHttp, createSignedInHttp } from '../api/http';
 import { observable } from '../observable';
 import { openAccount } from './account';
+import { blankWatch, dropWatchEvents } from './watchInbox';
 
 const CURRENT_USER = 'currentUser';
 
 /** Who is signed in on this phone: `{ account }`, or `{ account: null, wasEnded }`. */
 export const openSession = async ({ services, storage, retryDelay }) => {
-    const { apiUrl, tokenStore } = services;
+    const { apiUrl, tokenStore, watch } = services;
     const publicHttp = createPublicHttp(apiUrl);
     const state = observable({ account: null, wasEnded: false });
 
@@ -14,6 +15,7 @@ export const openSession = async ({ services, storage, retryDelay }) => {
 
     const leave = async (account, { wasEnded }) => {
         state.set({ account: null, wasEnded });
+        blankWatch(watch);
         await account.close();
         await Promise.all([tokenStore.clear(), storage.remove(CURRENT_USER)]);
     };
@@ -39,6 +41,9 @@ export const openSession = async ({ services, storage, retryDelay }) => {
     } else if (savedTokens) {
         await tokenStore.clear();
     }
+    if (!state.get().account) {
+        blankWatch(watch);
+    }
 
     return {
         get: state.get,
@@ -59,6 +64,7 @@ export const openSession = async ({ services, storage, retryDelay }) => {
             // Without signal the server is not told, and the token, which nobody holds any more, expires.
             publicHttp.post('/auth/logout', { refreshToken }).catch(() => {});
             await leave(account, { wasEnded: false });
+            dropWatchEvents(watch);
             await Promise.all([folderOf(account.user).clear(), account.images.clear()]);
         },
 

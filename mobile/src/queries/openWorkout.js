@@ -8,7 +8,7 @@ import { newId } from '../ids';
 import { useWorkoutActions } from './schedule';
 import { useWriter } from './writes';
 
-const DRAFT = 'openWorkout';
+export const OPEN_WORKOUT = 'openWorkout';
 
 const now = () => new Date().toISOString();
 
@@ -18,12 +18,12 @@ const now = () => new Date().toISOString();
  */
 export const useOpenWorkout = () => {
     const { user, drafts } = useAccount();
-    const [workout, save] = useDraft(DRAFT);
+    const [workout, save] = useDraft(OPEN_WORKOUT);
     const logs = useWriter(user.id, 'workout-logs');
     const schedule = useWorkoutActions(user.id);
 
     const actions = useMemo(() => {
-        const latest = () => drafts.get()[DRAFT] ?? null;
+        const latest = () => drafts.get()[OPEN_WORKOUT] ?? null;
 
         return {
             /** Does nothing while another is open. */

@@ -55,6 +55,14 @@ export const snapshotOptions = ({ loadSnapshotPart }, clientId, resource) =>
 export const useSnapshot = ({ clientId, resource, select }) =>
     useRecordList(snapshotOptions(useAccount(), clientId, resource), select);
 
+/** The same of her own records, as they are at this moment, for work outside a render. */
+export const readSnapshot = (account, resource) => {
+    const { user, cache, outbox } = account;
+    const data = cache.queryClient.getQueryData(snapshotOptions(account, user.id, resource).queryKey);
+    const writes = outbox.get().filter(write => write.resource === resource);
+    return overlay(data?.pages[0].items ?? [], writes);
+};
+
 /** All that matches `params`. Other options, such as `enabled`, go to react-query. */
 export const useWholeList = ({ clientId, resource, params, select, ...options }) => {
     const { http } = useAccount();

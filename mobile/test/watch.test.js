@@ -1,0 +1,163 @@
+import { randomUUID } from 'node:crypto';
+
+import { onlineManager } from '@tanstack/react-query';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import moment from 'moment';
+
+import { fakeWatch } from './support/fakeWatch';
+import { HELEN, JOANNA } from './support/people';
+import { renderApp, settle } from './support/renderApp';
+
+const mockDisk = { refuses: null };
+
+jest.mock('../src/offline/folder', () => ({
+    openFolder: (storage, prefix) => {
+        const setItem = (key, text) =>
+            mockDisk.refuses?.test(key)
+                ? Promise.reject(new Error('The disk is full.'))
+                : storage.setItem(key, text);
+        return jest
+            .requireActual('../src/offline/folder')
+            .openFolder(Object.assign(Object.create(storage), { setItem }), prefix);
+    },
+}));
+
+const date = moment().format('YYYY-MM-DD');
+const IMPORTS = `POST /clients/${HELEN.id}/imports`;
+const SQUAT = { id: randomUUID(), name: 'Squat', type: 'reps', cues: '' };
+const PLAN = {
+    id: randomUUID(),
+    title: 'Legs',
+    items: [{ exerciseId: SQUAT.id, sets: 3, reps: 10, restSec: 90, suggestedKg: 8 }],
+};
+const SESSION = { sessionId: randomUUID(), startedAt: Date.now(), plan: JSON.stringify(PLAN) };
+
+const event = (type, fields) => ({
+    version: 1,
+    id: randomUUID(),
+    userId: HELEN.id,
+    at: Date.now(),
+    date,
+    type,
+    ...fields,
+});
+
+const training = (type, ...reps) =>
+    event(type, {
+        ...SESSION,
+        sets: reps.map((count, index) => ({
+            at: Date.now(),
+            itemNo: 1,
+            setNo: index + 1,
+            exerciseId: SQUAT.id,
+            units: 'metric',
+            weight: 8,
+            reps: count,
+        })),
+    });
+
+const open = (watch, options) =>
+    renderApp({
+        services: { watch },
+        records: {
+            exercises: [SQUAT],
+            'scheduled-workouts': [{ ...PLAN, clientId: HELEN.id, week: 1, date, state: 'scheduled' }],
+            'workout-logs': [],
+        },
+        ...options,
+    });
+
+const allConfirmed = watch => waitFor(() => expect(watch.waiting.size).toBe(0));
+
+test('sets that came twice and out of order while the app was closed are saved once, through a 500', async () => {
+    const watch = fakeWatch();
+    const [start, first, second] = [training('start'), training('set', 10), training('set', 10, 9)];
+    watch.send(second, start, second);
+    const { api, restart } = await open(watch);
+
+    expect(await screen.findByText('2 of 3 sets logged')).toBeOnTheScreen();
+    await waitFor(() => expect(watch.face.seen).toEqual([second.id]));
+    expect(watch.face.workouts).toMatchObject([
+        { state: 'open', restEndsAt: second.sets[1].at + 90_000, steps: [{ name: 'Squat', done: 2 }] },
+    ]);
+
+    await restart();
+    api.delay(100);
+    api.fail(/PUT .*workout-logs/, 500, { times: 1 });
+    watch.send(training('finish', 10, 9), first);
+
+    await waitFor(() =>
+        expect(api.records['workout-logs']).toMatchObject([
+            { source: 'watch', sets: [{ reps: 10 }, { reps: 9 }] },
+        ]),
+    );
+    expect(watch.face.workouts).toMatchObject([{ state: 'done' }]);
+    await allConfirmed(watch);
+});
+
+test('an event stays unconfirmed while the disk refuses its effect', async () => {
+    const watch = fakeWatch();
+    const { api, restart } = await open(watch);
+    await waitFor(() => expect(watch.face?.userId).toBe(HELEN.id));
+
+    mockDisk.refuses = /outbox/;
+    watch.send(training('finish', 10));
+    await settle();
+    expect(watch.waiting.size).toBe(1);
+    expect(watch.face.seen).toEqual([]);
+
+    mockDisk.refuses = null;
+    await restart();
+    await waitFor(() => expect(api.records['workout-logs']).toHaveLength(1));
+    await allConfirmed(watch);
+});
+
+test('another account’s events and broken ones are dropped, and those of a newer watch app wait', async () => {
+    const watch = fakeWatch();
+    const newer = event('swim', { version: 2 });
+    watch.send({ ...training('finish', 10), userId: JOANNA.id }, 'nonsense', newer);
+    const { api } = await open(watch);
+
+    await waitFor(() => expect([...watch.waiting.values()]).toEqual([JSON.stringify(newer)]));
+    await settle();
+    expect(api.records['workout-logs']).toEqual([]);
+});
+
+test('the highest count of steps outlasts a restart without signal, and later ones follow it', async () => {
+    const watch = fakeWatch();
+    const imports = [];
+    const { api, restart } = await open(watch);
+    api.on(IMPORTS, ({ body }) => imports.push(body) && { rejected: [] });
+    const reconnect = api.fail(/imports/, 0);
+
+    watch.send(event('steps', { steps: 6500 }), event('steps', { steps: 4000 }));
+    await allConfirmed(watch);
+    await restart();
+    reconnect();
+    onlineManager.setOnline(false);
+    onlineManager.setOnline(true);
+    await waitFor(() =>
+        expect(imports).toEqual([
+            { provider: 'Watch', records: [{ kind: 'daily_stat', externalId: date, date, steps: 6500 }] },
+        ]),
+    );
+
+    api.delay(100);
+    watch.send(event('steps', { steps: 7000 }));
+    await settle();
+    watch.send(event('steps', { steps: 7500 }));
+    await waitFor(() => expect(imports.at(-1).records[0].steps).toBe(7500));
+});
+
+test('while nobody is signed in the watch is blank, and its events wait for her', async () => {
+    const watch = fakeWatch();
+    watch.send(training('set', 10));
+    await open(watch, { signedIn: false });
+    expect(watch.face).toMatchObject({ userId: null, workouts: [] });
+
+    fireEvent.changeText(await screen.findByLabelText('Email'), HELEN.email);
+    fireEvent.changeText(screen.getByLabelText('Password'), 'a long password');
+    fireEvent.press(screen.getByRole('button', { name: 'Sign in' }));
+
+    expect(await screen.findByText('1 of 3 sets logged')).toBeOnTheScreen();
+});
