@@ -7,14 +7,18 @@ import { MARK } from '../../mobile/src/theme/mark';
 import Desk from './desk/Desk';
 import Mailbox from './desk/Mailbox';
 import services from './services';
+import Watch from './watch/Watch';
+
+const ON_THEIR_OWN = { '/mailbox': Mailbox, '/watch': Watch };
 
 document.querySelector('link[rel=icon]').href = `data:image/svg+xml,${encodeURIComponent(MARK)}`;
 
 const page = () => {
-    if (location.pathname === '/mailbox') {
+    const Part = ON_THEIR_OWN[location.pathname];
+    if (Part) {
         return (
             <main className="desk">
-                <Mailbox />
+                <Part />
             </main>
         );
     }

@@ -1,11 +1,13 @@
 import './desk.css';
 
 import { LOGINS, PASSWORD } from '../../logins';
+import Watch from '../watch/Watch';
 import Mailbox from './Mailbox';
 
 const Desk = () => (
     <main className="desk">
         <iframe className="phone" name="phone" title="Damson" src={location.href} />
+        <Watch />
         <aside>
             <section>
                 <h2>Test logins</h2>

@@ -1,9 +1,9 @@
 .desk {
     display: flex;
     flex: 1;
-    gap: 40px;
+    gap: min(40px, 2vw);
     align-items: center;
-    justify-content: center;
+    justify-content: safe center;
     min-height: 0;
     overflow: auto;
     background: light-dark(#dad4e0, #0b0a0d);
@@ -28,6 +28,7 @@
 .desk section {
     box-sizing: border-box;
     width: 340px;
+    max-width: 100%;
     padding: 20px;
     border-radius: 16px;
     background: light-dark(#fff, #1d1a21);
@@ -61,4 +62,10 @@
 .desk .letter {
     overflow-wrap: anywhere;
     white-space: pre-wrap;
+}
+
+@media (width < 1080px) {
+    .phone + .wrist {
+        zoom: 0.7;
+    }
 }

@@ -1,0 +1,1 @@
+export { phoneEnd as default } from '../watch/airwaves';
