@@ -5,7 +5,7 @@ import SignInScreen from '../screens/auth/SignInScreen';
 import SignUpScreen from '../screens/auth/SignUpScreen';
 import ScreenStack from './ScreenStack';
 
-const routes = {
+export const authRoutes = {
     SignIn: SignInScreen,
     SignUp: SignUpScreen,
     SignInCode: SignInCodeScreen,
@@ -13,6 +13,6 @@ const routes = {
     ResetPassword: ResetPasswordScreen,
 };
 
-const AuthNavigator = () => <ScreenStack routes={routes} />;
+const AuthNavigator = () => <ScreenStack routes={authRoutes} />;
 
 export default AuthNavigator;

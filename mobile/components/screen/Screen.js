@@ -1,3 +1,4 @@
+import { useRoute } from '@react-navigation/native';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -13,6 +14,7 @@ import useIsInTabs from './useIsInTabs';
  */
 const Screen = ({ title, leading, action, bare, footer, children }) => {
     const styles = useStyles();
+    const route = useRoute();
     const insets = useSafeAreaInsets();
     const isSignedIn = useAccount() !== null;
     const bottom = useIsInTabs() ? 0 : insets.bottom;
@@ -21,6 +23,7 @@ const Screen = ({ title, leading, action, bare, footer, children }) => {
     // Android draws edge to edge, so it no more resizes for the keyboard than iOS does.
     return (
         <KeyboardAvoidingView
+            testID={route.name}
             behavior="padding"
             keyboardVerticalOffset={-bottom}
             style={[styles.screen, sides]}

@@ -11,9 +11,11 @@ import { useIsOnboarding } from './onboarding/useOnboarding';
 
 const STEPS = { NameStep, UnitsStep, GoalStep, HealthStep, CoachStep, NotificationsStep, ConfirmStep };
 
+export const onboardingRoutes = { RoleStep, ...STEPS };
+
 const Onboarding = () => {
     const { role } = useMe();
-    const [routes] = useState(role ? STEPS : { RoleStep, ...STEPS });
+    const [routes] = useState(role ? STEPS : onboardingRoutes);
     return <ScreenStack routes={routes} />;
 };
 

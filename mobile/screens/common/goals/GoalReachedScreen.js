@@ -39,7 +39,7 @@ const GoalReachedScreen = ({ navigation, route }) => {
     const amount = value => formatGoalValue(units, goal, value);
 
     return (
-        <SafeAreaView style={styles.scrim}>
+        <SafeAreaView testID={route.name} style={styles.scrim}>
             <ScrollView contentContainerStyle={styles.content}>
                 <Card style={styles.card}>
                     <View style={styles.stage}>

@@ -1,0 +1,55 @@
+import { choose, LOSE_SIGNAL, screen, sheet, tab, type } from '../stops.js';
+
+const newClient = [
+    screen('today', 'Today'),
+    screen('plan', 'Plan', tab('Plan')),
+    screen('history', 'History', 'History'),
+    screen('exercises', 'History', choose('Exercises')),
+    screen('nutrition', 'Nutrition', 'Back', tab('Nutrition')),
+    screen('seven-days', 'NutritionWeek', /^Seven days/),
+    screen('chat', 'Chat', 'Back', tab('Chat')),
+    screen('photos', 'Progress', tab('Progress'), choose('Photos')),
+    screen('goals', 'Progress', choose('Goals')),
+    screen('badges', 'Progress', choose('Badges')),
+    screen('measurements', 'Progress', choose('Measurements')),
+    sheet('weigh-in', 'Add weight', tab('Today'), 'Add weight'),
+    screen('first-weight', 'Progress', type('Weight', '72.4'), 'Save', tab('Progress')),
+];
+
+const loneClient = [
+    screen('today', 'Today'),
+    sheet('join', 'Join your coach', 'Enter invite code'),
+    screen('settings', 'Settings', 'Close', 'Settings'),
+    sheet('confirm-email', 'Confirm your email', 'Confirm your email'),
+    screen('unsent', 'UnsentChanges', 'Close', /^Unsent changes/),
+];
+
+const newCoach = [screen('clients', 'Clients'), screen('chats', 'Chat', tab('Chat'))];
+
+const coachWithNothing = [
+    screen('exercises', 'Library', tab('Library')),
+    screen('new-exercise', 'LibraryExercise', 'New exercise'),
+    screen('plans', 'Library', 'Back', choose('Plans')),
+    screen('new-plan', 'PlanBuilder', 'New plan'),
+    screen('client', 'ClientDetail', 'Back', tab('Clients'), /^Helen/),
+    screen('assign', 'AssignPlan', 'Assign a plan'),
+    screen('measurements', 'ClientMeasurements', 'Back', 'Measurements'),
+    screen('photos', 'ClientPhotos', 'Back', 'Photos'),
+    screen('habits', 'ClientHabits', 'Back', 'Habits'),
+    screen('nutrition', 'ClientNutrition', 'Back', 'Nutrition'),
+    sheet('offline', 'Invite a client', 'Back', 'Back', LOSE_SIGNAL, 'Invite a client'),
+];
+
+const beginner = [
+    screen('plan', 'Plan', tab('Plan')),
+    screen('next-plan', 'NextPlan', /^Up next/),
+    screen('without-video', 'WorkoutPlayer', 'Back', tab('Today'), 'Start workout'),
+];
+
+export default [
+    { name: 'empty-client', as: 'newClient', stops: newClient },
+    { name: 'empty-without-coach', as: 'loneClient', stops: loneClient },
+    { name: 'empty-first-plan', as: 'beginner', stops: beginner },
+    { name: 'empty-without-clients', as: 'newCoach', stops: newCoach },
+    { name: 'empty-coach', as: 'coachWithNothing', stops: coachWithNothing },
+];
