@@ -1,7 +1,6 @@
 import { useRef } from 'react';
 import { View } from 'react-native';
 
-import IconTile from './IconTile';
 import Row from './Row';
 import Sheet from './Sheet';
 
@@ -17,8 +16,8 @@ const MenuSheet = ({ title, actions, onClose }) => {
                         key={label}
                         title={label}
                         detail={detail}
-                        tone={destructive ? 'danger' : 'text'}
-                        leading={<IconTile icon={icon} tone={destructive ? 'danger' : 'primary'} />}
+                        tone={destructive ? 'danger' : undefined}
+                        icon={icon}
                         chevron={false}
                         onPress={() => sheet.current.close(onPress)}
                     />

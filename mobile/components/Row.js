@@ -2,18 +2,41 @@ import { View } from 'react-native';
 
 import { themedStyles, useTheme } from '../src/theme';
 import Icon from './Icon';
+import IconTile from './IconTile';
 import Text from './Text';
 import Touchable from './Touchable';
 
-/** A line of a RowGroup. With large text, `trailing` moves beneath the words. */
-const Row = ({ title, detail, tone, leading, trailing, onPress, chevron = Boolean(onPress), ...props }) => {
+/**
+ * A line of a RowGroup. `prompt` is a word, in the chevron's place, for what a tap does. With large text,
+ * `icon` gives its room to the words, and what follows them moves beneath.
+ */
+const Row = ({
+    title,
+    detail,
+    tone,
+    icon,
+    iconTone = tone,
+    leading,
+    trailing,
+    prompt,
+    onPress,
+    chevron = Boolean(onPress) && !prompt,
+    ...props
+}) => {
     const styles = useStyles();
     const { isCramped } = useTheme();
     const Container = onPress ? Touchable : View;
+    const end = prompt ? (
+        <Text variant="strong" tone="primary">
+            {prompt}
+        </Text>
+    ) : (
+        trailing
+    );
 
     return (
         <Container style={styles.row} {...(onPress && { onPress: () => onPress() })} {...props}>
-            {leading}
+            {icon && !isCramped ? <IconTile icon={icon} tone={iconTone} /> : leading}
             <View style={styles.words}>
                 <Text variant="row" tone={tone} style={styles.line}>
                     {title}
@@ -23,9 +46,9 @@ const Row = ({ title, detail, tone, leading, trailing, onPress, chevron = Boolea
                         {detail}
                     </Text>
                 ) : null}
-                {isCramped ? trailing : null}
+                {isCramped ? end : null}
             </View>
-            {isCramped ? null : trailing}
+            {isCramped ? null : end}
             {chevron ? <Icon name="chevron-forward" size={20} tone="soft" /> : null}
         </Container>
     );

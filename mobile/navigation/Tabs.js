@@ -26,7 +26,7 @@ const Tabs = ({ tabs }) => {
             marginHorizontal: -5,
             maxWidth: 96,
         },
-        tabBarBadgeStyle: { color: colors.onPrimary, fontWeight: '700' },
+        tabBarBadgeStyle: { color: colors.onPrimary, fontFamily: 'System', fontWeight: '700' },
         tabBarStyle: { height: 64 + useSafeAreaInsets().bottom, paddingTop: 4 },
     };
 

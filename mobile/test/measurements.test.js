@@ -152,7 +152,7 @@ test('Badges shows her latest bests and what is locked, with the older bests a t
     expect(screen.getByText('Keep a habit for 30 days in a row.')).toBeOnTheScreen();
 
     await press('See all personal bests');
-    expect(await screen.findByText(/^17 kg, up from 16 kg/)).toBeOnTheScreen();
+    expect(await screen.findByText(/^Heaviest 17 kg, up from 16 kg/)).toBeOnTheScreen();
 });
 
 test('her coach sees the same measurements without adding any, and can set a goal', async () => {

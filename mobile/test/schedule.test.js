@@ -175,7 +175,7 @@ describe('a coach', () => {
         await press(/Helen Marsh/);
         await sees(/Felt pain yesterday · Legs\s“Left knee”/);
         await press('Whole plan');
-        await sees('Helen’s plan');
+        await sees('Manage');
         fireEvent.press(screen.getAllByText('Legs').at(0));
         api.fail(/PATCH .*scheduled-workouts/, 500, { times: 1 });
         await press('From now on', 'radio');

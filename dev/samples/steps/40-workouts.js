@@ -24,7 +24,7 @@ const STORIES = {
                 effort: 4,
                 pain: true,
                 swaps: true,
-                note: 'Sharp twinge in my lower back while warming up, so I took the easier version.',
+                note: 'Sharp pinch in my right shoulder while warming up, so I took the easier version.',
             },
         },
     },

@@ -11,8 +11,9 @@ import useIsInTabs from './useIsInTabs';
 /**
  * The frame of every screen: top bar, status line, a ScrollBody or ListBody, and a `footer` that stays
  * above the keyboard. `leading` replaces the avatar or back button, and `action` sits at the right.
+ * With `clientId`, a coach sees whose records these are beneath the title.
  */
-const Screen = ({ title, leading, action, bare, footer, children }) => {
+const Screen = ({ title, clientId, leading, action, bare, footer, children }) => {
     const styles = useStyles();
     const route = useRoute();
     const insets = useSafeAreaInsets();
@@ -31,7 +32,7 @@ const Screen = ({ title, leading, action, bare, footer, children }) => {
             {bare ? (
                 <View style={{ height: insets.top }} />
             ) : (
-                <TopBar title={title} leading={leading} action={action} />
+                <TopBar title={title} clientId={clientId} leading={leading} action={action} />
             )}
             {isSignedIn && !bare ? <SyncStatus /> : null}
             <View style={styles.body}>{children}</View>

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useMe } from '../../src/context/MeContext';
+import { useClient } from '../../src/queries/roster';
 import { themedStyles } from '../../src/theme';
 import Avatar from '../Avatar';
 import IconButton from '../IconButton';
@@ -30,16 +31,28 @@ const DefaultLeading = () => {
     );
 };
 
-const TopBar = ({ title, leading = <DefaultLeading />, action }) => {
+const Owner = ({ clientId }) => {
+    const name = useClient(clientId)?.displayName;
+    return useMe().id !== clientId && name ? (
+        <Text variant="caption" tone="soft" align="center" numberOfLines={1}>
+            {name}
+        </Text>
+    ) : null;
+};
+
+const TopBar = ({ title, clientId, leading = <DefaultLeading />, action }) => {
     const styles = useStyles();
     return (
         <View style={[styles.bar, { paddingTop: useSafeAreaInsets().top }]}>
             <View style={styles.side}>{leading}</View>
-            {title ? (
-                <Text role="heading" variant="section" numberOfLines={1}>
-                    {title}
-                </Text>
-            ) : null}
+            <View style={styles.titles}>
+                {title ? (
+                    <Text role="heading" variant="section" align="center" numberOfLines={1}>
+                        {title}
+                    </Text>
+                ) : null}
+                {clientId ? <Owner clientId={clientId} /> : null}
+            </View>
             <View style={[styles.side, styles.end]}>{action}</View>
         </View>
     );
@@ -61,6 +74,7 @@ const useStyles = themedStyles(({ colors, isCramped, space }) => ({
         flexDirection: 'row',
         alignItems: 'center',
     },
+    titles: { flexShrink: 1 },
     end: { justifyContent: 'flex-end' },
     avatar: { paddingVertical: space.xs, paddingHorizontal: space.sm },
 }));

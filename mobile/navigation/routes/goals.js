@@ -5,7 +5,7 @@ import GoalReachedScreen from '../../screens/common/goals/GoalReachedScreen';
 export default {
     client: {
         BestBadges: BestBadgesScreen,
-        GoalReached: { component: GoalReachedScreen, options: { presentation: 'transparentModal' } },
+        GoalReached: GoalReachedScreen,
     },
     coach: { ClientGoals: ClientGoalsScreen },
 };

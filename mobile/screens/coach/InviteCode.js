@@ -1,24 +1,39 @@
+import { useTranslation } from 'react-i18next';
+
+import Button from '../../components/Button';
 import Card from '../../components/Card';
+import Notice from '../../components/Notice';
 import Text from '../../components/Text';
+import { useServices } from '../../src/context/ServicesContext';
+import useTask from '../../src/hooks/useTask';
 import { themedStyles, useTheme } from '../../src/theme';
 
-export const inHalves = code => `${code.slice(0, 4)} ${code.slice(4)}`;
+const inHalves = code => `${code.slice(0, 4)} ${code.slice(4)}`;
 
+/** Her code, and the button that shares it. */
 const InviteCode = ({ code }) => {
     const styles = useStyles();
     const { isCramped } = useTheme();
+    const { t } = useTranslation();
+    const { shareText } = useServices();
+    const share = useTask(() => shareText(t('accounts.invite.message', { code: inHalves(code) })));
+
     return (
-        <Card variant="tinted">
-            <Text
-                selectable
-                variant={isCramped ? 'stat' : 'figure'}
-                tone="primary"
-                align="center"
-                style={styles.code}
-            >
-                {inHalves(code)}
-            </Text>
-        </Card>
+        <>
+            <Card variant="tinted">
+                <Text
+                    selectable
+                    variant={isCramped ? 'stat' : 'figure'}
+                    tone="primary"
+                    align="center"
+                    style={styles.code}
+                >
+                    {inHalves(code)}
+                </Text>
+            </Card>
+            <Notice message={share.problem} />
+            <Button icon="share-outline" label={t('accounts.invite.share')} onPress={share.run} />
+        </>
     );
 };
 

@@ -5,19 +5,16 @@ import Loadable from '../../components/Loadable';
 import Notice from '../../components/Notice';
 import Sheet from '../../components/Sheet';
 import Text from '../../components/Text';
-import { useServices } from '../../src/context/ServicesContext';
 import { useConfirm } from '../../src/hooks/useConfirm';
 import useTask from '../../src/hooks/useTask';
 import { useInvite, useRenewInvite } from '../../src/queries/invite';
-import InviteCode, { inHalves } from './InviteCode';
+import InviteCode from './InviteCode';
 
 const Invite = ({ code }) => {
     const { t } = useTranslation();
-    const { shareText } = useServices();
     const confirm = useConfirm();
     const renewal = useRenewInvite();
 
-    const share = useTask(() => shareText(t('accounts.invite.message', { code: inHalves(code) })));
     const renew = useTask(async () => {
         if (await confirm(t('accounts.invite.renewQuestion', { returnObjects: true }))) {
             await renewal.mutateAsync();
@@ -28,8 +25,7 @@ const Invite = ({ code }) => {
         <>
             <Text tone="soft">{t('accounts.invite.how')}</Text>
             <InviteCode code={code} />
-            <Notice message={renew.problem ?? share.problem} />
-            <Button icon="share-outline" label={t('accounts.invite.share')} onPress={share.run} />
+            <Notice message={renew.problem} />
             <Button
                 variant="plain"
                 label={t('accounts.invite.renew')}

@@ -5,7 +5,7 @@ const WORKOUT = /^(Lower|Upper|Full) body/;
 const training = [
     screen('today', 'Today'),
     sheet('workout-menu', WORKOUT, /^Options for/),
-    sheet('log-activity', 'Log an activity', 'Close', /^Log an.* activity/),
+    sheet('log-activity', 'Log an activity', 'Close', 'Log an activity'),
     screen('plan', 'Plan', 'Close', tab('Plan')),
     screen('overview', 'WorkoutPlayer', /body Today/),
     sheet('exercise', /./, /rest \d/),
@@ -18,7 +18,8 @@ const training = [
     screen('left-open', 'Today', 'Stop and log', 'Leave the workout open', tab('Today')),
     screen('finish', 'FinishWorkout', 'Save'),
     screen('summary', 'WorkoutSummary', 'Save workout'),
-    screen('history', 'History', 'Done', tab('Plan'), 'History'),
+    screen('goal-reached', 'GoalReached', 'Done'),
+    screen('history', 'History', 'Carry on', tab('Plan'), 'History'),
     screen('log', 'WorkoutLog', WORKOUT),
     sheet('log-details', 'Edit details', 'Edit details'),
     screen('exercises', 'History', 'Close', 'Back', choose('Exercises')),
@@ -27,7 +28,7 @@ const training = [
 
 const progress = [
     screen('measurements', 'Progress', tab('Progress')),
-    sheet('add-measurements', /./, 'Add measurements'),
+    sheet('add-measurements', 'Add measurements', 'Add measurements'),
     screen('site', 'Site', 'Close', /^Waist/),
     sheet('reading', 'Edit reading', /\d in$/),
     screen('photos', 'Progress', 'Close', 'Back', choose('Photos')),
@@ -43,8 +44,7 @@ const progress = [
     sheet('new-goal', 'Set a goal', 'Set a goal'),
     sheet('goal-menu', 'Weight', 'Close', 'Options for Weight'),
     sheet('goal-progress', 'Full press-ups', 'Close', 'Update progress'),
-    screen('goal-reached', 'GoalReached', type('Now', '10'), 'Save'),
-    screen('badges', 'Progress', 'Carry on', choose('Badges')),
+    screen('badges', 'Progress', 'Close', choose('Badges')),
     screen('bests', 'BestBadges', 'See all personal bests'),
 ];
 

@@ -7,7 +7,7 @@ const clients = [
     sheet('invite', 'Invite a client', 'Invite a client'),
     screen('in-pain', 'ClientDetail', 'Close', /^Amara/),
     screen('client', 'ClientDetail', 'Back', /^Helen/),
-    screen('history', 'History', 'Workout logs'),
+    screen('history', 'History', 'History'),
     screen('log', 'WorkoutLog', WORKOUT),
     screen('reply', 'Thread', /^Reply about/),
     screen('measurements', 'ClientMeasurements', 'Back', 'Back', 'Back', 'Measurements'),

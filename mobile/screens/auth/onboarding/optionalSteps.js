@@ -7,7 +7,6 @@ import ResendCode from '../../../components/account/ResendCode';
 import Avatar from '../../../components/Avatar';
 import Card from '../../../components/Card';
 import FormField from '../../../components/form/FormField';
-import IconTile from '../../../components/IconTile';
 import { Column } from '../../../components/layout';
 import Notice from '../../../components/Notice';
 import Pill from '../../../components/Pill';
@@ -105,11 +104,7 @@ export const NotificationsStep = () => {
         >
             <RowGroup>
                 {Object.entries(REMINDER_ICONS).map(([kind, icon]) => (
-                    <Row
-                        key={kind}
-                        leading={<IconTile icon={icon} />}
-                        title={t(`accounts.onboarding.notifications.${kind}`)}
-                    />
+                    <Row key={kind} icon={icon} title={t(`accounts.onboarding.notifications.${kind}`)} />
                 ))}
             </RowGroup>
             <Notice message={asking.problem} />

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import Loadable from '../../../components/Loadable';
+import Row from '../../../components/Row';
 import RowGroup from '../../../components/RowGroup';
 import { ScrollBody } from '../../../components/screen/bodies';
 import Screen from '../../../components/screen/Screen';
@@ -10,7 +11,6 @@ import { useMe } from '../../../src/context/MeContext';
 import { useHabitActions, useHabits } from '../../../src/queries/habits';
 import { useUpdateProfile } from '../../../src/queries/profile';
 import { describeSchedule } from '../../common/habits/wording';
-import SettingRow from '../../common/settings/SettingRow';
 import PermissionNotice from './PermissionNotice';
 import TimeRow from './TimeRow';
 
@@ -55,7 +55,7 @@ const RemindersScreen = ({ navigation }) => {
                             </RowGroup>
                         ) : (
                             <RowGroup>
-                                <SettingRow
+                                <Row
                                     icon="flame-outline"
                                     title={t('habits.start.title')}
                                     detail={t('reminders.noHabits')}

@@ -1,12 +1,8 @@
 import { dailySteps } from '@damson/domain/activity';
-import { sleepOn } from '@damson/domain/devices';
 import { formatNumber } from '@damson/domain/numbers';
 import { useTranslation } from 'react-i18next';
 
-import IconTile from '../../../components/IconTile';
 import { Inline } from '../../../components/layout';
-import Row from '../../../components/Row';
-import RowGroup from '../../../components/RowGroup';
 import StatTile from '../../../components/StatTile';
 import { useMe } from '../../../src/context/MeContext';
 import useToday from '../../../src/hooks/useToday';
@@ -33,34 +29,16 @@ const StepsTile = ({ latest, today }) => {
     );
 };
 
-const SleepRow = ({ sleepMin, source }) => {
-    const { t } = useTranslation();
-    return (
-        <RowGroup>
-            <Row
-                accessible
-                leading={<IconTile icon="moon-outline" tone="accent" />}
-                title={t('devices.sleep', { hours: Math.floor(sleepMin / 60), minutes: sleepMin % 60 })}
-                detail={t('devices.sleepSource', { source })}
-            />
-        </RowGroup>
-    );
-};
-
 const ActivityTiles = () => {
     const clientId = useMe().id;
     const today = useToday(clientId);
     const stats = useDailyStats(clientId).items;
     const latest = dailySteps(stats).findLast(stat => stat.date <= today);
-    const sleep = sleepOn(stats, today);
     return (
-        <>
-            <Inline wrap align="stretch" gap="md">
-                {latest ? <StepsTile latest={latest} today={today} /> : null}
-                <WeekTile />
-            </Inline>
-            {sleep ? <SleepRow sleepMin={sleep.sleepMin} source={sleep.source} /> : null}
-        </>
+        <Inline wrap align="stretch" gap="md">
+            {latest ? <StepsTile latest={latest} today={today} /> : null}
+            <WeekTile />
+        </Inline>
     );
 };
 

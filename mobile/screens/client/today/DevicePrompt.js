@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import Row from '../../../components/Row';
 import RowGroup from '../../../components/RowGroup';
 import { useMe } from '../../../src/context/MeContext';
 import { useDailyStats } from '../../../src/queries/dailyStats';
 import { useDevices } from '../../../src/queries/devices';
-import SettingRow from '../../common/settings/SettingRow';
 
 /** The way to her devices when one has stopped syncing, or when nothing has ever brought in her steps. */
 const DevicePrompt = () => {
@@ -21,7 +21,7 @@ const DevicePrompt = () => {
     const words = `devices.prompt.${expired ? 'expired' : 'new'}`;
     return (
         <RowGroup>
-            <SettingRow
+            <Row
                 icon={expired ? 'sync-outline' : 'footsteps-outline'}
                 title={t(`${words}.title`, { provider: expired?.provider })}
                 detail={t(`${words}.detail`)}

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import Button from '../../../components/Button';
 import Icon from '../../../components/Icon';
-import IconTile from '../../../components/IconTile';
 import { Column, Inline } from '../../../components/layout';
 import Row from '../../../components/Row';
 import RowGroup from '../../../components/RowGroup';
@@ -66,7 +65,8 @@ const TodayHabits = () => {
                     <Row
                         title={t(`habits.${words}.title`)}
                         detail={t(`habits.${words}.detail`)}
-                        leading={<IconTile icon="flame-outline" tone="warning" />}
+                        icon="flame-outline"
+                        iconTone="warning"
                         onPress={() => navigation.navigate(route, { clientId })}
                     />
                 </RowGroup>

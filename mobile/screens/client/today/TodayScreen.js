@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { ScrollBody } from '../../../components/screen/bodies';
 import Screen from '../../../components/screen/Screen';
+import Section from '../../../components/Section';
 import Text from '../../../components/Text';
 import { useMe } from '../../../src/context/MeContext';
 import useToday from '../../../src/hooks/useToday';
@@ -12,8 +13,10 @@ import { useRefreshClient } from '../../../src/queries/records';
 import ActivityTiles from './ActivityTiles';
 import DevicePrompt from './DevicePrompt';
 import JoinCoachCard from './JoinCoachCard';
+import LogActivityCard from './LogActivityCard';
 import NotificationsNotice from './NotificationsNotice';
 import OpenWorkoutCard from './OpenWorkoutCard';
+import SleepCard from './SleepCard';
 import TodayHabits from './TodayHabits';
 import TodayReminders from './TodayReminders';
 import TodayWorkouts from './TodayWorkouts';
@@ -49,8 +52,12 @@ const TodayScreen = () => {
                 <ActivityTiles />
                 <NotificationsNotice />
                 <TodayHabits />
-                <WeighInCard />
-                <DevicePrompt />
+                <Section title={t('common.yourDay')}>
+                    <WeighInCard />
+                    <LogActivityCard />
+                    <SleepCard />
+                    <DevicePrompt />
+                </Section>
                 <TodayReminders />
             </ScrollBody>
         </Screen>

@@ -1,14 +1,10 @@
 import { agendaFor } from '@damson/domain/agenda';
-import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import Button from '../../../components/Button';
 import Loadable from '../../../components/Loadable';
 import { useMe } from '../../../src/context/MeContext';
 import { useOpenWorkout } from '../../../src/queries/openWorkout';
 import { useSchedule } from '../../../src/queries/schedule';
 import { WorkoutMenuHost } from '../../common/schedule/WorkoutMenuButton';
 import WorkoutRows from '../../common/schedule/WorkoutRows';
-import LogActivitySheet from '../training/LogActivitySheet';
 import DoneToday from './workouts/DoneToday';
 import DueCard from './workouts/DueCard';
 import MissedCard from './workouts/MissedCard';
@@ -48,22 +44,13 @@ const Cards = ({ schedule: { today, plans, plan, nextPlan, workouts } }) => {
 };
 
 const TodayWorkouts = () => {
-    const { t } = useTranslation();
     const schedule = useSchedule(useMe().id);
-    const [isLogging, setIsLogging] = useState(false);
 
     return (
         <WorkoutMenuHost>
             <Loadable of={schedule.queries}>
                 <Cards schedule={schedule} />
             </Loadable>
-            <Button
-                variant="plain"
-                icon="add"
-                label={t('schedule.logActivity')}
-                onPress={() => setIsLogging(true)}
-            />
-            {isLogging ? <LogActivitySheet onClose={() => setIsLogging(false)} /> : null}
         </WorkoutMenuHost>
     );
 };

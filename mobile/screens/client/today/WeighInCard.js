@@ -1,10 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import IconTile from '../../../components/IconTile';
 import Row from '../../../components/Row';
 import RowGroup from '../../../components/RowGroup';
-import Text from '../../../components/Text';
 import { useMe } from '../../../src/context/MeContext';
 import useToday from '../../../src/hooks/useToday';
 import useUnits from '../../../src/hooks/useUnits';
@@ -29,15 +27,10 @@ const WeighInCard = () => {
                 <RowGroup>
                     <Row
                         label={t('measurements.add.weight')}
-                        leading={<IconTile icon="scale-outline" />}
+                        icon="scale-outline"
                         title={t('measurements.weighIn.title')}
                         detail={last ? describeLast(units, last, today) : t('measurements.weighIn.first')}
-                        trailing={
-                            <Text variant="strong" tone="primary">
-                                {t('common.add')}
-                            </Text>
-                        }
-                        chevron={false}
+                        prompt={t('common.add')}
                         onPress={() => setIsAdding(true)}
                     />
                 </RowGroup>

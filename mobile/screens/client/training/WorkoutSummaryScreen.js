@@ -21,7 +21,7 @@ import useUnits from '../../../src/hooks/useUnits';
 import { useBadgesOfLog } from '../../../src/queries/workoutBadges';
 import { useWorkoutLog } from '../../../src/queries/workoutLogs';
 import { themedStyles } from '../../../src/theme';
-import { describeMark, nameLog } from '../../common/training/wording';
+import { describeBest, nameLog } from '../../common/training/wording';
 
 const Totals = ({ log }) => {
     const { t } = useTranslation();
@@ -50,18 +50,12 @@ const BadgeRow = ({ badge: { kind, detail } }) => {
     const { t } = useTranslation();
     const units = useUnits();
 
-    const describeBest = ({ metric, value, previousValue }) =>
-        t('training.best.change', {
-            metric: t(`training.best.${metric}`),
-            value: describeMark(metric, value, units),
-            previous: describeMark(metric, previousValue, units),
-        });
     const words =
         kind === 'first_workout'
             ? { title: t('training.summary.firstWorkout'), detail: t('training.summary.firstWorkoutDetail') }
             : {
                   title: t('training.summary.bestIn', { name: detail.exerciseName }),
-                  detail: detail.bests.map(describeBest).join('\n'),
+                  detail: detail.bests.map(best => describeBest(best, units)).join('\n'),
               };
 
     return <Row accessible leading={<Medal kind={kind} size={52} />} {...words} />;

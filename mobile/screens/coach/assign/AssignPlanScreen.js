@@ -18,10 +18,10 @@ const AssignPlanScreen = ({ navigation, route }) => {
         return <AssignForm plans={plans} clients={clients} {...route.params} />;
     }
 
-    const [lacking, icon, screen] =
+    const [lacking, icon, tab] =
         plans.length === 0
-            ? ['noPlans', 'barbell-outline', 'Library']
-            : ['noClients', 'people-outline', 'Clients'];
+            ? ['noPlans', 'barbell-outline', { screen: 'Library', params: { segment: 'plans' } }]
+            : ['noClients', 'people-outline', { screen: 'Clients' }];
     const { action: label, ...words } = t(`coaching.assign.${lacking}`, { returnObjects: true });
 
     return (
@@ -30,7 +30,7 @@ const AssignPlanScreen = ({ navigation, route }) => {
                 <Loadable of={[roster, library]}>
                     <EmptyState
                         icon={icon}
-                        action={{ label, onPress: () => navigation.popTo('Tabs', { screen }) }}
+                        action={{ label, onPress: () => navigation.popTo('Tabs', tab) }}
                         {...words}
                     />
                 </Loadable>

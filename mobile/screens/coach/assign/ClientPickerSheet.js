@@ -4,8 +4,8 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native-actions-sheet';
 import Button from '../../../components/Button';
+import CheckMark from '../../../components/CheckMark';
 import SearchField from '../../../components/form/SearchField';
-import Icon from '../../../components/Icon';
 import { Inline } from '../../../components/layout';
 import Row from '../../../components/Row';
 import { PinnedHeader } from '../../../components/screen/bodies';
@@ -30,13 +30,7 @@ const ClientOption = ({ client, isChosen, onPress }) => {
                       })
                     : t('coaching.reason.no_plan')
             }
-            leading={
-                <Icon
-                    name={isChosen ? 'checkbox' : 'square-outline'}
-                    size={28}
-                    tone={isChosen ? 'primary' : 'outline'}
-                />
-            }
+            leading={<CheckMark checked={isChosen} />}
             chevron={false}
             onPress={onPress}
         />

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import IconTile from '../../../components/IconTile';
 import Row from '../../../components/Row';
 import RowGroup from '../../../components/RowGroup';
 
@@ -18,7 +17,8 @@ const NewBests = ({ clientId, badges }) => {
             <Row
                 title={t('coaching.client.newBests')}
                 detail={count > 0 ? t('coaching.client.andMore', { names, count }) : names}
-                leading={<IconTile icon="trophy-outline" tone="warning" />}
+                icon="trophy-outline"
+                iconTone="warning"
                 onPress={() => navigation.navigate('History', { clientId })}
             />
         </RowGroup>

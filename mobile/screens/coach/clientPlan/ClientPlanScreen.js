@@ -2,19 +2,16 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Button from '../../../components/Button';
 import Screen from '../../../components/screen/Screen';
-import { useClient } from '../../../src/queries/roster';
 import { useSchedule } from '../../../src/queries/schedule';
 import NextPlanRow from '../../common/schedule/NextPlanRow';
 import PlanCalendar from '../../common/schedule/PlanCalendar';
 import WithoutPlan from '../../common/schedule/WithoutPlan';
-import { firstNameOf } from '../clients/wording';
 import PlanMenu from './PlanMenu';
 import ResumePlan from './ResumePlan';
 
 const ClientPlanScreen = ({ navigation, route }) => {
     const { t } = useTranslation();
     const { clientId, showsNext } = route.params;
-    const name = firstNameOf(useClient(clientId));
     const { today, plan: current, nextPlan, queries } = useSchedule(clientId);
     const [isManaging, setIsManaging] = useState(false);
 
@@ -25,7 +22,7 @@ const ClientPlanScreen = ({ navigation, route }) => {
     );
 
     return (
-        <Screen title={t('coaching.plan.title', { name })} action={plan ? manage : null}>
+        <Screen clientId={clientId} title={t('common.tab.Plan')} action={plan ? manage : null}>
             {plan ? (
                 <PlanCalendar key={plan.id} plan={plan} today={today}>
                     {plan.status === 'paused' ? <ResumePlan plan={plan} today={today} /> : null}

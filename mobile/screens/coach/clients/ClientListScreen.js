@@ -14,7 +14,6 @@ const ClientListScreen = () => {
     const { t } = useTranslation();
     const roster = useRoster();
     const [isInviting, setIsInviting] = useState(false);
-    const invite = () => setIsInviting(true);
     useFocusEffect(useRefreshRoster());
 
     return (
@@ -25,7 +24,7 @@ const ClientListScreen = () => {
                     icon="person-add-outline"
                     tone="primary"
                     label={t('coaching.list.invite')}
-                    onPress={invite}
+                    onPress={() => setIsInviting(true)}
                 />
             }
         >
@@ -34,7 +33,7 @@ const ClientListScreen = () => {
             ) : (
                 <ScrollBody onRefresh={roster.refetch}>
                     <Loadable of={roster}>
-                        <NoClients onInvite={invite} />
+                        <NoClients />
                     </Loadable>
                 </ScrollBody>
             )}

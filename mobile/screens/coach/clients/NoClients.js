@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import Button from '../../../components/Button';
 import EmptyState from '../../../components/EmptyState';
+import Loadable from '../../../components/Loadable';
 import { useInvite } from '../../../src/queries/invite';
 import InviteCode from '../InviteCode';
 
-const NoClients = ({ onInvite }) => {
+const NoClients = () => {
     const { t } = useTranslation();
-    const { data: invite } = useInvite();
+    const invite = useInvite();
 
     return (
         <>
@@ -15,8 +15,7 @@ const NoClients = ({ onInvite }) => {
                 title={t('coaching.list.empty')}
                 message={t('coaching.list.emptyDetail')}
             />
-            {invite ? <InviteCode code={invite.code} /> : null}
-            <Button icon="share-outline" label={t('coaching.list.share')} onPress={onInvite} />
+            <Loadable of={invite}>{() => <InviteCode code={invite.data.code} />}</Loadable>
         </>
     );
 };

@@ -9,7 +9,11 @@ const ClientGoalsScreen = ({ route }) => {
     const { t } = useTranslation();
 
     return (
-        <Screen title={t('common.progress.goals')} action={<AddGoalButton clientId={clientId} />}>
+        <Screen
+            clientId={clientId}
+            title={t('common.progress.goals')}
+            action={<AddGoalButton clientId={clientId} />}
+        >
             <GoalsPanel clientId={clientId} />
         </Screen>
     );

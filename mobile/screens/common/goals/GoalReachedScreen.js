@@ -1,13 +1,13 @@
 import { firstName } from '@damson/domain/text';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { View } from 'react-native';
 
 import Button from '../../../components/Button';
-import Card from '../../../components/Card';
 import { Column } from '../../../components/layout';
 import Medal from '../../../components/Medal';
+import { ScrollBody } from '../../../components/screen/bodies';
+import Screen from '../../../components/screen/Screen';
 import Text from '../../../components/Text';
 import { useMe } from '../../../src/context/MeContext';
 import useUnits from '../../../src/hooks/useUnits';
@@ -15,8 +15,6 @@ import { formatGoalValue, nameGoal } from '../../../src/i18n/goals';
 import { useGoals } from '../../../src/queries/goals';
 import { themedStyles } from '../../../src/theme';
 import Confetti from './Confetti';
-
-const ROOM_FOR_UNDO = 152;
 
 const GoalReachedScreen = ({ navigation, route }) => {
     const styles = useStyles();
@@ -39,40 +37,34 @@ const GoalReachedScreen = ({ navigation, route }) => {
     const amount = value => formatGoalValue(units, goal, value);
 
     return (
-        <SafeAreaView testID={route.name} style={styles.scrim}>
-            <ScrollView contentContainerStyle={styles.content}>
-                <Card style={styles.card}>
-                    <View style={styles.stage}>
-                        <Confetti />
-                        <Medal kind="goal" size={132} />
-                    </View>
-                    <Column gap="sm">
-                        <Text role="heading" variant="display" align="center">
-                            {t('goals.reached.title')}
-                        </Text>
-                        <Text variant="section" tone="primary" align="center">
-                            {t('goals.reached.journey', {
-                                name: nameGoal(goal),
-                                start: amount(goal.startValue),
-                                target: amount(goal.targetValue),
-                            })}
-                        </Text>
-                        <Text tone="soft" align="center">
-                            {t('goals.reached.praise', { name: firstName(me.displayName) })}
-                        </Text>
-                    </Column>
-                    <Button label={t('goals.reached.close')} onPress={navigation.goBack} />
-                </Card>
-            </ScrollView>
-        </SafeAreaView>
+        <Screen bare footer={<Button label={t('goals.reached.close')} onPress={navigation.goBack} />}>
+            <ScrollBody>
+                <View style={styles.stage}>
+                    <Confetti />
+                    <Medal kind="goal" size={132} />
+                </View>
+                <Column gap="sm">
+                    <Text role="heading" variant="display" align="center">
+                        {t('goals.reached.title')}
+                    </Text>
+                    <Text variant="section" tone="primary" align="center">
+                        {t('goals.reached.journey', {
+                            name: nameGoal(goal),
+                            start: amount(goal.startValue),
+                            target: amount(goal.targetValue),
+                        })}
+                    </Text>
+                    <Text tone="soft" align="center">
+                        {t('goals.reached.praise', { name: firstName(me.displayName) })}
+                    </Text>
+                </Column>
+            </ScrollBody>
+        </Screen>
     );
 };
 
-const useStyles = themedStyles(({ colors, radius, space }) => ({
-    scrim: { flex: 1, backgroundColor: `${colors.cinema}A6` },
-    content: { flexGrow: 1, padding: space.lg, paddingBottom: ROOM_FOR_UNDO, justifyContent: 'center' },
-    card: { width: '100%', maxWidth: 420, alignSelf: 'center', gap: space.xl, borderRadius: radius.sheet },
-    stage: { height: 190, alignItems: 'center', justifyContent: 'center' },
+const useStyles = themedStyles(({ space }) => ({
+    stage: { marginTop: 2 * space.xxxl, height: 190, alignItems: 'center', justifyContent: 'center' },
 }));
 
 export default GoalReachedScreen;

@@ -59,7 +59,11 @@ const HabitEditorScreen = ({ route }) => {
     );
 
     return (
-        <Screen title={t(habit ? 'habits.editor.edit' : 'habits.editor.new')} footer={footer}>
+        <Screen
+            clientId={clientId}
+            title={t(habit ? 'habits.editor.edit' : 'habits.editor.new')}
+            footer={footer}
+        >
             <ScrollBody>
                 <Column gap="xl">
                     {habit ? null : <ReadyMadeHabits onChoose={chosen => form.reset(toFormValues(chosen))} />}

@@ -32,7 +32,11 @@ const HabitListScreen = ({ navigation, route }) => {
     );
 
     return (
-        <Screen title={t('habits.title')} action={<IconButton variant="filled" icon="add" {...add} />}>
+        <Screen
+            clientId={clientId}
+            title={t('habits.title')}
+            action={<IconButton variant="filled" icon="add" {...add} />}
+        >
             <ScrollBody onRefresh={habits.refetch}>
                 <Loadable of={habits}>
                     {current.length > 0 ? (

@@ -83,7 +83,7 @@ const HabitScreen = ({ navigation, route }) => {
     );
 
     return (
-        <Screen title={t('habits.title')} action={habit ? edit : null}>
+        <Screen clientId={route.params.clientId} title={t('habits.one')} action={habit ? edit : null}>
             <ScrollBody>
                 <Loadable of={habits}>
                     {habit ? (

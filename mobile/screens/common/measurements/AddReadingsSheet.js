@@ -59,7 +59,7 @@ const AddReadingsSheet = ({ clientId, site: firstSite, onClose }) => {
     return (
         <Sheet
             ref={sheet}
-            title={t(sites.length === 1 ? `measurements.add.${firstSite}` : 'measurements.form.several')}
+            title={t(`measurements.add.${sites.length === 1 ? firstSite : 'any'}`)}
             hasChanges={form.isDirty}
             onClose={onClose}
             footer={

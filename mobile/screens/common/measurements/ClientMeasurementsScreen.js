@@ -10,6 +10,7 @@ const ClientMeasurementsScreen = ({ route }) => {
 
     return (
         <Screen
+            clientId={clientId}
             title={t('common.progress.measurements')}
             action={<ReplyButton clientId={clientId} subject={t('measurements.replySubject')} />}
         >

@@ -8,7 +8,6 @@ import Loadable from '../../../components/Loadable';
 import Row from '../../../components/Row';
 import RowGroup from '../../../components/RowGroup';
 import { ScrollBody } from '../../../components/screen/bodies';
-import Text from '../../../components/Text';
 import { useMe } from '../../../src/context/MeContext';
 import useToday from '../../../src/hooks/useToday';
 import { useRecentReadings } from '../../../src/queries/measurements';
@@ -21,12 +20,7 @@ const UnmeasuredRow = ({ site, onAdd }) => {
     const { t } = useTranslation();
     const adding = onAdd && {
         label: t(`measurements.add.${site}`),
-        trailing: (
-            <Text variant="strong" tone="primary">
-                {t('common.add')}
-            </Text>
-        ),
-        chevron: false,
+        prompt: t('common.add'),
         onPress: () => onAdd(site),
     };
     return <Row title={t(`measurements.site.${site}`)} detail={t('measurements.notMeasured')} {...adding} />;

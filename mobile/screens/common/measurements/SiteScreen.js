@@ -46,6 +46,7 @@ const SiteScreen = ({ route }) => {
 
     return (
         <Screen
+            clientId={clientId}
             title={title}
             action={
                 isOwn ? (

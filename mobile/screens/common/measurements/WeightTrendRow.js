@@ -3,7 +3,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import IconTile from '../../../components/IconTile';
 import Row from '../../../components/Row';
 import RowGroup from '../../../components/RowGroup';
 import useToday from '../../../src/hooks/useToday';
@@ -28,7 +27,7 @@ const WeightTrendRow = ({ clientId }) => {
     return (
         <RowGroup>
             <Row
-                leading={<IconTile icon="scale-outline" />}
+                icon="scale-outline"
                 title={t('measurements.weighed', {
                     amount: units.format(latest.value, 'mass'),
                     when: timeSince(latest.date, today),

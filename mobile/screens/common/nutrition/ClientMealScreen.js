@@ -29,7 +29,7 @@ const Meal = ({ meal }) => {
     return (
         <>
             <Column gap="xs">
-                <Text role="heading" variant="stat">
+                <Text role="heading" variant="title">
                     {name}
                 </Text>
                 <Text tone="soft">
@@ -87,6 +87,7 @@ const ClientMealScreen = ({ route }) => {
 
     return (
         <Screen
+            clientId={clientId}
             title={meal ? t(`nutrition.slot.${meal.slot}`) : null}
             action={meal ? <ReplyButton clientId={clientId} subject={subject} /> : null}
         >

@@ -27,7 +27,7 @@ const ClientNutritionScreen = ({ navigation, route }) => {
     const open = ({ id, date }) => navigation.navigate('ClientMeal', { clientId, mealId: id, date });
 
     return (
-        <Screen title={t('common.tab.Nutrition')}>
+        <Screen clientId={clientId} title={t('common.tab.Nutrition')}>
             <ScrollBody onRefresh={useRefreshClient(clientId)}>
                 <DayPicker {...chosen} />
                 <Loadable of={lists}>

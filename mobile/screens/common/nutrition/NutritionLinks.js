@@ -4,7 +4,6 @@ import { firstName } from '@damson/domain/text';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import IconTile from '../../../components/IconTile';
 import Row from '../../../components/Row';
 import RowGroup from '../../../components/RowGroup';
 import { useMe } from '../../../src/context/MeContext';
@@ -35,7 +34,8 @@ const NutritionLinks = ({ clientId, days }) => {
     return (
         <RowGroup>
             <Row
-                leading={<IconTile icon="bar-chart-outline" tone="accent" />}
+                icon="bar-chart-outline"
+                iconTone="accent"
                 title={t('nutrition.week.title')}
                 detail={
                     kcal === null
@@ -44,7 +44,7 @@ const NutritionLinks = ({ clientId, days }) => {
                 }
                 onPress={() => navigation.navigate('NutritionWeek', { clientId, date: days.at(-1).date })}
             />
-            <Row leading={<IconTile icon="pie-chart-outline" />} {...targetRow} />
+            <Row icon="pie-chart-outline" {...targetRow} />
         </RowGroup>
     );
 };

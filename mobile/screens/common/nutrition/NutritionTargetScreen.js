@@ -46,7 +46,7 @@ const NutritionTargetScreen = ({ route }) => {
     );
 
     return (
-        <Screen title={t('nutrition.target.title')} footer={footer}>
+        <Screen clientId={clientId} title={t('nutrition.target.title')} footer={footer}>
             <ScrollBody>
                 <Column gap="lg">
                     {readings.isLoading || readings.error ? null : (

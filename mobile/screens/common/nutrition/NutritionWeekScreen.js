@@ -31,7 +31,7 @@ const NutritionWeekScreen = ({ navigation, route }) => {
     };
 
     return (
-        <Screen title={t('nutrition.week.title')}>
+        <Screen clientId={clientId} title={t('nutrition.week.title')}>
             <ScrollBody onRefresh={useRefreshClient(clientId)}>
                 <DayPicker {...chosen} span="week" title={span} />
                 <Loadable of={lists}>

@@ -72,6 +72,6 @@ const CheckInRow = ({ clientId, checkIn, weightKg, today }) => {
     );
 };
 
-const useStyles = themedStyles(({ space }) => ({ heading: { minHeight: space.xxxl } }));
+const useStyles = themedStyles(({ space }) => ({ heading: { paddingTop: space.sm } }));
 
 export default memo(CheckInRow);

@@ -77,7 +77,7 @@ const PhotoViewerScreen = ({ navigation, route }) => {
     const coachControls = { action: <ReplyButton clientId={clientId} subject={replySubject(photo.date)} /> };
 
     return (
-        <Screen title={photo.title} {...(isMine ? herControls : coachControls)}>
+        <Screen clientId={clientId} title={photo.title} {...(isMine ? herControls : coachControls)}>
             <ImagePager images={photos} index={index} onIndexChange={next => setPhotoId(photos[next].id)} />
         </Screen>
     );

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import IconTile from '../../../components/IconTile';
 import Row from '../../../components/Row';
 import { formatDate } from '../../../src/i18n/dates';
 
@@ -9,7 +8,8 @@ const NextPlanRow = ({ plan, onPress }) => {
         <Row
             title={t('schedule.plan.upNext', { title: plan.title })}
             detail={t('schedule.plan.starts', { date: formatDate(plan.startDate, 'withWeekday') })}
-            leading={<IconTile icon="calendar-outline" tone="accent" />}
+            icon="calendar-outline"
+            iconTone="accent"
             onPress={onPress}
         />
     );

@@ -5,7 +5,6 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Picker } from '../../../components/form/pickerFields';
-import IconTile from '../../../components/IconTile';
 import Notice from '../../../components/Notice';
 import Row from '../../../components/Row';
 import Sheet from '../../../components/Sheet';
@@ -79,7 +78,7 @@ const WorkoutMenu = ({ clientId, workout, onStart, onClose }) => {
                     <Row
                         key={name}
                         title={t(`schedule.menu.${name}`)}
-                        leading={<IconTile icon={icon} />}
+                        icon={icon}
                         chevron={false}
                         onPress={onPress}
                     />

@@ -14,7 +14,6 @@ import useTask from '../../../src/hooks/useTask';
 import { formatDate } from '../../../src/i18n/dates';
 import { useAccountActions } from '../../../src/queries/profile';
 import JoinCoachSheet from '../../client/JoinCoachSheet';
-import SettingRow from './SettingRow';
 
 const CoachSection = () => {
     const { t } = useTranslation();
@@ -53,7 +52,7 @@ const CoachSection = () => {
                         }
                     />
                 ) : (
-                    <SettingRow
+                    <Row
                         icon="person-add-outline"
                         title={t('settings.coach.join')}
                         detail={t('settings.coach.joinDetail')}

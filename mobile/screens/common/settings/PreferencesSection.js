@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import Card from '../../../components/Card';
 import SegmentsField from '../../../components/form/SegmentsField';
+import Row from '../../../components/Row';
 import RowGroup from '../../../components/RowGroup';
 import Section from '../../../components/Section';
 import { showProblem } from '../../../src/banners';
@@ -11,7 +12,6 @@ import { useMe } from '../../../src/context/MeContext';
 import { useServices } from '../../../src/context/ServicesContext';
 import { useUpdateProfile } from '../../../src/queries/profile';
 import { useTheme } from '../../../src/theme';
-import SettingRow from './SettingRow';
 
 const THEMES = ['system', 'light', 'dark'];
 
@@ -47,7 +47,7 @@ const PreferencesSection = () => {
             {links.length > 0 ? (
                 <RowGroup>
                     {links.map(({ route, icon }) => (
-                        <SettingRow
+                        <Row
                             key={route}
                             icon={icon}
                             onPress={() => navigation.navigate(route)}

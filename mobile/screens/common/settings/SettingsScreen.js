@@ -20,7 +20,6 @@ import ConfirmEmailSheet from './ConfirmEmailSheet';
 import ExportRow from './ExportRow';
 import PasswordSheet from './PasswordSheet';
 import PreferencesSection from './PreferencesSection';
-import SettingRow from './SettingRow';
 
 const MembershipRow = ({ onPress }) => {
     const { t } = useTranslation();
@@ -28,12 +27,7 @@ const MembershipRow = ({ onPress }) => {
     const plan = data?.plans.find(({ id }) => id === data.planId);
     const detail = data && (plan?.name ?? t('settings.membership.none'));
     return (
-        <SettingRow
-            icon="ribbon-outline"
-            title={t('settings.membership.title')}
-            detail={detail}
-            onPress={onPress}
-        />
+        <Row icon="ribbon-outline" title={t('settings.membership.title')} detail={detail} onPress={onPress} />
     );
 };
 
@@ -41,7 +35,7 @@ const UnsentRow = ({ onPress }) => {
     const { t } = useTranslation();
     const count = useUnsentWrites().length;
     return (
-        <SettingRow
+        <Row
             icon="cloud-upload-outline"
             title={t('settings.unsent.title')}
             detail={count === 0 ? t('settings.unsent.empty.title') : undefined}
@@ -95,18 +89,18 @@ const SettingsScreen = ({ navigation }) => {
                 <Section title={t('settings.account')}>
                     <RowGroup>
                         {billing ? <MembershipRow onPress={opening('Membership')} /> : null}
-                        <SettingRow
+                        <Row
                             icon="key-outline"
                             title={t(me.hasPassword ? 'settings.password.change' : 'settings.password.set')}
                             onPress={() => setSheet('password')}
                         />
-                        <SettingRow
+                        <Row
                             icon="log-out-outline"
                             title={t('settings.signOut.action')}
                             chevron={false}
                             onPress={signOut}
                         />
-                        <SettingRow
+                        <Row
                             icon="trash-outline"
                             tone="danger"
                             title={t('settings.deletion.title')}

@@ -1,9 +1,9 @@
 import { ActivityIndicator } from 'react-native';
 
+import Row from '../../../components/Row';
 import { showProblem } from '../../../src/banners';
 import useTask from '../../../src/hooks/useTask';
 import { useTheme } from '../../../src/theme';
-import SettingRow from './SettingRow';
 
 /** A row that does `work` in place, and shows that it is under way. */
 const TaskRow = ({ work, ...row }) => {
@@ -11,7 +11,7 @@ const TaskRow = ({ work, ...row }) => {
     const { run, isRunning } = useTask(() => work().catch(showProblem));
 
     return (
-        <SettingRow
+        <Row
             aria-busy={isRunning}
             chevron={false}
             trailing={isRunning ? <ActivityIndicator aria-hidden color={colors.primary} /> : null}

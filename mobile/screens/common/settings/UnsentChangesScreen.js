@@ -7,6 +7,7 @@ import EmptyState from '../../../components/EmptyState';
 import IconTile from '../../../components/IconTile';
 import { Column, Inline } from '../../../components/layout';
 import Notice from '../../../components/Notice';
+import Row from '../../../components/Row';
 import { RowSlice } from '../../../components/RowGroup';
 import { ListBody } from '../../../components/screen/bodies';
 import Screen from '../../../components/screen/Screen';
@@ -19,7 +20,6 @@ import { explain } from '../../../src/i18n/explain';
 import { keyOf } from '../../../src/offline/writes';
 import { useUnsentActions } from '../../../src/queries/unsent';
 import { useUnsentWrites } from '../../../src/queries/writes';
-import SettingRow from './SettingRow';
 import useDescribeWrite from './useDescribeWrite';
 
 const RefusedWrite = ({ write }) => {
@@ -82,7 +82,7 @@ const RefusedWrite = ({ write }) => {
 
 const WaitingWrite = ({ write }) => {
     const { icon, title, detail } = useDescribeWrite(write);
-    return <SettingRow icon={icon} title={title} detail={detail} />;
+    return <Row icon={icon} title={title} detail={detail} />;
 };
 
 const WaitingHeading = () => {

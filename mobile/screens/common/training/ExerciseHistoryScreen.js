@@ -2,7 +2,6 @@ import { bestsIn } from '@damson/domain/bests';
 import { dayIn } from '@damson/domain/dates';
 import { useTranslation } from 'react-i18next';
 
-import IconTile from '../../../components/IconTile';
 import Row from '../../../components/Row';
 import RowGroup from '../../../components/RowGroup';
 import Screen from '../../../components/screen/Screen';
@@ -34,7 +33,8 @@ const Bests = ({ clientId, exerciseId }) => {
                     <Row
                         key={metric}
                         accessible
-                        leading={<IconTile icon="trophy" tone="warning" />}
+                        icon="trophy"
+                        iconTone="warning"
                         title={t(`training.best.${metric}`)}
                         detail={formatDate(dayIn(timeZone, achievedAt), 'withYear')}
                         trailing={<Text variant="strong">{describeMark(metric, value, units)}</Text>}
@@ -70,7 +70,7 @@ const ExerciseHistoryScreen = ({ navigation, route }) => {
     );
 
     return (
-        <Screen title={nameExercise(exercise)}>
+        <Screen clientId={clientId} title={nameExercise(exercise)}>
             <MonthlyLogs
                 clientId={clientId}
                 logs={logs}

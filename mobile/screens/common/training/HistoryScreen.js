@@ -25,6 +25,7 @@ const HistoryScreen = ({ route }) => {
 
     return (
         <Screen
+            clientId={clientId}
             title={t('training.history.title')}
             action={isHers ? <IconButton variant="filled" icon="add" {...logActivity} /> : null}
         >

@@ -2,14 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import EmptyState from '../../../components/EmptyState';
-import IconTile from '../../../components/IconTile';
 import Pill from '../../../components/Pill';
 import Row from '../../../components/Row';
 import useToday from '../../../src/hooks/useToday';
 import { nameDay } from '../../../src/i18n/dates';
 import { joinDetails } from '../../../src/i18n/details';
 import { useLogHistory } from '../../../src/queries/workoutLogs';
-import { useTheme } from '../../../src/theme';
 import MonthlyLogs from './MonthlyLogs';
 import { describeLength, nameLog } from './wording';
 
@@ -17,15 +15,14 @@ import { describeLength, nameLog } from './wording';
 const LogList = ({ clientId, logActivity }) => {
     const { t } = useTranslation();
     const navigation = useNavigation();
-    const { isCramped } = useTheme();
     const today = useToday(clientId);
 
     const renderRow = log => {
         const tile =
-            log.sets.length > 0 ? { icon: 'barbell-outline' } : { icon: 'walk-outline', tone: 'accent' };
+            log.sets.length > 0 ? { icon: 'barbell-outline' } : { icon: 'walk-outline', iconTone: 'accent' };
         return (
             <Row
-                leading={isCramped ? null : <IconTile {...tile} />}
+                {...tile}
                 title={nameLog(log)}
                 detail={joinDetails(nameDay(log.date, today), describeLength(log), log.provider)}
                 trailing={

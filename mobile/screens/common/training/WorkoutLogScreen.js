@@ -11,7 +11,6 @@ import { showDone, showProblem } from '../../../src/banners';
 import { useMe } from '../../../src/context/MeContext';
 import { useConfirm } from '../../../src/hooks/useConfirm';
 import { formatDate } from '../../../src/i18n/dates';
-import { useClient } from '../../../src/queries/roster';
 import { useScheduledWorkouts } from '../../../src/queries/schedule';
 import { useLogActions, useWorkoutLog } from '../../../src/queries/workoutLogs';
 import ReplyButton from '../chat/ReplyButton';
@@ -85,7 +84,8 @@ const ClientLog = ({ log }) => {
 
     return (
         <Screen
-            title={useClient(log.clientId)?.displayName ?? t('training.log.title')}
+            clientId={log.clientId}
+            title={t('training.log.title')}
             action={<ReplyButton clientId={log.clientId} subject={subject} />}
         >
             <ScrollBody>

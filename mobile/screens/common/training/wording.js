@@ -29,3 +29,11 @@ export const describeMark = (metric, value, units) => {
     const describe = { max_reps: describeReps, max_seconds: describeSeconds }[metric];
     return describe ? describe(Math.round(value)) : units.format(value, 'mass');
 };
+
+/** 'Heaviest 30 lb, up from 25 lb' */
+export const describeBest = ({ metric, value, previousValue }, units) =>
+    t('training.best.change', {
+        metric: t(`training.best.${metric}`),
+        value: describeMark(metric, value, units),
+        previous: describeMark(metric, previousValue, units),
+    });

@@ -31,7 +31,6 @@ const NextWorkoutCard = ({ occasion, plan, next, today }) => {
 const PlanStanding = ({ plan, nextPlan, next, isRestDay, today }) => {
     const { t } = useTranslation();
     const { coachId, joinedCoachAt, timeZone } = useMe();
-    const hasCoach = coachId !== null;
 
     if ((nextPlan ?? plan)?.status === 'paused') {
         return (
@@ -64,16 +63,16 @@ const PlanStanding = ({ plan, nextPlan, next, isRestDay, today }) => {
             />
         );
     }
+    // Without a coach, Today already asks for an invite code.
+    if (coachId === null) {
+        return null;
+    }
     // A plan that ended before she joined this coach is no longer news.
-    if (plan && hasCoach && plan.endDate >= dayIn(timeZone, joinedCoachAt)) {
+    if (plan && plan.endDate >= dayIn(timeZone, joinedCoachAt)) {
         return <RecapCard plan={plan} />;
     }
     return (
-        <NoteCard
-            icon="calendar-outline"
-            title={t('schedule.noPlan')}
-            detail={t(hasCoach ? 'schedule.noPlanDetail' : 'schedule.noCoachDetail')}
-        />
+        <NoteCard icon="calendar-outline" title={t('schedule.noPlan')} detail={t('schedule.noPlanDetail')} />
     );
 };
 

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { FlatList } from 'react-native-actions-sheet';
 
+import CheckMark from '../../../../components/CheckMark';
 import SearchField from '../../../../components/form/SearchField';
-import Icon from '../../../../components/Icon';
 import IconTile from '../../../../components/IconTile';
 import Loadable from '../../../../components/Loadable';
 import Row from '../../../../components/Row';
@@ -16,13 +16,7 @@ import ExerciseRow from './ExerciseRow';
 const asCheckbox = isChosen => ({
     role: 'checkbox',
     'aria-checked': isChosen,
-    mark: (
-        <Icon
-            name={isChosen ? 'checkmark-circle' : 'ellipse-outline'}
-            size={28}
-            tone={isChosen ? 'primary' : 'outline'}
-        />
-    ),
+    mark: <CheckMark checked={isChosen} />,
 });
 
 /** The library to search, inside a sheet. With `chosenIds`, its rows are checkboxes. */

@@ -95,7 +95,7 @@ const CompareScreen = ({ navigation, route }) => {
     };
 
     return (
-        <Screen title={t('photos.compare.title')}>
+        <Screen clientId={clientId} title={t('photos.compare.title')}>
             <ScrollBody>
                 <Loadable of={checkIns}>
                     {checkIns.items.length > 1 ? (
