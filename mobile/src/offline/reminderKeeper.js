@@ -1,3 +1,5 @@
+import { oneAtATime } from './oneAtATime';
+
 // Outside any user's folder, so that her reminders can be cancelled however her sign-in ended.
 const HELD = 'reminders';
 
@@ -5,7 +7,7 @@ const HELD = 'reminders';
 export const createReminderKeeper = ({ push, storage }) => {
     // Empty at each start, since Android drops the alarms of an app that was stopped by force.
     const scheduled = new Map();
-    let queue = Promise.resolve();
+    const inTurn = oneAtATime();
 
     const reconcile = async wanted => {
         const held = (await storage.read(HELD)) ?? {};
@@ -34,9 +36,5 @@ export const createReminderKeeper = ({ push, storage }) => {
         }
     };
 
-    return wanted => {
-        const run = () => reconcile(wanted);
-        queue = queue.then(run, run);
-        return queue;
-    };
+    return wanted => inTurn(() => reconcile(wanted));
 };
