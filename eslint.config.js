@@ -22,10 +22,15 @@ const phoneOnly = {
     ],
     message: 'Phone-only libraries live in mobile/device/ and reach the app as services.',
 };
+const sheetScrollers = {
+    group: ['react-native-actions-sheet'],
+    importNames: ['FlatList', 'ScrollView'],
+    message: 'These do not scroll on a phone. Use mobile/components/sheetBodies.js.',
+};
 
 const forbid = (files, ...patterns) => ({
     files,
-    rules: { 'no-restricted-imports': ['error', { patterns: [unshipped, ...patterns] }] },
+    rules: { 'no-restricted-imports': ['error', { patterns: [unshipped, sheetScrollers, ...patterns] }] },
 });
 
 const appCode = ['mobile/{App,index}.js', 'mobile/{components,device,navigation,screens,src}/**'];

@@ -1,12 +1,13 @@
 import { useEffect, useImperativeHandle, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import ActionSheet, { ScrollView } from 'react-native-actions-sheet';
+import { Keyboard, View } from 'react-native';
+import ActionSheet from 'react-native-actions-sheet';
 
 import { useConfirmDiscard } from '../src/hooks/useConfirm';
 import { themedStyles } from '../src/theme';
 import IconButton from './IconButton';
 import { Inline } from './layout';
+import { SheetScrollView } from './sheetBodies';
 import Text from './Text';
 
 /**
@@ -27,6 +28,8 @@ const Sheet = ({ ref, title, footer, hasChanges, scrolls = true, onClose, childr
     });
 
     useEffect(() => {
+        // The library makes room only for a keyboard that opens after it has.
+        Keyboard.dismiss();
         sheet.current.show();
     }, []);
 
@@ -74,9 +77,7 @@ const Sheet = ({ ref, title, footer, hasChanges, scrolls = true, onClose, childr
                 />
             </Inline>
             {scrolls ? (
-                <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-                    {children}
-                </ScrollView>
+                <SheetScrollView contentContainerStyle={styles.content}>{children}</SheetScrollView>
             ) : (
                 children
             )}

@@ -1,7 +1,6 @@
 import { searchByEachWord, searchByName } from '@damson/domain/foods';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 
 import SearchField from '../../../components/form/SearchField';
 import { Column } from '../../../components/layout';
@@ -27,10 +26,7 @@ const FoodChooser = ({ entry: { form, servings, changeServings, copy }, usual })
     const offered = servings.length > 0 ? [] : usual;
     const meals = search ? searchByName(offered, search) : offered;
 
-    const open = serving => {
-        Keyboard.dismiss();
-        setOpened({ serving, isInMeal: servings.includes(serving) });
-    };
+    const open = serving => setOpened({ serving, isInMeal: servings.includes(serving) });
 
     const choose = chosen => {
         const earlier = inMeal(chosen.food);

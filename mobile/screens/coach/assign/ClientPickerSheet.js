@@ -2,12 +2,12 @@ import { sortBy } from '@damson/domain/lists';
 import { matchesSearch } from '@damson/domain/text';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native-actions-sheet';
 import Button from '../../../components/Button';
 import CheckMark from '../../../components/CheckMark';
 import SearchField from '../../../components/form/SearchField';
 import { Inline } from '../../../components/layout';
 import Row from '../../../components/Row';
+import { SheetList } from '../../../components/sheetBodies';
 import { PinnedHeader } from '../../../components/screen/bodies';
 import Sheet from '../../../components/Sheet';
 import { formatDate } from '../../../src/i18n/dates';
@@ -77,9 +77,8 @@ const ClientPickerSheet = ({ clients, value, onChange, onClose }) => {
             <PinnedHeader>
                 <SearchField label={t('coaching.list.search')} value={search} onChange={setSearch} />
             </PinnedHeader>
-            <FlatList
+            <SheetList
                 data={found}
-                keyboardShouldPersistTaps="handled"
                 contentContainerStyle={styles.list}
                 ListEmptyComponent={
                     <Row title={t('coaching.list.noMatch')} detail={t('coaching.list.noMatchDetail')} />

@@ -1,7 +1,7 @@
 import { note } from '@damson/domain/schemas/fields';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, Keyboard } from 'react-native';
+import { Image } from 'react-native';
 
 import Icon from '../../../components/Icon';
 import IconButton from '../../../components/IconButton';
@@ -56,11 +56,6 @@ const Composer = ({ thread, autoFocus }) => {
 
     const pickFrom = source => () => pickImage(source).then(picked => picked && replaceImage(picked));
 
-    const chooseSource = () => {
-        Keyboard.dismiss();
-        setIsChoosingSource(true);
-    };
-
     return (
         <>
             <Notice message={error?.issues[0].message} />
@@ -79,7 +74,7 @@ const Composer = ({ thread, autoFocus }) => {
                     icon="camera-outline"
                     tone="primary"
                     label={t('chat.addPhoto')}
-                    onPress={chooseSource}
+                    onPress={() => setIsChoosingSource(true)}
                 />
                 <MessageInput autoFocus={autoFocus} value={draft.text} onChangeText={write} />
                 <Touchable

@@ -2,13 +2,13 @@ import { matchesSearch } from '@damson/domain/text';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
-import { FlatList } from 'react-native-actions-sheet';
 
 import CheckMark from '../../../../components/CheckMark';
 import SearchField from '../../../../components/form/SearchField';
 import IconTile from '../../../../components/IconTile';
 import Loadable from '../../../../components/Loadable';
 import Row from '../../../../components/Row';
+import { SheetList } from '../../../../components/sheetBodies';
 import { useLibraryExercises } from '../../../../src/queries/exercises';
 import { themedStyles } from '../../../../src/theme';
 import ExerciseRow from './ExerciseRow';
@@ -45,9 +45,8 @@ const PickerList = ({ chosenIds, exceptId, onChoose, onCreate }) => {
     return (
         <View style={[styles.body, { height }]}>
             <SearchField label={t('library.exercises.search')} value={search} onChange={setSearch} />
-            <FlatList
+            <SheetList
                 data={found}
-                keyboardShouldPersistTaps="handled"
                 style={styles.list}
                 renderItem={({ item }) => (
                     <ExerciseRow

@@ -1,10 +1,10 @@
 import { photosOf } from '@damson/domain/photos';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native-actions-sheet';
 
 import Icon from '../../../../components/Icon';
 import Row from '../../../../components/Row';
+import { SheetList } from '../../../../components/sheetBodies';
 import Sheet from '../../../../components/Sheet';
 import Text from '../../../../components/Text';
 import Touchable from '../../../../components/Touchable';
@@ -52,7 +52,7 @@ const DateChoice = ({ label, value, checkIns, onChange }) => {
             </Touchable>
             {isOpen ? (
                 <Sheet ref={sheet} title={label} scrolls={false} onClose={() => setIsOpen(false)}>
-                    <FlatList
+                    <SheetList
                         data={checkIns}
                         keyExtractor={checkIn => checkIn.date}
                         renderItem={renderDate}
