@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import FlashMessage, { hideMessage } from 'react-native-flash-message';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -28,14 +28,26 @@ const Banner = ({ message: { message, type, action } }) => {
     );
 };
 
-const BannerHost = () => (
-    <View style={[useStyles().host, { bottom: useSafeAreaInsets().bottom + LIFT }]}>
-        <FlashMessage position="bottom" accessible={false} MessageComponent={Banner} />
-    </View>
-);
+const BannerHost = () => {
+    const styles = useStyles();
+    const bottom = useSafeAreaInsets().bottom + LIFT;
+
+    return (
+        <KeyboardAvoidingView
+            behavior="padding"
+            keyboardVerticalOffset={LIFT}
+            style={[styles.host, { bottom }]}
+        >
+            <View style={styles.aboveKeyboard}>
+                <FlashMessage position="bottom" accessible={false} MessageComponent={Banner} />
+            </View>
+        </KeyboardAvoidingView>
+    );
+};
 
 const useStyles = themedStyles(({ colors, radius, size, space }) => ({
     host: { position: 'absolute', top: 0, left: space.lg, right: space.lg, pointerEvents: 'box-none' },
+    aboveKeyboard: { flex: 1, pointerEvents: 'box-none' },
     banner: {
         width: '100%',
         maxWidth: size.content,

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { themedStyles, useTheme } from '../src/theme';
+import AlertText from './AlertText';
 import Button from './Button';
 import Icon from './Icon';
 import { Inline } from './layout';
@@ -10,12 +11,13 @@ import Text from './Text';
 const Notice = ({ message, tone = 'danger', icon = 'alert-circle-outline', action }) => {
     const styles = useStyles();
     const { tint } = useTheme();
+    const Words = tone === 'danger' ? AlertText : Text;
 
     return message ? (
         <View style={[styles.notice, { backgroundColor: tint(tone) }]}>
             <Inline align="flex-start" gap="md">
                 <Icon name={icon} tone={tone} />
-                <Text role={tone === 'danger' ? 'alert' : undefined}>{message}</Text>
+                <Words>{message}</Words>
             </Inline>
             {action ? (
                 <View style={styles.action}>

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { themedStyles } from '../../src/theme';
+import AlertText from '../AlertText';
 import Text from '../Text';
 
 /** An input's label above, and its error or hint below. `grow` shares a wrapping line with other fields. */
@@ -15,9 +16,9 @@ const FieldFrame = ({ label, hint, error, grow, children }) => {
             ) : null}
             {children}
             {error ? (
-                <Text role="alert" variant="detail" tone="danger">
+                <AlertText variant="detail" tone="danger">
                     {error}
-                </Text>
+                </AlertText>
             ) : null}
             {hint && !error ? (
                 <Text variant="detail" tone="soft">

@@ -3,6 +3,7 @@ import { TextInput, View } from 'react-native';
 
 import { themedStyles } from '../../src/theme';
 import { MAX_TEXT_SCALE } from '../../src/theme/tokens';
+import AlertText from '../AlertText';
 import IconButton from '../IconButton';
 import Text from '../Text';
 
@@ -43,9 +44,9 @@ const Stepper = ({ label, unit, whole, value, error, onChange, onStep }) => {
                 />
             </View>
             {error ? (
-                <Text role="alert" variant="detail" tone="danger">
+                <AlertText variant="detail" tone="danger">
                     {error}
-                </Text>
+                </AlertText>
             ) : null}
         </View>
     );

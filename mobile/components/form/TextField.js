@@ -19,6 +19,8 @@ const TextField = ({ label, hint, error, grow, trailing, onChange, ...inputProps
                     aria-label={label}
                     maxFontSizeMultiplier={MAX_TEXT_SCALE}
                     placeholderTextColor={colors.soft}
+                    // It grows instead, so that iOS scrolls the page to keep the caret above the keyboard.
+                    scrollEnabled={false}
                     onChangeText={onChange}
                     onFocus={() => setIsFocused(true)}
                     onBlur={() => setIsFocused(false)}

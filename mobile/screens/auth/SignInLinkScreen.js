@@ -26,7 +26,11 @@ const SignInLinkScreen = ({ navigation, route }) => {
     if (!failure) {
         return (
             <AuthFrame title={t('accounts.link.title')} lead={t('accounts.link.lead')}>
-                <ActivityIndicator aria-label={t('common.loading')} size="large" color={colors.primary} />
+                <ActivityIndicator
+                    accessibilityLabel={t('common.loading')}
+                    size="large"
+                    color={colors.primary}
+                />
             </AuthFrame>
         );
     }

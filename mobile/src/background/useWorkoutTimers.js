@@ -1,12 +1,13 @@
 import { endHold, stopTimers } from '@damson/domain/openWorkout';
 import { t } from 'i18next';
 import { useEffect } from 'react';
-import { AccessibilityInfo, Vibration } from 'react-native';
+import { AccessibilityInfo, Platform, Vibration } from 'react-native';
 
 import { onWaking } from '../offline/connectivity';
 import { useOpenWorkout } from '../queries/openWorkout';
 
-const TWO_PULSES = [0, 400, 200, 400];
+// Android takes pauses and pulses in turn. On iOS each number starts a pulse of 400 ms.
+const TWO_PULSES = Platform.OS === 'ios' ? [0, 600] : [0, 400, 200, 400];
 
 /** A timer that ran out longer ago than this, while the phone was asleep, ends quietly. */
 const STALE_MS = 3000;

@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import AlertText from '../../../components/AlertText';
 import Button from '../../../components/Button';
 import { Column, Inline } from '../../../components/layout';
 import Text from '../../../components/Text';
@@ -25,9 +26,9 @@ const Failure = ({ message }) => {
 
     return (
         <Column align="flex-end" gap="xs">
-            <Text role="alert" variant="detail" tone="danger" align="right">
+            <AlertText variant="detail" tone="danger" align="right">
                 {explain(message.pending.refusal)}
-            </Text>
+            </AlertText>
             <Inline wrap>
                 <Button variant="plain" label={t('common.delete')} onPress={askToDiscard} />
                 <Button
