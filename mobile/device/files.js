@@ -1,12 +1,13 @@
 import {
     copyFile,
     DocumentDirectoryPath,
-    downloadFile,
     mkdir,
     moveFile,
     readdir,
     unlink,
 } from '@dr.pogodin/react-native-fs';
+
+import download from './download';
 
 const open = async folderName => {
     const folder = `${DocumentDirectoryPath}/private/${folderName}`;
@@ -20,8 +21,7 @@ const open = async folderName => {
         copy: (uri, name) => copyFile(decodeURI(uri), pathOf(name)),
         download: async (url, name) => {
             const unfinished = pathOf(`${name}.part`);
-            const { statusCode } = await downloadFile({ fromUrl: url, toFile: unfinished, cacheable: false })
-                .promise;
+            const statusCode = await download({ fromUrl: url, toFile: unfinished });
             if (statusCode === 200) {
                 await moveFile(unfinished, pathOf(name));
             }

@@ -1,7 +1,15 @@
-import { CachesDirectoryPath, readDir, TemporaryDirectoryPath, unlink } from '@dr.pogodin/react-native-fs';
+import {
+    CachesDirectoryPath,
+    moveFile,
+    readDir,
+    TemporaryDirectoryPath,
+    unlink,
+} from '@dr.pogodin/react-native-fs';
 import { Platform } from 'react-native';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 import { PERMISSIONS, request, RESULTS } from 'react-native-permissions';
+
+import { newId } from '../src/ids';
 
 // The server keeps no more than this, so a larger picture would only be slower to send.
 const IMAGE = {
@@ -40,12 +48,22 @@ const takePhoto = async () => {
     return launchCamera({ ...IMAGE, saveToPhotos: false, presentationStyle: 'fullScreen' });
 };
 
+// iOS names its copy after the original, so releasing one pick of a video would delete the next pick of it.
+const withOwnName = async video => {
+    const uri = video.uri.replace(/(\.\w+)?$/, `-${newId()}$&`);
+    await moveFile(decodeURI(video.uri), decodeURI(uri));
+    return { ...video, uri };
+};
+
 // The system empties these folders too, so a copy that cannot be removed now is gone already or will go.
 const ignore = () => {};
 
 const mediaPicker = {
     pickImage: source => (source === 'camera' ? takePhoto() : launchImageLibrary(IMAGE)).then(toPicked),
-    pickVideo: () => launchImageLibrary(VIDEO).then(toPicked),
+    pickVideo: () =>
+        launchImageLibrary(VIDEO)
+            .then(toPicked)
+            .then(video => video && withOwnName(video)),
     release: ({ uri }) => unlink(decodeURI(uri)).catch(ignore),
     releaseAll: () =>
         readDir(COPIES.folder)

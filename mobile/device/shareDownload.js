@@ -1,5 +1,7 @@
-import { CachesDirectoryPath, downloadFile, exists, mkdir, unlink } from '@dr.pogodin/react-native-fs';
+import { CachesDirectoryPath, exists, mkdir, unlink } from '@dr.pogodin/react-native-fs';
 import Share from 'react-native-share';
+
+import download from './download';
 
 // On Android, the cache is the one private folder that react-native-share can hand to another app.
 const FOLDER = `${CachesDirectoryPath}/downloads`;
@@ -11,10 +13,7 @@ const shareDownload = async ({ url, headers, fileName, type }) => {
     await mkdir(FOLDER);
 
     const toFile = `${FOLDER}/${fileName}`;
-    const status = await downloadFile({ fromUrl: url, toFile, headers, cacheable: false }).promise.then(
-        ({ statusCode }) => statusCode,
-        () => 0,
-    );
+    const status = await download({ fromUrl: url, toFile, headers }).catch(() => 0);
     if (status === 200) {
         // The file stays, since the app that she picks may read it after this has resolved.
         await Share.open({ url: `file://${toFile}`, type, failOnCancel: false });
