@@ -2,6 +2,8 @@ import { newerWatchEvent, watchEvent } from '@damson/domain/schemas/watch';
 import { inTakingOrder } from '@damson/domain/watchEvents';
 import { BLANK_FACE } from '@damson/domain/watchFace';
 
+import { oneAtATime } from './oneAtATime';
+
 // A phone with no watch refuses these calls. Nothing is lost by it: an event stays until it is confirmed, and
 // the face is sent again whenever the app comes to the front.
 const readTexts = watch => watch.read().catch(() => ({}));
@@ -17,7 +19,7 @@ export const dropWatchEvents = async watch => watch && confirm(watch, Object.key
  * gives true. Calls run one after another. It stops as soon as she is not `isSignedIn()`.
  */
 export const createWatchInbox = ({ watch, userId, isSignedIn, take }) => {
-    let queue = Promise.resolve();
+    const inTurn = oneAtATime();
 
     const collect = async () => {
         const waiting = Object.entries(await readTexts(watch))
@@ -40,8 +42,5 @@ export const createWatchInbox = ({ watch, userId, isSignedIn, take }) => {
         }
     };
 
-    return () => {
-        queue = queue.then(collect, collect);
-        return queue;
-    };
+    return () => inTurn(collect);
 };
