@@ -1,3 +1,4 @@
+import { countStepFor } from '@damson/domain/countStep';
 import { targetOn } from '@damson/domain/habits';
 import { clamp } from '@damson/domain/numbers';
 import { HABIT_VALUE } from '@damson/domain/schemas/habits';
@@ -13,9 +14,6 @@ import Sheet from '../../../components/Sheet';
 import { describeCount } from './wording';
 
 const typedValue = typedNumberIn(HABIT_VALUE);
-
-// Eight glasses go up by one, and 8,000 steps by a hundred.
-const stepFor = target => 10 ** Math.max(0, Math.floor(Math.log10(target)) - 1);
 
 /** Every step, and every good number typed, is saved at once. */
 const CountSheet = ({ habit, date, value, onChange, onClose }) => {
@@ -35,7 +33,9 @@ const CountSheet = ({ habit, date, value, onChange, onClose }) => {
 
     const step = direction => {
         setTyped(null);
-        onChange(latest => clamp(latest + direction * stepFor(target), HABIT_VALUE.min, HABIT_VALUE.max));
+        onChange(latest =>
+            clamp(latest + direction * countStepFor(target), HABIT_VALUE.min, HABIT_VALUE.max),
+        );
     };
 
     return (
