@@ -5,6 +5,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import Button from '../../../components/Button';
+import EmptyState from '../../../components/EmptyState';
 import { Column } from '../../../components/layout';
 import Notice from '../../../components/Notice';
 import { ScrollBody } from '../../../components/screen/bodies';
@@ -71,13 +72,23 @@ const FinishForm = ({ workout, change }) => {
     );
 };
 
-const FinishWorkoutScreen = () => {
+const FinishWorkoutScreen = ({ navigation }) => {
     const { t } = useTranslation();
     const { workout, change } = useOpenWorkout();
+    const showToday = () => navigation.navigate('Tabs', { screen: 'Today' }, { pop: true });
+
+    // She can also finish on her watch while this is open.
     return workout ? (
         <FinishForm workout={workout} change={change} />
     ) : (
-        <Screen title={t('training.finish.title')} />
+        <Screen title={t('training.finish.title')}>
+            <EmptyState
+                icon="checkmark"
+                title={t('training.finish.ended')}
+                message={t('training.finish.endedDetail')}
+                action={{ label: t('common.done'), onPress: showToday }}
+            />
+        </Screen>
     );
 };
 
