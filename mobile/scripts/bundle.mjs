@@ -5,6 +5,8 @@ import { createRequire } from 'node:module';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 
+const MOST_MEGABYTES = 8;
+
 const HERMES_BUILDS = {
     linux: 'linux64-bin/hermesc',
     darwin: 'osx-bin/hermesc',
@@ -50,12 +52,16 @@ for (const platform of ['ios', 'android']) {
     run(inPackage('hermes-compiler', `hermesc/${HERMES_BUILDS[process.platform]}`), [
         '-O',
         '-w',
+        // As both release builds do, which keeps the debugging tables out of the bytecode.
+        '-output-source-map',
         '-emit-binary',
         '-out',
         bytecode,
         source,
     ]);
-    console.log(
-        `${platform}: ${(statSync(bytecode).size / 1e6).toFixed(1)} MB of bytecode in mobile/${bytecode}`,
-    );
+    const megabytes = statSync(bytecode).size / 1e6;
+    console.log(`${platform}: ${megabytes.toFixed(1)} MB of bytecode in mobile/${bytecode}`);
+    if (megabytes >= MOST_MEGABYTES) {
+        throw new Error(`The ${platform} bytecode must stay under ${MOST_MEGABYTES} MB.`);
+    }
 }
