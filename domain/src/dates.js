@@ -26,10 +26,16 @@ export const mondayOf = day => addDays(day, 1 - weekdayOf(day));
 export const eachDay = (from, to) =>
     Array.from({ length: daysBetween(from, to) + 1 }, (_, offset) => addDays(from, offset));
 
-export const dayIn = (timeZone, instant) => moment(instant).tz(timeZone).format('YYYY-MM-DD');
+// moment is slow to read text, so it is handed dates and numbers.
+const inZone = (timeZone, instant) => moment(new Date(instant)).tz(timeZone);
 
-export const timeIn = (timeZone, instant) => moment(instant).tz(timeZone).format('HH:mm');
+export const dayIn = (timeZone, instant) => inZone(timeZone, instant).format('YYYY-MM-DD');
 
-export const instantAt = (timeZone, day, time) => moment.tz(`${day} ${time}`, timeZone).toISOString();
+export const timeIn = (timeZone, instant) => inZone(timeZone, instant).format('HH:mm');
+
+export const instantAt = (timeZone, day, time) => {
+    const [year, month, ...rest] = [...day.split('-'), ...time.split(':')].map(Number);
+    return moment.tz([year, month - 1, ...rest], timeZone).toISOString();
+};
 
 export const isTimeZone = name => moment.tz.zone(name) !== null;

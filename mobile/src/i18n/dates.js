@@ -4,8 +4,20 @@ import moment from 'moment';
 
 const NEARBY = { '-1': 'yesterday', 0: 'today', 1: 'tomorrow' };
 
+const DAY = /^(\d{4})-(\d\d)-(\d\d)$/;
+
+// moment takes many times as long to read these from text, which a list of dates feels.
+const toDate = date => {
+    const day = typeof date === 'string' && DAY.exec(date);
+    return day ? new Date(day[1], day[2] - 1, day[3]) : new Date(date);
+};
+
+/** The day of an instant in the phone's zone. */
+export const localDay = instant => moment(toDate(instant)).format('YYYY-MM-DD');
+
 /** `style` is a key of `common.dateFormat`. Takes a day, or an instant to show in the phone's zone. */
-export const formatDate = (date, style = 'short') => moment(date).format(t(`common.dateFormat.${style}`));
+export const formatDate = (date, style = 'short') =>
+    moment(toDate(date)).format(t(`common.dateFormat.${style}`));
 
 /** 'Today', 'Yesterday' or 'Tomorrow'; else the day in `style`, or with its year when it is far off. */
 export const nameDay = (day, today, style = 'withWeekday') => {

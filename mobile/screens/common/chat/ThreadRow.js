@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import moment from 'moment';
 import { useTranslation } from 'react-i18next';
 
 import Avatar from '../../../components/Avatar';
@@ -7,14 +6,14 @@ import { Column, Inline } from '../../../components/layout';
 import Pill from '../../../components/Pill';
 import Text from '../../../components/Text';
 import Touchable from '../../../components/Touchable';
-import { formatDate, nameDay } from '../../../src/i18n/dates';
+import { formatDate, localDay, nameDay } from '../../../src/i18n/dates';
 import { localStateOf } from '../../../src/queries/messages';
 import { useIsTyping } from '../../../src/queries/threads';
 import { usePendingWrites } from '../../../src/queries/writes';
 import { themedStyles, useTheme } from '../../../src/theme';
 
 const whenSent = ({ sentAt }, today) => {
-    const day = moment(sentAt).format('YYYY-MM-DD');
+    const day = localDay(sentAt);
     return day === today ? formatDate(sentAt, 'time') : nameDay(day, today, 'short');
 };
 
