@@ -1,4 +1,4 @@
-import moment from 'moment';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, FlatList, View } from 'react-native';
@@ -6,7 +6,7 @@ import { ActivityIndicator, FlatList, View } from 'react-native';
 import Notice from '../../../components/Notice';
 import { useMe } from '../../../src/context/MeContext';
 import useToday from '../../../src/hooks/useToday';
-import { nameDay } from '../../../src/i18n/dates';
+import { localDay, nameDay } from '../../../src/i18n/dates';
 import { localStateOf } from '../../../src/queries/messages';
 import { themedStyles, useTheme } from '../../../src/theme';
 import JumpButton from './JumpButton';
@@ -43,6 +43,7 @@ const MessageList = ({
 }) => {
     const styles = useStyles();
     const { t } = useTranslation();
+    const navigation = useNavigation();
     const me = useMe();
     const today = useToday(me.id);
     const list = useRef(null);
@@ -73,8 +74,10 @@ const MessageList = ({
             animated: false,
         });
 
-    const dayOf = message =>
-        message && (message.sentAt ? moment(message.sentAt).format('YYYY-MM-DD') : today);
+    // A screen that another covers can be reported as having no size, and so as always at its end.
+    const loadOlder = () => navigation.isFocused() && older.load();
+
+    const dayOf = message => message && (message.sentAt ? localDay(message.sentAt) : today);
 
     const renderMessage = ({ item, index }) => (
         <MessageRow
@@ -102,7 +105,7 @@ const MessageList = ({
                 keyboardShouldPersistTaps="handled"
                 keyboardDismissMode="interactive"
                 onScroll={({ nativeEvent }) => setIsAtLatest(nativeEvent.contentOffset.y <= NEAR_LATEST)}
-                onEndReached={older.error ? undefined : older.load}
+                onEndReached={older.error ? undefined : loadOlder}
                 onEndReachedThreshold={1}
                 onScrollToIndexFailed={({ index, averageItemLength }) =>
                     list.current.scrollToOffset({ offset: index * averageItemLength, animated: false })

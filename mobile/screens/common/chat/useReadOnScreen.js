@@ -1,6 +1,6 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useFocusEffect } from '@react-navigation/native';
 import { focusManager } from '@tanstack/react-query';
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useState } from 'react';
 
 import { useRealtime } from '../../../src/context/AccountContext';
 import useObservable from '../../../src/hooks/useObservable';
@@ -13,15 +13,16 @@ const viewabilityConfig = { viewAreaCoveragePercentThreshold: 25 };
 /** Marks those of `unread` that she can see. Gives the `visibleIds`, and the `listProps` that find them. */
 const useReadOnScreen = unread => {
     const { seenMessages } = useRealtime();
-    const isFocused = useIsFocused();
     const isInFront = useObservable(inFront);
     const [visibleIds, setVisibleIds] = useState([]);
 
-    useEffect(() => {
-        if (isFocused && isInFront) {
-            seenMessages.add(unread.filter(message => visibleIds.includes(message.id)));
-        }
-    }, [isFocused, isInFront, seenMessages, unread, visibleIds]);
+    useFocusEffect(
+        useCallback(() => {
+            if (isInFront) {
+                seenMessages.add(unread.filter(message => visibleIds.includes(message.id)));
+            }
+        }, [isInFront, seenMessages, unread, visibleIds]),
+    );
 
     const onViewableItemsChanged = useCallback(
         ({ viewableItems }) => setVisibleIds(viewableItems.map(({ item }) => item.id)),
