@@ -1,4 +1,5 @@
 import Ionicons from '@react-native-vector-icons/ionicons/static';
+import { memo } from 'react';
 
 import { useTheme } from '../src/theme';
 
@@ -6,4 +7,4 @@ const Icon = ({ name, size = 22, tone = 'text' }) => (
     <Ionicons aria-hidden name={name} size={size} color={useTheme().colors[tone]} />
 );
 
-export default Icon;
+export default memo(Icon);

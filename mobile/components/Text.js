@@ -1,15 +1,23 @@
+import { memo } from 'react';
 import { Text as NativeText } from 'react-native';
 
-import { useTheme } from '../src/theme';
+import { themedLook } from '../src/theme';
 import { MAX_TEXT_SCALE } from '../src/theme/tokens';
 
 /** `variant` names a face and `tone` a colour of the theme. */
-const Text = ({ variant = 'body', tone = 'text', align, style, ...props }) => {
-    const { type, colors } = useTheme();
-    const look = { color: colors[tone], textAlign: align, flexShrink: 1 };
-    return (
-        <NativeText maxFontSizeMultiplier={MAX_TEXT_SCALE} style={[type[variant], look, style]} {...props} />
-    );
-};
+const Text = ({ variant = 'body', tone = 'text', align, style, ...props }) => (
+    <NativeText
+        maxFontSizeMultiplier={MAX_TEXT_SCALE}
+        style={[useLook(variant, tone, align), style]}
+        {...props}
+    />
+);
 
-export default Text;
+const useLook = themedLook(({ colors, type }, variant, tone, align) => ({
+    ...type[variant],
+    color: colors[tone],
+    textAlign: align,
+    flexShrink: 1,
+}));
+
+export default memo(Text);

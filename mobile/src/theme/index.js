@@ -78,3 +78,20 @@ export const themedStyles = describe => {
     };
     return useStyles;
 };
+
+/** Like `themedStyles`, for one style that also follows from a few names or flags. Each mix is built once. */
+export const themedLook = describe => {
+    const looksByTheme = new WeakMap();
+
+    const useLook = (...choices) => {
+        const theme = useTheme();
+        if (!looksByTheme.has(theme)) {
+            looksByTheme.set(theme, {});
+        }
+        const looks = looksByTheme.get(theme);
+        const mix = choices.join();
+        looks[mix] ??= StyleSheet.create({ look: describe(theme, ...choices) }).look;
+        return looks[mix];
+    };
+    return useLook;
+};
