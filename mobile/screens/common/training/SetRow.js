@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -54,4 +55,4 @@ const useStyles = themedStyles(({ colors, radius, scale }) => ({
     plain: { backgroundColor: colors.primaryTint },
 }));
 
-export default SetRow;
+export default memo(SetRow);

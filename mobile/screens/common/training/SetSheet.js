@@ -47,7 +47,7 @@ const SetSheet = ({ number, set, exercise, lastKg, onSave, onRemove, onClose }) 
             onClose={onClose}
         >
             <Text tone="soft">{nameExercise(exercise)}</Text>
-            <SetSteppers form={form} />
+            <SetSteppers form={form.steppers} />
             <Notice message={form.problem} />
         </Sheet>
     );

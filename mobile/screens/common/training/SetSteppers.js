@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import FieldFrame from '../../../components/form/FieldFrame';
@@ -6,7 +7,7 @@ import Stepper from '../../../components/form/Stepper';
 import { Inline } from '../../../components/layout';
 import useUnits from '../../../src/hooks/useUnits';
 
-/** The fields of a `useSetForm`. */
+/** `form` is the `steppers` of a `useSetForm`. */
 const SetSteppers = ({ form }) => {
     const { t } = useTranslation();
     const unit = useUnits().name('mass');
@@ -35,4 +36,4 @@ const SetSteppers = ({ form }) => {
     );
 };
 
-export default SetSteppers;
+export default memo(SetSteppers);

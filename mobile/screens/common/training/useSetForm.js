@@ -2,7 +2,7 @@ import { isUnlikelyLoad, stepLoad } from '@damson/domain/loads';
 import { clamp } from '@damson/domain/numbers';
 import { REPS, SECONDS } from '@damson/domain/schemas/workoutItems';
 import { typedSet } from '@damson/domain/schemas/workoutLogs';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useConfirm } from '../../../src/hooks/useConfirm';
@@ -12,8 +12,8 @@ import useUnits from '../../../src/hooks/useUnits';
 const SECONDS_STEP = 5;
 
 /**
- * The form of one set, for SetSteppers. `onSubmit` gets `{ weightKg, reps, seconds }`, once she has
- * confirmed a weight that is far from `lastKg`.
+ * The form of one set, whose `steppers` are for SetSteppers.
+ * `onSubmit` gets `{ weightKg, reps, seconds }`, once she has confirmed a weight that is far from `lastKg`.
  */
 const useSetForm = ({ set, exercise, lastKg, onSubmit }) => {
     const { t } = useTranslation();
@@ -55,18 +55,27 @@ const useSetForm = ({ set, exercise, lastKg, onSubmit }) => {
         },
     });
 
-    const step = (name, direction) => {
-        const value = schema.shape[name].safeParse(form.getValues(name)).data ?? set[name] ?? 0;
-        const stepped = {
-            weightKg: () => units.toText(stepLoad(value, direction, units.system), 'mass'),
-            reps: () => units.toText(clamp(value + direction, REPS.min, REPS.max)),
-            seconds: () => units.toText(clamp(value + direction * SECONDS_STEP, SECONDS_STEP, SECONDS.max)),
-        };
-        form.setValue(name, stepped[name](), { shouldDirty: true });
-        form.clearErrors(name);
-    };
+    const { control, getValues, setValue, clearErrors } = form;
+    const isPerDumbbell = exercise?.loadKind === 'per_dumbbell';
+    const [opening] = useState(set);
 
-    return { ...form, isTimed, isLoaded, isPerDumbbell: exercise?.loadKind === 'per_dumbbell', step };
+    // A form renders as it opens and as it is submitted, neither of which changes its steppers.
+    const steppers = useMemo(() => {
+        const step = (name, direction) => {
+            const value = schema.shape[name].safeParse(getValues(name)).data ?? opening[name] ?? 0;
+            const stepped = {
+                weightKg: () => units.toText(stepLoad(value, direction, units.system), 'mass'),
+                reps: () => units.toText(clamp(value + direction, REPS.min, REPS.max)),
+                seconds: () =>
+                    units.toText(clamp(value + direction * SECONDS_STEP, SECONDS_STEP, SECONDS.max)),
+            };
+            setValue(name, stepped[name](), { shouldDirty: true });
+            clearErrors(name);
+        };
+        return { control, isTimed, isLoaded, isPerDumbbell, step };
+    }, [control, getValues, setValue, clearErrors, schema, opening, units, isTimed, isLoaded, isPerDumbbell]);
+
+    return { ...form, isTimed, steppers };
 };
 
 export default useSetForm;

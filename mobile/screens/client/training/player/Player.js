@@ -10,6 +10,7 @@ import Screen from '../../../../components/screen/Screen';
 import { useMe } from '../../../../src/context/MeContext';
 import { useServices } from '../../../../src/context/ServicesContext';
 import { useClientExercises } from '../../../../src/queries/exercises';
+import { usePersonalBests } from '../../../../src/queries/personalBests';
 import { useRecentLogs } from '../../../../src/queries/workoutLogs';
 import { useTheme } from '../../../../src/theme';
 import useEndWorkout from '../useEndWorkout';
@@ -33,6 +34,7 @@ const Player = ({ workout, change }) => {
     const clientId = useMe().id;
     const exercises = useClientExercises(clientId).byId;
     const logs = useRecentLogs(clientId).items;
+    const { bests } = usePersonalBests(clientId);
     const { discard } = useEndWorkout();
     useKeepAwake();
 
@@ -78,6 +80,7 @@ const Player = ({ workout, change }) => {
                 workout={workout}
                 exercises={exercises}
                 logs={logs}
+                bests={bests}
                 change={change}
                 controls={isCramped ? controls : null}
             />

@@ -45,7 +45,7 @@ const SetEntry = ({ workout, step, exercise, lastTime, proposed, change }) => {
 
     return (
         <>
-            <SetSteppers form={form} />
+            <SetSteppers form={form.steppers} />
             <Inline wrap>
                 {form.isTimed ? (
                     <Button

@@ -4,17 +4,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import RowGroup from '../../../../components/RowGroup';
-import { useMe } from '../../../../src/context/MeContext';
 import useUnits from '../../../../src/hooks/useUnits';
-import { usePersonalBests } from '../../../../src/queries/personalBests';
 import SetRow from '../../../common/training/SetRow';
 import SetSheet from '../../../common/training/SetSheet';
 import { describeSet, nameExercise } from '../../../common/training/wording';
 
-const SetList = ({ workout, step, exercises, lastTime, change }) => {
+const SetList = ({ workout, step, exercises, lastTime, bests, change }) => {
     const { t } = useTranslation();
     const units = useUnits();
-    const { bests } = usePersonalBests(useMe().id);
     const [editedIndex, setEditedIndex] = useState(null);
     const edited = step.sets[editedIndex];
     const allSets = workout.steps.flatMap(({ sets }) => sets);

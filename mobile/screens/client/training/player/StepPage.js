@@ -19,7 +19,7 @@ import StepsSheet, { StepRow } from './StepsSheet';
 const Media = memo(ExerciseMedia);
 
 /** The exercise that she is on, and the way to the others. */
-const StepPage = ({ workout, exercises, logs, change, controls }) => {
+const StepPage = ({ workout, exercises, logs, bests, change, controls }) => {
     const { t } = useTranslation();
     const [isListOpen, setIsListOpen] = useState(false);
 
@@ -39,7 +39,7 @@ const StepPage = ({ workout, exercises, logs, change, controls }) => {
                 <GentleNextStep {...shared} />
                 {exercise?.cues ? <Text>{exercise.cues}</Text> : null}
                 <Notice tone="primary" icon="chatbubble-ellipses-outline" message={step.item.note} />
-                <SetList {...shared} workout={workout} />
+                <SetList {...shared} workout={workout} bests={bests} />
                 {next >= 0 && next !== workout.current ? (
                     <Section title={t('training.player.upNext')} action={showAll}>
                         <RowGroup>
