@@ -19,7 +19,7 @@ export const chartHeight = scale => 140 + 60 * scale;
 const LineChart = ({ points, trend, goal, formatValue, summary }) => {
     const { scale } = useTheme();
     const height = chartHeight(scale);
-    const [{ width }, onLayout] = useLayoutSize();
+    const [{ width }, onLayout, ref] = useLayoutSize();
     const [touched, setTouched] = useState(null);
 
     const layout = useMemo(
@@ -40,7 +40,7 @@ const LineChart = ({ points, trend, goal, formatValue, summary }) => {
     const touchedIndex = points.indexOf(touched);
 
     return (
-        <View accessible role="img" aria-label={summary} style={{ height }} onLayout={onLayout}>
+        <View ref={ref} accessible role="img" aria-label={summary} style={{ height }} onLayout={onLayout}>
             {layout ? (
                 <>
                     <Plot points={points} trend={trend} goal={goal} layout={layout} />

@@ -61,7 +61,8 @@ const PlanCalendar = ({ plan, today, children }) => {
                 data={weeks.slice(index + 1).filter(({ workouts }) => workouts.length > 0)}
                 keyExtractor={({ from }) => from}
                 renderItem={({ item }) => <LaterWeek week={item} today={today} />}
-                initialNumToRender={3}
+                initialNumToRender={1}
+                maxToRenderPerBatch={2}
                 windowSize={5}
                 ListHeaderComponent={header}
                 onRefresh={useRefreshClient(plan.clientId)}
