@@ -28,6 +28,7 @@ const useStyles = themedStyles(({ colors, radius, size, space }) => ({
         minWidth: 82,
         maxWidth: '100%',
         paddingHorizontal: space.md,
+        paddingVertical: space.sm,
         flexDirection: 'row',
         alignItems: 'center',
         justifyContent: 'center',

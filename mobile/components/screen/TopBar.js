@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useMe } from '../../src/context/MeContext';
 import { useClient } from '../../src/queries/roster';
-import { themedStyles } from '../../src/theme';
+import { themedStyles, useTheme } from '../../src/theme';
 import Avatar from '../Avatar';
 import IconButton from '../IconButton';
 import Text from '../Text';
@@ -42,12 +42,18 @@ const Owner = ({ clientId }) => {
 
 const TopBar = ({ title, clientId, leading = <DefaultLeading />, action }) => {
     const styles = useStyles();
+    const { isCramped } = useTheme();
     return (
         <View style={[styles.bar, { paddingTop: useSafeAreaInsets().top }]}>
             <View style={styles.side}>{leading}</View>
             <View style={styles.titles}>
                 {title ? (
-                    <Text role="heading" variant="section" align="center" numberOfLines={1}>
+                    <Text
+                        role="heading"
+                        variant={isCramped ? 'label' : 'section'}
+                        align="center"
+                        numberOfLines={1}
+                    >
                         {title}
                     </Text>
                 ) : null}

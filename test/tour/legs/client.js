@@ -14,7 +14,7 @@ const training = [
     sheet('set', 'Set 1', /^Set 1:/),
     sheet('exercise-menu', /./, 'Close', /^Options for/),
     sheet('all-exercises', 'All exercises', 'All exercises'),
-    screen('timed-set', 'WorkoutPlayer', /× \d+ s/, 'Start timer'),
+    screen('timed-set', 'WorkoutPlayer', /× \d+\ss/, 'Start timer'),
     screen('left-open', 'Today', 'Stop and log', 'Leave the workout open', tab('Today')),
     screen('finish', 'FinishWorkout', 'Save'),
     screen('summary', 'WorkoutSummary', 'Save workout'),

@@ -10,6 +10,7 @@ import { useMe } from '../../../src/context/MeContext';
 import useToday from '../../../src/hooks/useToday';
 import { formatDate } from '../../../src/i18n/dates';
 import { useRefreshClient } from '../../../src/queries/records';
+import { useTheme } from '../../../src/theme';
 import ActivityTiles from './ActivityTiles';
 import DevicePrompt from './DevicePrompt';
 import JoinCoachCard from './JoinCoachCard';
@@ -32,6 +33,7 @@ const partOfDay = () => {
 
 const TodayScreen = () => {
     const { t } = useTranslation();
+    const { isCramped } = useTheme();
     const me = useMe();
     const today = useToday(me.id);
 
@@ -42,7 +44,7 @@ const TodayScreen = () => {
                     <Text variant="detail" tone="soft">
                         {formatDate(today, 'long')}
                     </Text>
-                    <Text variant="title">
+                    <Text variant={isCramped ? 'section' : 'title'}>
                         {t(`common.greeting.${partOfDay()}`, { name: firstName(me.displayName) })}
                     </Text>
                 </View>

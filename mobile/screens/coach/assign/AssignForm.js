@@ -13,7 +13,7 @@ import useTask from '../../../src/hooks/useTask';
 import useToday from '../../../src/hooks/useToday';
 import { explain } from '../../../src/i18n/explain';
 import { useAssignPlan } from '../../../src/queries/assigning';
-import { firstNameOf, nameOf } from '../clients/wording';
+import { firstNameOf, nameOf, nameSome } from '../clients/wording';
 import ClientChoice from './ClientChoice';
 import PlanChoice from './PlanChoice';
 import StartChoice from './StartChoice';
@@ -43,10 +43,7 @@ const AssignForm = ({ plans, clients, planId, clientId }) => {
     // Those it failed for stay chosen, ready for another try.
     const showFailures = failures => {
         const failedIds = failures.map(failure => failure.clientId);
-        const names = chosen
-            .filter(({ id }) => failedIds.includes(id))
-            .map(nameOf)
-            .join(', ');
+        const names = nameSome(chosen.filter(({ id }) => failedIds.includes(id)).map(nameOf));
         const reason = explain(failures[0].error);
         choose('clientIds')(failedIds);
         setProblem(failures.length < chosen.length ? t('coaching.assign.partly', { names, reason }) : reason);

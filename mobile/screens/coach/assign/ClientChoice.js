@@ -6,7 +6,7 @@ import Notice from '../../../components/Notice';
 import Row from '../../../components/Row';
 import RowGroup from '../../../components/RowGroup';
 import Section from '../../../components/Section';
-import { firstNameOf, nameOf } from '../clients/wording';
+import { firstNameOf, nameOf, nameSome } from '../clients/wording';
 import ClientPickerSheet from './ClientPickerSheet';
 
 const ClientChoice = ({ clients, chosen, startDate, onChange }) => {
@@ -19,7 +19,7 @@ const ClientChoice = ({ clients, chosen, startDate, onChange }) => {
         <Section title={t('coaching.assign.clients')}>
             <RowGroup>
                 <Row
-                    title={first ? chosen.map(nameOf).join(', ') : t('coaching.assign.noOne')}
+                    title={first ? nameSome(chosen.map(nameOf)) : t('coaching.assign.noOne')}
                     detail={t(first ? 'coaching.assign.addOthers' : 'coaching.assign.addFirst')}
                     leading={
                         chosen.length === 1 ? (

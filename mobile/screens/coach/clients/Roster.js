@@ -30,7 +30,10 @@ const Roster = ({ clients, onRefresh }) => {
             <>
                 {isFirst ? (
                     <View style={[styles.heading, index > 0 && styles.laterHeading]}>
-                        <Section title={t(`coaching.list.${group}`)} />
+                        <Section
+                            title={t(`coaching.list.${group}`)}
+                            note={found.filter(other => groupOf(other) === group).length}
+                        />
                     </View>
                 ) : null}
                 <RowSlice isFirst={isFirst} isLast={groupOf(found[index + 1]) !== group}>

@@ -13,3 +13,13 @@ export const describeActivity = ({ lastActivity, joinedOn, timeZone }) => {
     const { kind, date } = lastActivity?.date >= joinedOn ? lastActivity : { kind: 'joined', date: joinedOn };
     return t(`coaching.activity.${kind}`, { when: timeSince(date, dayIn(timeZone, Date.now())) });
 };
+
+const MAX_NAMED = 3;
+
+/** 'Ann, Bea, Cleo and 57 more' */
+export const nameSome = all => {
+    const names = all.slice(0, MAX_NAMED).join(', ');
+    return all.length > MAX_NAMED
+        ? t('coaching.client.andMore', { names, count: all.length - MAX_NAMED })
+        : names;
+};

@@ -1,3 +1,4 @@
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput } from 'react-native';
 
@@ -9,6 +10,9 @@ const MessageInput = props => {
     const styles = useStyles();
     const { colors } = useTheme();
     const { t } = useTranslation();
+    // She writes on from the end of a draft, and after that the caret is hers.
+    const [caret, setCaret] = useState({ start: props.value.length });
+    useEffect(() => setCaret(undefined), []);
 
     return (
         <TextInput
@@ -17,6 +21,7 @@ const MessageInput = props => {
             placeholder={t('chat.message')}
             placeholderTextColor={colors.soft}
             maxFontSizeMultiplier={MAX_TEXT_SCALE}
+            selection={props.autoFocus ? caret : undefined}
             style={styles.input}
             {...props}
         />

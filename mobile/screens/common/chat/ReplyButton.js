@@ -2,13 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import Button from '../../../components/Button';
+import IconButton from '../../../components/IconButton';
 import { useMe } from '../../../src/context/MeContext';
+import { useTheme } from '../../../src/theme';
 import useMessageDraft from './useMessageDraft';
 
 /** For the coach alone: opens the chat with a draft that names `subject`. */
 const ReplyButton = ({ clientId, subject }) => {
     const navigation = useNavigation();
     const { t } = useTranslation();
+    const { isCramped } = useTheme();
     const draft = useMessageDraft(clientId);
 
     const reply = () => {
@@ -16,12 +19,18 @@ const ReplyButton = ({ clientId, subject }) => {
         navigation.navigate('Thread', { clientId, isReplying: true });
     };
 
-    return useMe().id === clientId ? null : (
+    if (useMe().id === clientId) {
+        return null;
+    }
+    const label = t('chat.replyAbout', { subject });
+    return isCramped ? (
+        <IconButton icon="chatbubble-outline" tone="primary" label={label} onPress={reply} />
+    ) : (
         <Button
             variant="plain"
             icon="chatbubble-outline"
             label={t('chat.reply')}
-            spokenLabel={t('chat.replyAbout', { subject })}
+            spokenLabel={label}
             onPress={reply}
         />
     );

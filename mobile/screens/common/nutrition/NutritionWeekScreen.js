@@ -7,9 +7,10 @@ import RowGroup from '../../../components/RowGroup';
 import { ScrollBody } from '../../../components/screen/bodies';
 import Screen from '../../../components/screen/Screen';
 import { useMe } from '../../../src/context/MeContext';
-import { formatDate, nameDay } from '../../../src/i18n/dates';
+import { nameDay } from '../../../src/i18n/dates';
 import { useNutrition } from '../../../src/queries/nutrition';
 import { useRefreshClient } from '../../../src/queries/records';
+import { describeRange } from '../schedule/wording';
 import DayPicker, { useChosenDay } from './DayPicker';
 import WeekBars from './WeekBars';
 import { describeBriefly } from './wording';
@@ -21,7 +22,7 @@ const NutritionWeekScreen = ({ navigation, route }) => {
     const chosen = useChosenDay(clientId);
     const { today } = chosen;
     const { days, lists } = useNutrition(clientId, chosen.date);
-    const span = t('nutrition.week.span', { from: formatDate(days[0].date), to: formatDate(chosen.date) });
+    const span = describeRange({ from: days[0].date, to: chosen.date });
 
     const open = day => {
         const date = day.date < today ? day.date : undefined;
