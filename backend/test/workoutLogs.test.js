@@ -144,6 +144,16 @@ test('logs are listed by page and by exercise, and the snapshot keeps the last o
     expect(new Set(snapshot['workout-logs'])).toEqual(new Set([logs[0], logs[2]]));
 });
 
+test('the logs of an exercise can be cut down to its own sets', async () => {
+    const row = await newExercise(coach, 'Row');
+    const log = await saveLog(client, logOn(TODAY, [...setsOf(press, 10, 8), ...setsOf(row, 12, 8, 7)]));
+
+    expect(await itemsOf(client, `workout-logs?exerciseId=${row.id}`)).toEqual([log]);
+    expect(await itemsOf(client, `workout-logs?exerciseId=${row.id}&detail=exercise`)).toEqual([
+        { ...log, sets: log.sets.slice(1) },
+    ]);
+});
+
 test.each([12, 32])('%i workouts saved at the same moment are all stored, with their bests', async count => {
     const days = Array.from({ length: count }, (_, index) => addDays(TODAY, index - count));
     await Promise.all(days.map((day, index) => saveLog(client, logOn(day, setsOf(press, 10 + index, 8)))));

@@ -7,10 +7,16 @@ import { notFound } from '../refusals.js';
 export const recordOf = (table, clientId, id) => and(eq(table.id, id), eq(table.clientId, clientId));
 
 /** One page, newest first by the day or instant in the column `by`. `from` and `to` bound `dated`. */
-export const listRecords = async (db, table, clientId, query, { by = 'date', dated = by, where } = {}) => {
+export const listRecords = async (
+    db,
+    table,
+    clientId,
+    query,
+    { by = 'date', dated = by, where, fields } = {},
+) => {
     const { from, to, cursor, limit } = query;
     const rows = await db
-        .select()
+        .select(fields)
         .from(table)
         .where(
             and(

@@ -28,9 +28,7 @@ export const readRosterFacts = async (db, coachId, clients) => {
             (select json_build_object('logId', id, 'date', date, 'title', title, 'note', note)
              from workout_logs where client_id = client.id and pain and pain_seen_at is null
              order by started_at desc limit 1) as "unseenPain",
-            (select json_build_object(
-                 'title', title, 'status', status, 'endDate', end_date, 'pausedOn', paused_on)
-             from assignments where client_id = client.id and status <> 'done') as assignment,
+            to_json(live) as assignment,
             (select coalesce(json_agg(json_build_object('date', date, 'state', state)), '[]')
              from scheduled_workouts
              where client_id = client.id and date between client.since and client.today) as workouts
@@ -42,6 +40,10 @@ export const readRosterFacts = async (db, coachId, clients) => {
         left join lateral (
             select id, date from workout_logs where client_id = client.id order by date desc limit 1
         ) as last_log on true
+        left join (
+            select client_id as "clientId", title, status, end_date as "endDate", paused_on as "pausedOn"
+            from assignments where status <> 'done'
+        ) as live on live."clientId" = client.id
         order by client.position`);
     return rows;
 };

@@ -1,12 +1,17 @@
 import { lastDayOf } from '@damson/domain/assignments';
 import { eq, inArray } from 'drizzle-orm';
+import { prepared } from './prepared.js';
 import { users } from './schema/accounts.js';
 import { assignments, scheduledWorkouts } from './schema/schedule.js';
+
+const lockClient = prepared((db, { clientId }) =>
+    db.select({ id: users.id }).from(users).where(eq(users.id, clientId)).for('no key update'),
+);
 
 /** A transaction in which no one else changes her schedule. */
 export const withScheduleOf = (db, clientId, work) =>
     db.transaction(async tx => {
-        await tx.select({ id: users.id }).from(users).where(eq(users.id, clientId)).for('no key update');
+        await lockClient(tx, { clientId });
         return work(tx);
     });
 

@@ -3,11 +3,11 @@ import { addDays } from '@damson/domain/dates';
 import { stateOn } from '@damson/domain/schedule';
 import { and, desc, eq, getTableColumns, gte, inArray, ne, or, sql } from 'drizzle-orm';
 import { listRecords, recordOf } from './clientRecords.js';
+import { opaque, prepared } from './prepared.js';
 import { assignments, scheduledWorkouts } from './schema/schedule.js';
 import { workoutLogs } from './schema/training.js';
 
 const RECENT_DAYS = 14;
-const CLIENT_ID = sql.placeholder('clientId');
 
 const countedAssignments = db => {
     const counts = db
@@ -54,8 +54,8 @@ const logFrom = ({ id, date, span }) => {
 };
 
 /** Her live plan, her last one, and any other with a workout on or after `since`. */
-const recentAssignmentIds = db => {
-    const hers = eq(assignments.clientId, CLIENT_ID);
+const recentAssignmentIds = (db, clientId, since) => {
+    const hers = eq(assignments.clientId, clientId);
     const lastEnd = db
         .select({ endDate: assignments.endDate })
         .from(assignments)
@@ -65,12 +65,7 @@ const recentAssignmentIds = db => {
     const inUse = db
         .select({ id: scheduledWorkouts.assignmentId })
         .from(scheduledWorkouts)
-        .where(
-            and(
-                eq(scheduledWorkouts.clientId, CLIENT_ID),
-                gte(scheduledWorkouts.date, sql.placeholder('since')),
-            ),
-        );
+        .where(and(eq(scheduledWorkouts.clientId, clientId), gte(scheduledWorkouts.date, since)));
     const isRecent = or(
         ne(assignments.status, 'done'),
         eq(assignments.endDate, lastEnd),
@@ -80,19 +75,22 @@ const recentAssignmentIds = db => {
 };
 
 /** `page`, `recent` and `one` each take a request, and give records as they stand on her day. */
-const readerOf = (db, source, { name, by, assignmentId, asOf }) => {
-    const recent = db
-        .select()
-        .from(source)
+const readerOf = (db, source, { by, assignmentId, asOf }) => {
+    const recent = prepared((db, { clientId, since }) => {
+        const ids = recentAssignmentIds(db, opaque(clientId, 'uuid'), opaque(since, 'date'));
         // As an array the ids are worked out first, so that an index is used however long her history is.
-        .where(sql`${source[assignmentId]} = any(array${recentAssignmentIds(db)})`)
-        .orderBy(desc(source[by]))
-        .prepare(`recent_${name}`);
-    const one = db
-        .select()
-        .from(source)
-        .where(recordOf(source, CLIENT_ID, sql.placeholder('id')))
-        .prepare(`one_of_${name}`);
+        return db
+            .select()
+            .from(source)
+            .where(sql`${source[assignmentId]} = any(array${ids})`)
+            .orderBy(desc(source[by]));
+    });
+    const one = prepared((db, { clientId, id }) =>
+        db
+            .select()
+            .from(source)
+            .where(recordOf(source, clientId, id)),
+    );
 
     return {
         page: async ({ client, query, today }) => {
@@ -100,11 +98,11 @@ const readerOf = (db, source, { name, by, assignmentId, asOf }) => {
             return { items: items.map(row => asOf(row, today)), next };
         },
         recent: async ({ client, today }) => {
-            const rows = await recent.execute({ clientId: client.id, since: addDays(today, -RECENT_DAYS) });
+            const rows = await recent(db, { clientId: client.id, since: addDays(today, -RECENT_DAYS) });
             return rows.map(row => asOf(row, today));
         },
         one: async ({ client, params, today }) => {
-            const [row] = await one.execute({ clientId: client.id, id: params.id });
+            const [row] = await one(db, { clientId: client.id, id: params.id });
             return row && asOf(row, today);
         },
     };
@@ -112,7 +110,6 @@ const readerOf = (db, source, { name, by, assignmentId, asOf }) => {
 
 export const assignmentReader = db =>
     readerOf(db, countedAssignments(db), {
-        name: 'assignments',
         by: 'startDate',
         assignmentId: 'id',
         asOf: (row, today) => ({ ...row, status: statusOn(row, today) }),
@@ -120,7 +117,6 @@ export const assignmentReader = db =>
 
 export const workoutReader = db =>
     readerOf(db, describedWorkouts(db), {
-        name: 'scheduled_workouts',
         by: 'date',
         assignmentId: 'assignmentId',
         asOf: (row, today) => ({ ...row, state: stateOn(row, today), log: row.log && logFrom(row.log) }),

@@ -1,8 +1,9 @@
 import { BEST_METRICS } from '@damson/domain/bests';
 import { addDays } from '@damson/domain/dates';
-import { and, desc, eq, gte, inArray, lt, or, sql } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, gte, inArray, lt, or, sql } from 'drizzle-orm';
 
 import { listRecords } from './clientRecords.js';
+import { opaque, prepared } from './prepared.js';
 import { exercises, keptExercises } from './schema/library.js';
 import { exerciseResults, personalBests, workoutLogs } from './schema/training.js';
 
@@ -22,7 +23,7 @@ const loggedExerciseIds = clientId => sql`(
     select exercise_id from hop where exercise_id is not null)`;
 
 /** Matches her bests in the subquery `exerciseIds` that stood at the instant `since`, or were set from then. */
-export const bestsSince = (clientId, exerciseIds, since) => sql`${personalBests.id} = any(array(
+const bestsSince = (clientId, exerciseIds, since) => sql`${personalBests.id} = any(array(
     with wanted (exercise_id) as ${exerciseIds}
     select standing.id
     from wanted, ${EACH_METRIC} as metrics (metric), lateral (
@@ -35,38 +36,89 @@ export const bestsSince = (clientId, exerciseIds, since) => sql`${personalBests.
     select id from personal_bests
     where client_id = ${clientId} and achieved_at >= ${since} and exercise_id in (table wanted)))`;
 
-/** The reads of a cold start, planned once. Each takes `{ clientId }`, and the recent ones `since` too. */
-export const prepareTrainingReads = db => {
-    // Behind a subquery the value is hidden from the planner, which would otherwise plan every call anew.
-    const clientId = sql`(select ${sql.placeholder('clientId')}::uuid)`;
-    const exerciseIds = loggedExerciseIds(clientId);
-    const since = sql`(select greatest(${sql.placeholder('since')}::timestamptz, (
-        select started_at from workout_logs where client_id = ${clientId}
-        order by started_at desc offset ${sql.raw(String(MOST_RECENT_LOGS - 1))} limit 1)))`;
+const startOfRecent = (clientId, since) => sql`(select greatest(${since}::timestamptz, (
+    select started_at from workout_logs where client_id = ${clientId}
+    order by started_at desc offset ${sql.raw(String(MOST_RECENT_LOGS - 1))} limit 1)))`;
 
-    const recentOrLastOfExercise = sql`${workoutLogs.id} = any(array(
-        select id from workout_logs where client_id = ${clientId} and started_at >= ${since}
+/** Her logs from `since`, and the last one of each exercise. */
+export const recentLogs = prepared((db, given) => {
+    const clientId = opaque(given.clientId, 'uuid');
+    const isWanted = sql`${workoutLogs.id} = any(array(
+        select id from workout_logs
+        where client_id = ${clientId} and started_at >= ${startOfRecent(clientId, given.since)}
         union
         select (select log_id from exercise_results
                 where client_id = ${clientId} and exercise_id = logged.exercise_id
                 order by started_at desc limit 1)
-        from ${exerciseIds} as logged))`;
+        from ${loggedExerciseIds(clientId)} as logged))`;
+    return db.select().from(workoutLogs).where(isWanted);
+});
 
-    const bests = from =>
+const readerOfBests = matching =>
+    prepared((db, given) =>
         db
             .select()
             .from(personalBests)
-            .where(bestsSince(clientId, exerciseIds, from))
-            .orderBy(desc(personalBests.achievedAt), personalBests.id);
+            .where(matching(opaque(given.clientId, 'uuid'), given))
+            .orderBy(desc(personalBests.achievedAt), personalBests.id),
+    );
 
-    return {
-        recentLogs: db.select().from(workoutLogs).where(recentOrLastOfExercise).prepare('recent_logs'),
-        recentBests: bests(since).prepare('recent_bests'),
-        standingBests: bests(sql`'infinity'`).prepare('standing_bests'),
+export const recentBests = readerOfBests((clientId, { since }) =>
+    bestsSince(clientId, loggedExerciseIds(clientId), startOfRecent(clientId, since)),
+);
+
+export const standingBests = readerOfBests(clientId =>
+    bestsSince(clientId, loggedExerciseIds(clientId), sql`'infinity'`),
+);
+
+export const bestsInExercises = readerOfBests((clientId, { exerciseIds, since }) =>
+    bestsSince(
+        clientId,
+        sql`(select unnest(${opaque(exerciseIds, 'uuid[]')}))`,
+        opaque(since, 'timestamptz'),
+    ),
+);
+
+/** Her results in `exerciseIds` from `since`, less those that cannot be bests: nearly all, over years. */
+export const risingResults = prepared((db, { clientId, exerciseIds, since }) => {
+    const { logId, exerciseId, startedAt, marks } = exerciseResults;
+    const earlier = sql`(partition by ${exerciseId} order by ${startedAt}, ${logId}
+        rows between unbounded preceding and 1 preceding)`;
+    const rises = metric => {
+        const mark = sql`(${marks} -> ${metric}::text)::float`;
+        return sql`${mark} > coalesce(max(${mark}) over ${earlier}, 0)`;
     };
-};
+    const results = db
+        .select({
+            logId,
+            exerciseId,
+            startedAt,
+            marks,
+            isRising: or(...BEST_METRICS.map(rises)).as('is_rising'),
+        })
+        .from(exerciseResults)
+        .where(
+            and(
+                eq(exerciseResults.clientId, opaque(clientId, 'uuid')),
+                sql`${exerciseId} = any(${opaque(exerciseIds, 'uuid[]')}::uuid[])`,
+                gte(startedAt, opaque(since, 'timestamptz')),
+            ),
+        )
+        .as('results');
+    return db
+        .select()
+        .from(results)
+        .where(sql`${results.isRising}`);
+});
 
-export const listLogs = (db, clientId, { exerciseId, id, ...query }) => {
+/** A log cut down to one exercise: a year of whole ones is mostly the other exercises. */
+const fieldsAbout = exerciseId => ({
+    ...getTableColumns(workoutLogs),
+    sets: sql`jsonb_path_query_array(${workoutLogs.sets}, '$[*] ? (@.exerciseId == $exerciseId)', ${JSON.stringify({ exerciseId })})`,
+    planned: sql`'[]'::json`,
+});
+
+export const listLogs = (db, clientId, { exerciseId, id, detail, ...query }) => {
     const { from, to } = query;
     // The bounds are wide enough for any zone; they only keep the search off the rest of her history.
     const logsOfExercise = () =>
@@ -82,19 +134,22 @@ export const listLogs = (db, clientId, { exerciseId, id, ...query }) => {
                 ),
             );
     const where = and(id && eq(workoutLogs.id, id), exerciseId && inArray(workoutLogs.id, logsOfExercise()));
-    return listRecords(db, workoutLogs, clientId, query, { by: 'startedAt', dated: 'date', where });
+    const fields = exerciseId && detail === 'exercise' ? fieldsAbout(exerciseId) : undefined;
+    return listRecords(db, workoutLogs, clientId, query, { by: 'startedAt', dated: 'date', where, fields });
 };
 
-/** Whether they are all her coach's, or kept from an earlier one: a log may arrive after a link has ended. */
-export const areHerExercises = async (db, client, ids) => {
+const herExercisesAmong = prepared((db, { clientId, coachId, ids }) => {
     const kept = db
         .select({ id: keptExercises.exerciseId })
         .from(keptExercises)
-        .where(eq(keptExercises.clientId, client.id));
-    const isHers = or(eq(exercises.coachId, client.coachId), inArray(exercises.id, kept));
+        .where(eq(keptExercises.clientId, clientId));
+    const isHers = or(eq(exercises.coachId, coachId), inArray(exercises.id, kept));
+    return db
+        .select({ id: exercises.id })
+        .from(exercises)
+        .where(and(sql`${exercises.id} = any(${ids})`, isHers));
+});
 
-    return (
-        ids.length === 0 ||
-        (await db.$count(exercises, and(inArray(exercises.id, ids), isHers))) === ids.length
-    );
-};
+/** Whether they are all her coach's, or kept from an earlier one: a log may arrive after a link has ended. */
+export const areHerExercises = async (db, { id: clientId, coachId }, ids) =>
+    ids.length === 0 || (await herExercisesAmong(db, { clientId, coachId, ids })).length === ids.length;

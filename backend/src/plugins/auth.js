@@ -1,24 +1,26 @@
 import jwt from '@fastify/jwt';
-import { eq, getTableColumns, sql } from 'drizzle-orm';
+import { eq, getTableColumns } from 'drizzle-orm';
 import fastifyPlugin from 'fastify-plugin';
 
+import { prepared } from '../db/prepared.js';
 import { signIns, users } from '../db/schema/accounts.js';
 import { signedOut } from '../refusals.js';
 import { readAccessToken } from '../services/signIns.js';
 
-const auth = async app => {
-    await app.register(jwt, { secret: app.settings.APP_SECRET });
-
-    const userOfSignIn = app.db
+const userOfSignIn = prepared((db, { signInId }) =>
+    db
         .select(getTableColumns(users))
         .from(signIns)
         .innerJoin(users, eq(users.id, signIns.userId))
-        .where(eq(signIns.id, sql.placeholder('signInId')))
-        .prepare('user_of_sign_in');
+        .where(eq(signIns.id, signInId)),
+);
+
+const auth = async app => {
+    await app.register(jwt, { secret: app.settings.APP_SECRET });
 
     // Looked up on every request, so that an ended sign-in stops working at once on every node.
     app.decorate('authenticate', async claims => {
-        const [user] = claims ? await userOfSignIn.execute({ signInId: claims.signInId }) : [];
+        const [user] = claims ? await userOfSignIn(app.db, claims) : [];
         if (!user) {
             throw signedOut();
         }

@@ -1,3 +1,5 @@
+import { isDeepStrictEqual } from 'node:util';
+
 import { bestsFrom, resultsOf } from '@damson/domain/bests';
 import { derivedId } from '@damson/domain/ids';
 import {
@@ -6,14 +8,23 @@ import {
     firstWorkoutBadge,
     firstWorkoutBadgeId,
 } from '@damson/domain/workoutBadges';
-import { and, eq, gte, inArray, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 
+import { inserterOf } from '../db/bulk.js';
+import { prepared } from '../db/prepared.js';
 import { badges } from '../db/schema/badges.js';
 import { exercises } from '../db/schema/library.js';
 import { exerciseResults, personalBests, workoutLogs } from '../db/schema/training.js';
-import { bestsSince } from '../db/training.js';
+import { bestsInExercises, risingResults } from '../db/training.js';
 
-const insertAll = (tx, table, rows) => rows.length > 0 && tx.insert(table).values(rows);
+const [insertResults, insertBests, insertBadges] = [exerciseResults, personalBests, badges].map(inserterOf);
+
+const exerciseNames = prepared((db, { ids }) =>
+    db
+        .select({ id: exercises.id, name: exercises.name })
+        .from(exercises)
+        .where(sql`${exercises.id} = any(${ids})`),
+);
 
 const deleteAll = (tx, table, ids) =>
     ids.length > 0 && tx.delete(table).where(sql`${table.id} = any(${sql.param(ids)}::uuid[])`);
@@ -32,36 +43,20 @@ const replaceBadges = async (tx, clientId, { stale, added, bests }) => {
         return;
     }
     const ids = new Set(earning.map(bestBadgeId));
-    const named = await tx
-        .select({ id: exercises.id, name: exercises.name })
-        .from(exercises)
-        .where(inArray(exercises.id, [...new Set(earning.map(best => best.exerciseId))]));
+    const named = await exerciseNames(tx, { ids: earning.map(best => best.exerciseId) });
     const changed = bests.filter(best => ids.has(bestBadgeId(best)));
 
     await deleteAll(tx, badges, [...ids]);
-    await insertAll(
+    await insertBadges(
         tx,
-        badges,
         bestBadges(clientId, changed, id => named.find(row => row.id === id).name),
     );
 };
 
 /** Nothing before `since` can have changed, so a new workout costs the same however long her history. */
 const reworkBests = async (tx, clientId, exerciseIds, since) => {
-    const stored = await tx
-        .select()
-        .from(personalBests)
-        .where(bestsSince(clientId, sql`(select unnest(${sql.param(exerciseIds)}::uuid[]))`, since));
-    const results = await tx
-        .select()
-        .from(exerciseResults)
-        .where(
-            and(
-                eq(exerciseResults.clientId, clientId),
-                inArray(exerciseResults.exerciseId, exerciseIds),
-                gte(exerciseResults.startedAt, since),
-            ),
-        );
+    const stored = await bestsInExercises(tx, { clientId, exerciseIds, since });
+    const results = await risingResults(tx, { clientId, exerciseIds, since });
 
     const later = stored.filter(best => best.achievedAt >= since);
     const bests = bestsFrom(results, without(stored, later));
@@ -73,7 +68,7 @@ const reworkBests = async (tx, clientId, exerciseIds, since) => {
         personalBests,
         stale.map(best => best.id),
     );
-    await insertAll(tx, personalBests, added.map(toRow));
+    await insertBests(tx, added.map(toRow));
     await replaceBadges(tx, clientId, { stale, added, bests });
     return { trainedBefore: later.length < stored.length };
 };
@@ -93,11 +88,16 @@ const reworkFirstWorkout = async (tx, clientId) => {
         .limit(1);
 
     await deleteAll(tx, badges, [firstWorkoutBadgeId(clientId)]);
-    await insertAll(
+    await insertBadges(
         tx,
-        badges,
         first.map(log => firstWorkoutBadge(clientId, log)),
     );
+};
+
+const exercisesThatDiffer = (was, is) => {
+    const isInBoth = result =>
+        [was, is].every(results => results.some(other => isDeepStrictEqual(result, other)));
+    return [...new Set([...was, ...is].filter(result => !isInBoth(result)).map(result => result.exerciseId))];
 };
 
 /**
@@ -112,13 +112,13 @@ export const followLog = async (tx, clientId, { before, after }) => {
     if (before) {
         await tx.delete(exerciseResults).where(eq(exerciseResults.logId, before.id));
     }
-    await insertAll(
+    const [was, is] = [before, after].map(log => (log ? resultsOf(log) : []));
+    await insertResults(
         tx,
-        exerciseResults,
-        after ? resultsOf(after).map(result => ({ ...result, clientId })) : [],
+        is.map(result => ({ ...result, clientId })),
     );
 
-    const exerciseIds = [...new Set(versions.flatMap(log => log.sets.map(set => set.exerciseId)))];
+    const exerciseIds = exercisesThatDiffer(was, is);
     const [since] = versions.map(log => log.startedAt).sort();
     const { trainedBefore } = await reworkBests(tx, clientId, exerciseIds, since);
     if (!trainedBefore) {

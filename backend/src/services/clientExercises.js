@@ -1,22 +1,27 @@
 import { eq, getTableColumns, sql } from 'drizzle-orm';
 
+import { prepared } from '../db/prepared.js';
 import { exercises, keptExercises } from '../db/schema/library.js';
 import { scheduledWorkouts } from '../db/schema/schedule.js';
 import { workoutLogs } from '../db/schema/training.js';
 
-/** Her coach's whole library, and what her history uses of earlier coaches'. */
-export const exercisesOf = async ({ db }, client) => {
-    const rows = await db
+const libraryAndKept = prepared((db, { clientId, coachId }) =>
+    db
         .select()
         .from(exercises)
-        .where(eq(exercises.coachId, client.coachId))
+        .where(eq(exercises.coachId, coachId))
         .union(
             db
                 .select(getTableColumns(exercises))
                 .from(exercises)
                 .innerJoin(keptExercises, eq(keptExercises.exerciseId, exercises.id))
-                .where(eq(keptExercises.clientId, client.id)),
-        );
+                .where(eq(keptExercises.clientId, clientId)),
+        ),
+);
+
+/** Her coach's whole library, and what her history uses of earlier coaches'. */
+export const exercisesOf = async ({ db }, client) => {
+    const rows = await libraryAndKept(db, { clientId: client.id, coachId: client.coachId });
 
     // A video is for its coach's current clients.
     return rows.map(exercise =>

@@ -1,10 +1,11 @@
-import { addDays } from '@damson/domain/dates';
+import { addDays, eachDay } from '@damson/domain/dates';
 import { freshStart, hasNewTarget, reaches, reviewGoal } from '@damson/domain/goals';
 import { firstDayBehind } from '@damson/domain/goalValues';
 import { groupBy } from '@damson/domain/lists';
-import { and, between, eq, max, or } from 'drizzle-orm';
+import { and, eq, gte, max, sql } from 'drizzle-orm';
 
 import { recordOf, saveRecord } from '../db/clientRecords.js';
+import { opaque, prepared } from '../db/prepared.js';
 import { dailyStats } from '../db/schema/devices.js';
 import { goals } from '../db/schema/goals.js';
 import { measurements } from '../db/schema/measurements.js';
@@ -15,34 +16,45 @@ const REVIEW_DAYS = 60;
 
 const columnsOf = (table, names) => Object.fromEntries(names.map(name => [name, table[name]]));
 
-const within = (table, spans) => or(...spans.map(([from, to]) => between(table.date, from, to)));
+/** Her rows from the day `from` on, and those on `otherDays`: two index searches, where `or` can be a scan. */
+const rowsOn = (db, table, columns, { clientId, from, otherDays }, where) => {
+    const dated = (...conditions) =>
+        db
+            .select(columnsOf(table, columns))
+            .from(table)
+            .where(and(eq(table.clientId, opaque(clientId, 'uuid')), where, ...conditions));
+    const firstDay = opaque(from, 'date');
+    return dated(gte(table.date, firstDay)).unionAll(
+        dated(
+            sql`${table.date} = any(array(select day from unnest(${otherDays}::date[]) as day where day < ${firstDay}))`,
+        ),
+    );
+};
 
-const loadReadings = async (db, clientId, site, spans) => {
-    const ofSite = and(eq(measurements.clientId, clientId), eq(measurements.site, site));
+const readReadings = prepared((db, { clientId, metric, from, otherDays }) => {
+    const ofSite = eq(measurements.site, opaque(metric, 'text'));
     const latestDay = db
         .select({ date: max(measurements.date) })
         .from(measurements)
-        .where(ofSite);
-    return {
-        readings: await db
-            .select(columnsOf(measurements, ['id', 'site', 'date', 'value', 'source', 'recordedAt']))
-            .from(measurements)
-            .where(and(ofSite, or(within(measurements, spans), eq(measurements.date, latestDay)))),
-    };
-};
-
-const loaderOf = (name, table, columns) => async (db, clientId, metric, spans) => ({
-    [name]: await db
-        .select(columnsOf(table, columns))
-        .from(table)
-        .where(and(eq(table.clientId, clientId), within(table, spans))),
+        .where(and(eq(measurements.clientId, opaque(clientId, 'uuid')), ofSite));
+    const withLatest = sql`(${otherDays}::date[] || ${latestDay})`;
+    const columns = ['id', 'site', 'date', 'value', 'source', 'recordedAt'];
+    return rowsOn(db, measurements, columns, { clientId, from, otherDays: withLatest }, ofSite);
 });
 
+const readLogs = prepared((db, wanted) =>
+    rowsOn(db, workoutLogs, ['date', 'source', 'startedAt', 'endedAt'], wanted),
+);
+
+const readStats = prepared((db, wanted) => rowsOn(db, dailyStats, ['date', 'steps'], wanted));
+
+const loaderOf = (name, read) => async (db, wanted) => ({ [name]: await read(db, wanted) });
+
 const LOADERS = {
-    weight: loadReadings,
-    waist: loadReadings,
-    workouts_per_week: loaderOf('logs', workoutLogs, ['date', 'source', 'startedAt', 'endedAt']),
-    steps: loaderOf('stats', dailyStats, ['date', 'steps']),
+    weight: loaderOf('readings', readReadings),
+    waist: loaderOf('readings', readReadings),
+    workouts_per_week: loaderOf('logs', readLogs),
+    steps: loaderOf('stats', readStats),
     custom: () => ({}),
 };
 
@@ -62,9 +74,9 @@ export const settleGoals = async ({ db }, stored, today) => {
 
     const recordsFor = ([metric, group]) => {
         const achievedDays = group.map(goal => goal.achievedOn).filter(Boolean);
-        const spans = [[since, today], ...achievedDays.map(day => [day, day])];
-        const behind = spans.map(([from, to]) => [firstDayBehind(metric, from), to]);
-        return [metric, LOADERS[metric](db, group[0].clientId, metric, behind)];
+        const otherDays = achievedDays.flatMap(day => eachDay(firstDayBehind(metric, day), day));
+        const from = firstDayBehind(metric, since);
+        return [metric, LOADERS[metric](db, { clientId: group[0].clientId, metric, from, otherDays })];
     };
     const records = new Map([...groupBy(stored, goal => goal.metric)].map(recordsFor));
 

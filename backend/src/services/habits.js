@@ -6,6 +6,7 @@ import { countStreaks, settleThrough, streakBadges, UNSETTLED } from '@damson/do
 import { and, eq, gt, inArray, not, sql } from 'drizzle-orm';
 
 import { recordOf, saveRecord } from '../db/clientRecords.js';
+import { prepared } from '../db/prepared.js';
 import { badges } from '../db/schema/badges.js';
 import { habitEntries, habits } from '../db/schema/habits.js';
 import { invalid, notFound } from '../refusals.js';
@@ -106,7 +107,7 @@ export const saveHabitEntry = (app, { clientId, habitId, date, value, today }) =
     });
 
 /** Each habit's unsettled entries, and a fortnight more, which fills this month's calendar. */
-export const recentHabitEntries = async ({ db }, clientId) => {
+export const recentHabitEntries = prepared((db, { clientId }) => {
     const { id, habitId, date, value, done } = habitEntries;
     const recent = db
         .select({ id, habitId, date, value, done })
@@ -125,18 +126,19 @@ export const recentHabitEntries = async ({ db }, clientId) => {
         .from(habits)
         .crossJoinLateral(recent)
         .where(eq(habits.clientId, clientId));
-};
+});
+
+const herHabits = prepared((db, { clientId }) =>
+    db.select().from(habits).where(eq(habits.clientId, clientId)).orderBy(habits.createdAt),
+);
 
 export const listHabits = async (
     app,
     clientId,
     today,
-    loadingEntries = recentHabitEntries(app, clientId),
+    loadingEntries = recentHabitEntries(app.db, { clientId }),
 ) => {
-    const [stored, entries] = await Promise.all([
-        app.db.select().from(habits).where(eq(habits.clientId, clientId)).orderBy(habits.createdAt),
-        loadingEntries,
-    ]);
+    const [stored, entries] = await Promise.all([herHabits(app.db, { clientId }), loadingEntries]);
     const entriesOf = groupBy(entries, entry => entry.habitId);
     return stored.map(habit => ({ ...habit, ...countStreaks(habit, entriesOf.get(habit.id) ?? [], today) }));
 };

@@ -3,14 +3,17 @@ import { and, eq, isNull } from 'drizzle-orm';
 import { z } from 'zod';
 
 import { inTransaction } from '../db/inTransaction.js';
+import { prepared } from '../db/prepared.js';
 import { users } from '../db/schema/accounts.js';
 import { invalid, invalidFrom, signedOut } from '../refusals.js';
 import { addStarterLibrary } from '../starters/addStarterLibrary.js';
 
+const coachOf = prepared((db, { coachId }) =>
+    db.select({ name: users.displayName }).from(users).where(eq(users.id, coachId)),
+);
+
 export const ownProfileOf = async ({ db }, user) => {
-    const [coach] = user.coachId
-        ? await db.select({ name: users.displayName }).from(users).where(eq(users.id, user.coachId))
-        : [];
+    const [coach] = user.coachId ? await coachOf(db, user) : [];
     return { ...user, coachName: coach?.name ?? null, hasPassword: user.passwordHash !== null };
 };
 

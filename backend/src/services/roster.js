@@ -3,10 +3,13 @@ import { dayIn } from '@damson/domain/dates';
 import { inRosterOrder, lastActivityOf, reasonsFor, tallyWeek } from '@damson/domain/roster';
 import { eq } from 'drizzle-orm';
 import { readRosterFacts } from '../db/rosterFacts.js';
+import { prepared } from '../db/prepared.js';
 import { users } from '../db/schema/accounts.js';
 
-const judge = (client, { lastDays, lastWroteAt, unseenPain, assignment, workouts }) => {
-    const { timeZone, today } = client;
+const clientsOf = prepared((db, { coachId }) => db.select().from(users).where(eq(users.coachId, coachId)));
+
+const judge = (client, today, { lastDays, lastWroteAt, unseenPain, assignment, workouts }) => {
+    const { timeZone } = client;
     const standing = {
         joinedOn: dayIn(timeZone, Date.parse(client.joinedCoachAt ?? client.createdAt)),
         lastActivity: lastActivityOf({
@@ -20,13 +23,14 @@ const judge = (client, { lastDays, lastWroteAt, unseenPain, assignment, workouts
         plan: assignment && statusOn(assignment, today) !== 'done' ? assignment : null,
         unseenPain,
     };
-    return { ...client, ...standing, reasons: reasonsFor(standing, today) };
+    // Copying each wide row took longer than judging it.
+    return Object.assign(client, standing, { reasons: reasonsFor(standing, today) });
 };
 
 /** A coach's clients, each judged on her own day, in two queries. */
 export const loadRoster = async ({ db, now }, coachId) => {
-    const profiles = await db.select().from(users).where(eq(users.coachId, coachId));
-    const clients = profiles.map(profile => ({ ...profile, today: dayIn(profile.timeZone, now()) }));
-    const facts = await readRosterFacts(db, coachId, clients);
-    return inRosterOrder(clients.map((client, index) => judge(client, facts[index])));
+    const profiles = await clientsOf(db, { coachId });
+    const days = profiles.map(({ id, timeZone }) => ({ id, today: dayIn(timeZone, now()) }));
+    const facts = await readRosterFacts(db, coachId, days);
+    return inRosterOrder(profiles.map((profile, index) => judge(profile, days[index].today, facts[index])));
 };

@@ -1,6 +1,7 @@
 import { and, desc, eq, isNotNull, isNull, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 
+import { prepared } from '../db/prepared.js';
 import { users } from '../db/schema/accounts.js';
 import { messages } from '../db/schema/chat.js';
 import { Refusal } from '../refusals.js';
@@ -32,8 +33,7 @@ export const requireThread = async ({ db }, user, threadId, { lock = false } = {
     return thread;
 };
 
-/** Her threads, the one with the latest message first. */
-export const listThreads = ({ db }, user) => {
+const threadsOf = (db, user) => {
     const other = alias(users, 'other');
     const last = db
         .select({ senderId: messages.senderId, body: messages.body, sentAt: messages.sentAt })
@@ -64,3 +64,11 @@ export const listThreads = ({ db }, user) => {
         .where(isThreadOf(user))
         .orderBy(sql`${last.sentAt} desc nulls last`, other.displayName);
 };
+
+const [threadsOfCoach, threadsOfClient] = ['coach', 'client'].map(role =>
+    prepared((db, { id }) => threadsOf(db, { id, role })),
+);
+
+/** Her threads, the one with the latest message first. */
+export const listThreads = ({ db }, user) =>
+    (user.role === 'coach' ? threadsOfCoach : threadsOfClient)(db, user);

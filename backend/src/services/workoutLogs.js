@@ -5,14 +5,25 @@ import { and, eq, notExists, sql } from 'drizzle-orm';
 
 import { recordOf, saveRecord } from '../db/clientRecords.js';
 import { withScheduleOf } from '../db/schedule.js';
+import { prepared } from '../db/prepared.js';
 import { scheduledWorkouts } from '../db/schema/schedule.js';
 import { workoutLogs } from '../db/schema/training.js';
 import { areHerExercises } from '../db/training.js';
 import { invalid, notFound } from '../refusals.js';
 import { followLog } from './bests.js';
 
+const logWithId = prepared((db, { id }) => db.select().from(workoutLogs).where(eq(workoutLogs.id, id)));
+
+const markCompleted = prepared((db, { clientId, id }) =>
+    db
+        .update(scheduledWorkouts)
+        .set({ state: 'completed' })
+        .where(recordOf(scheduledWorkouts, clientId, id))
+        .returning({ title: scheduledWorkouts.title, planned: scheduledWorkouts.items }),
+);
+
 const findLog = async (tx, clientId, id) => {
-    const [log] = await tx.select().from(workoutLogs).where(eq(workoutLogs.id, id));
+    const [log] = await logWithId(tx, { id });
     if (log && log.clientId !== clientId) {
         throw notFound();
     }
@@ -35,11 +46,7 @@ export const requireOwnFilters = async ({ db }, client, { id, exerciseId }) => {
 
 /** Gives what a new log takes from its workout: nothing, if that was removed while she trained. */
 const completeWorkout = async (tx, clientId, id) => {
-    const [workout] = await tx
-        .update(scheduledWorkouts)
-        .set({ state: 'completed' })
-        .where(recordOf(scheduledWorkouts, clientId, id))
-        .returning({ title: scheduledWorkouts.title, planned: scheduledWorkouts.items });
+    const [workout] = await markCompleted(tx, { clientId, id });
     if (!workout && (await tx.$count(scheduledWorkouts, eq(scheduledWorkouts.id, id))) > 0) {
         throw notFound();
     }

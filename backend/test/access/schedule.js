@@ -3,7 +3,7 @@ import { assign, newPlan, workoutsOf } from '../support/schedule.js';
 export default async ({ coach, client, today }) => {
     const plan = await newPlan(coach);
     const assignment = await assign(coach, client, plan, today);
-    const [workout] = await workoutsOf(client);
+    const workout = (await workoutsOf(client)).at(-1);
     const params = { id: assignment.id };
     const patchWorkout = {
         route: 'PATCH /clients/:clientId/scheduled-workouts/:id',

@@ -20,14 +20,14 @@ const orRecent = (list, recent) =>
 export const useLogHistory = clientId =>
     orRecent(usePagedList({ clientId, resource, select: newestFirst }), useRecentLogs(clientId));
 
-/** The logs that hold one exercise, newest first. A page is about a year of training it. */
+/** The logs of one exercise, newest first, about a year a page. They lack her other sets: never save one. */
 export const useExerciseLogs = (clientId, exerciseId) => {
     const select = useCallback(
         logs => newestFirst(logs.filter(log => log.sets.some(set => set.exerciseId === exerciseId))),
         [exerciseId],
     );
     return orRecent(
-        usePagedList({ clientId, resource, params: { exerciseId, limit: 100 }, select }),
+        usePagedList({ clientId, resource, params: { exerciseId, detail: 'exercise', limit: 100 }, select }),
         useSnapshot({ clientId, resource, select }),
     );
 };

@@ -86,11 +86,13 @@ export const createRealtime = (account, apiUrl) => {
         // On a clean start her records are being fetched at this very moment.
         catchUp(wasAway ? isLive : isChat);
     });
-    for (const event of ['disconnect', 'connect_error']) {
-        connection.on(event, () => {
-            wasAway = true;
-        });
-    }
+    connection.on('disconnect', () => {
+        wasAway = true;
+    });
+    connection.on('connect_error', error => {
+        // Most starts find the token expired, and then the fetch of her records waits for the same refresh.
+        wasAway ||= error.data?.status !== 401;
+    });
 
     // Waiting, rather than failing, is what keeps time without a socket from counting as a refusal.
     const sendMessage = async ({ recordId, fields }) => {

@@ -1,23 +1,25 @@
 import { dayIn } from '@damson/domain/dates';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 
+import { prepared } from '../../db/prepared.js';
 import { users } from '../../db/schema/accounts.js';
 import { clientParams } from '../../http/shapes.js';
 import { notFound } from '../../refusals.js';
 
-/** Lets in the client and her current coach, and gives each request her `client` row and her `today`. */
-const clientAndHerCoach = async app => {
-    const coachedClient = app.db
+const coachedClient = prepared((db, { clientId, coachId }) =>
+    db
         .select()
         .from(users)
-        .where(and(eq(users.id, sql.placeholder('clientId')), eq(users.coachId, sql.placeholder('coachId'))))
-        .prepare('coached_client');
+        .where(and(eq(users.id, clientId), eq(users.coachId, coachId))),
+);
 
+/** Lets in the client and her current coach, and gives each request her `client` row and her `today`. */
+const clientAndHerCoach = async app => {
     const findClient = async (user, clientId) => {
         if (user.role === 'client') {
             return user.id === clientId ? user : undefined;
         }
-        const [client] = await coachedClient.execute({ clientId, coachId: user.id });
+        const [client] = await coachedClient(app.db, { clientId, coachId: user.id });
         return client;
     };
 

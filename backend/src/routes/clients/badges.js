@@ -2,6 +2,7 @@ import { badgeKind, badgeRecord } from '@damson/domain/schemas/badges';
 import { and, desc, eq, ne, sql } from 'drizzle-orm';
 
 import { listRecords } from '../../db/clientRecords.js';
+import { prepared } from '../../db/prepared.js';
 import { badges } from '../../db/schema/badges.js';
 import { clientParams, pageOf, pageQuery } from '../../http/shapes.js';
 
@@ -11,22 +12,23 @@ const RECENT_MILESTONES = 100;
 // Written out, since PostgreSQL cannot match a parameter to the partial index.
 const BEST = sql`'personal_best'`;
 
-const badgeRoutes = async app => {
+const recentBadges = prepared((db, { clientId }) => {
     const latest = (kinds, count) =>
-        app.db
+        db
             .select()
             .from(badges)
-            .where(and(eq(badges.clientId, sql.placeholder('clientId')), kinds))
+            .where(and(eq(badges.clientId, clientId), kinds))
             .orderBy(desc(badges.earnedAt))
             .limit(count);
+    return latest(eq(badges.kind, BEST), RECENT_BESTS).unionAll(
+        latest(ne(badges.kind, BEST), RECENT_MILESTONES),
+    );
+});
 
-    const recentBadges = latest(eq(badges.kind, BEST), RECENT_BESTS)
-        .unionAll(latest(ne(badges.kind, BEST), RECENT_MILESTONES))
-        .prepare('recent_badges');
-
+const badgeRoutes = async app => {
     app.snapshotParts.set('badges', {
         record: badgeRecord,
-        load: ({ client }) => recentBadges.execute({ clientId: client.id }),
+        load: ({ client }) => recentBadges(app.db, { clientId: client.id }),
     });
 
     app.get(

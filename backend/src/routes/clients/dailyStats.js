@@ -1,30 +1,32 @@
 import { addDays } from '@damson/domain/dates';
 import { dailyStatRecord } from '@damson/domain/schemas/devices';
-import { and, eq, gte, sql } from 'drizzle-orm';
+import { and, eq, gte } from 'drizzle-orm';
 
 import { listRecords } from '../../db/clientRecords.js';
+import { opaque, prepared } from '../../db/prepared.js';
 import { dailyStats } from '../../db/schema/devices.js';
 import { clientParams, datedQuery, pageOf } from '../../http/shapes.js';
 
 /** What the phone needs to review a steps goal. */
 const RECENT_DAYS = 28;
 
-const dailyStatRoutes = async app => {
-    const recentStats = app.db
+const recentStats = prepared((db, { clientId, from }) =>
+    db
         .select()
         .from(dailyStats)
         .where(
             and(
-                eq(dailyStats.clientId, sql.placeholder('clientId')),
-                gte(dailyStats.date, sql.placeholder('from')),
+                eq(dailyStats.clientId, opaque(clientId, 'uuid')),
+                gte(dailyStats.date, opaque(from, 'date')),
             ),
-        )
-        .prepare('recent_daily_stats');
+        ),
+);
 
+const dailyStatRoutes = async app => {
     app.snapshotParts.set('daily-stats', {
         record: dailyStatRecord,
         load: ({ client, today }) =>
-            recentStats.execute({ clientId: client.id, from: addDays(today, -RECENT_DAYS) }),
+            recentStats(app.db, { clientId: client.id, from: addDays(today, -RECENT_DAYS) }),
     });
 
     app.get(

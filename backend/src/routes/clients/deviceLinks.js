@@ -1,8 +1,9 @@
 import { deviceLinkInput, deviceLinkRecord } from '@damson/domain/schemas/devices';
-import { and, eq, ne, sql } from 'drizzle-orm';
+import { and, eq, ne } from 'drizzle-orm';
 
 import { deleteRecord, saveRecord } from '../../db/clientRecords.js';
 import { withScheduleOf } from '../../db/schedule.js';
+import { prepared } from '../../db/prepared.js';
 import { deviceLinks } from '../../db/schema/devices.js';
 import { onlyClient } from '../../http/guards.js';
 import { clientParams, noContent, pageOf, recordParams } from '../../http/shapes.js';
@@ -18,14 +19,12 @@ const saveLink = (db, link) =>
         return saveRecord(tx, deviceLinks, link, earlier);
     });
 
+const herLinks = prepared((db, { clientId }) =>
+    db.select().from(deviceLinks).where(eq(deviceLinks.clientId, clientId)).orderBy(deviceLinks.provider),
+);
+
 const deviceLinkRoutes = async app => {
-    const herLinks = app.db
-        .select()
-        .from(deviceLinks)
-        .where(eq(deviceLinks.clientId, sql.placeholder('clientId')))
-        .orderBy(deviceLinks.provider)
-        .prepare('device_links');
-    const load = ({ client }) => herLinks.execute({ clientId: client.id });
+    const load = ({ client }) => herLinks(app.db, { clientId: client.id });
 
     app.snapshotParts.set('device-links', { record: deviceLinkRecord, load });
 

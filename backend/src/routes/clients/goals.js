@@ -1,7 +1,8 @@
 import { goalChange, goalInput, goalRecord } from '@damson/domain/schemas/goals';
-import { desc, eq, sql } from 'drizzle-orm';
+import { desc, eq } from 'drizzle-orm';
 
 import { deleteRecord, listRecords, recordOf } from '../../db/clientRecords.js';
+import { prepared } from '../../db/prepared.js';
 import { goals } from '../../db/schema/goals.js';
 import { clientParams, noContent, pageOf, pageQuery, recordParams } from '../../http/shapes.js';
 import { notFound } from '../../refusals.js';
@@ -9,21 +10,22 @@ import { saveGoal, settleGoals } from '../../services/goals.js';
 
 const GOALS_IN_SNAPSHOT = 100;
 
-const goalRoutes = async app => {
-    const settled = async (goal, today) => (await settleGoals(app, [goal], today))[0];
-
-    const activeThenNewest = app.db
+const activeThenNewest = prepared((db, { clientId }) =>
+    db
         .select()
         .from(goals)
-        .where(eq(goals.clientId, sql.placeholder('clientId')))
+        .where(eq(goals.clientId, clientId))
         .orderBy(desc(eq(goals.status, 'active')), desc(goals.createdAt))
-        .limit(GOALS_IN_SNAPSHOT)
-        .prepare('snapshot_goals');
+        .limit(GOALS_IN_SNAPSHOT),
+);
+
+const goalRoutes = async app => {
+    const settled = async (goal, today) => (await settleGoals(app, [goal], today))[0];
 
     app.snapshotParts.set('goals', {
         record: goalRecord,
         load: async ({ client, today }) =>
-            settleGoals(app, await activeThenNewest.execute({ clientId: client.id }), today),
+            settleGoals(app, await activeThenNewest(app.db, { clientId: client.id }), today),
     });
 
     app.get(

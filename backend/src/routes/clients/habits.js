@@ -13,7 +13,7 @@ const habitRoutes = async app => {
     // Both parts need the recent entries, which one request loads once.
     const loaded = new WeakMap();
     const entriesFor = request =>
-        loaded.get(request) ?? loaded.set(request, recentHabitEntries(app, request.client.id)).get(request);
+        loaded.get(request) ?? loaded.set(request, recentHabitEntries(app.db, request.params)).get(request);
 
     app.snapshotParts.set('habit-entries', { record: habitEntryRecord, load: entriesFor });
     app.snapshotParts.set('habits', {

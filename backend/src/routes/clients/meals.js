@@ -1,20 +1,29 @@
 import { firstRecentDay, MAX_RECENT_MEALS } from '@damson/domain/meals';
 import { mealInput, mealRecord } from '@damson/domain/schemas/nutrition';
+import { and, desc, eq, gte } from 'drizzle-orm';
 
 import { deleteRecord, listRecords } from '../../db/clientRecords.js';
+import { prepared } from '../../db/prepared.js';
 import { meals } from '../../db/schema/nutrition.js';
 import { noFutureDate, onlyClient } from '../../http/guards.js';
 import { clientParams, datedQuery, noContent, pageOf, recordParams } from '../../http/shapes.js';
 import { discardUpload } from '../../media/uploads.js';
 import { saveMeal } from '../../services/meals.js';
 
+const recentMeals = prepared((db, { clientId, from }) =>
+    db
+        .select()
+        .from(meals)
+        .where(and(eq(meals.clientId, clientId), gte(meals.date, from)))
+        .orderBy(desc(meals.date), desc(meals.id))
+        .limit(MAX_RECENT_MEALS),
+);
+
 const mealRoutes = async app => {
     app.snapshotParts.set('meals', {
         record: mealRecord,
-        load: async ({ client, today }) => {
-            const recent = { from: firstRecentDay(today), limit: MAX_RECENT_MEALS };
-            return (await listRecords(app.db, meals, client.id, recent)).items;
-        },
+        load: ({ client, today }) =>
+            recentMeals(app.db, { clientId: client.id, from: firstRecentDay(today) }),
     });
 
     app.get(

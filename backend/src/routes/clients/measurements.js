@@ -1,28 +1,30 @@
 import { recentCountOf } from '@damson/domain/measurements';
 import { measurementInput, measurementRecord, site, SITES } from '@damson/domain/schemas/measurements';
-import { and, desc, eq, sql } from 'drizzle-orm';
+import { and, desc, eq } from 'drizzle-orm';
 import { unionAll } from 'drizzle-orm/pg-core';
 
 import { deleteRecord, listRecords, saveRecord } from '../../db/clientRecords.js';
+import { prepared } from '../../db/prepared.js';
 import { measurements } from '../../db/schema/measurements.js';
 import { noFutureDate, onlyClient } from '../../http/guards.js';
 import { clientParams, datedQuery, noContent, pageOf, recordParams } from '../../http/shapes.js';
 import { settleGoalsReachedBy } from '../../services/goals.js';
 
-const measurementRoutes = async app => {
+const recentReadings = prepared((db, { clientId }) => {
     const latestOf = name =>
-        app.db
+        db
             .select()
             .from(measurements)
-            .where(and(eq(measurements.clientId, sql.placeholder('clientId')), eq(measurements.site, name)))
+            .where(and(eq(measurements.clientId, clientId), eq(measurements.site, name)))
             .orderBy(desc(measurements.date))
             .limit(recentCountOf(name));
+    return unionAll(...SITES.map(latestOf));
+});
 
-    const recentReadings = unionAll(...SITES.map(latestOf)).prepare('recent_readings');
-
+const measurementRoutes = async app => {
     app.snapshotParts.set('measurements', {
         record: measurementRecord,
-        load: ({ client }) => recentReadings.execute({ clientId: client.id }),
+        load: ({ client }) => recentReadings(app.db, { clientId: client.id }),
     });
 
     app.get(

@@ -4,6 +4,7 @@ import { targetInput, targetRecord } from '@damson/domain/schemas/nutrition';
 import { and, desc, eq, gte, lt } from 'drizzle-orm';
 
 import { deleteRecord, listRecords } from '../../db/clientRecords.js';
+import { prepared } from '../../db/prepared.js';
 import { nutritionTargets } from '../../db/schema/nutrition.js';
 import { clientParams, datedQuery, noContent, pageOf, recordParams } from '../../http/shapes.js';
 import { forbidden } from '../../refusals.js';
@@ -17,23 +18,25 @@ const onlyWhoSetsIt = async ({ user, client }) => {
     }
 };
 
-const nutritionTargetRoutes = async app => {
-    const { clientId, startDate, createdAt } = nutritionTargets;
+/** With the one that applied before them. */
+const recentTargets = prepared((db, { clientId, from }) => {
+    const { startDate, createdAt } = nutritionTargets;
+    const starting = compare =>
+        db
+            .select()
+            .from(nutritionTargets)
+            .where(and(eq(nutritionTargets.clientId, clientId), compare(startDate, from)));
+    return starting(lt)
+        .orderBy(desc(startDate), desc(createdAt))
+        .limit(1)
+        .unionAll(starting(gte).orderBy(startDate).limit(MAX_RECENT_TARGETS));
+});
 
-    // The recent ones, and the one that applied before them.
+const nutritionTargetRoutes = async app => {
     app.snapshotParts.set('nutrition-targets', {
         record: targetRecord,
-        load: ({ client, today }) => {
-            const starting = compare =>
-                app.db
-                    .select()
-                    .from(nutritionTargets)
-                    .where(and(eq(clientId, client.id), compare(startDate, firstRecentDay(today))));
-            return starting(lt)
-                .orderBy(desc(startDate), desc(createdAt))
-                .limit(1)
-                .unionAll(starting(gte).orderBy(startDate).limit(MAX_RECENT_TARGETS));
-        },
+        load: ({ client, today }) =>
+            recentTargets(app.db, { clientId: client.id, from: firstRecentDay(today) }),
     });
 
     app.get(

@@ -1,8 +1,9 @@
 import { PHOTO_VIEWS } from '@damson/domain/photos';
 import { photoChanges, photoInput, photoRecord } from '@damson/domain/schemas/photos';
-import { and, asc, desc, eq } from 'drizzle-orm';
+import { and, asc, desc, eq, not, or } from 'drizzle-orm';
 
 import { deleteRecord, listRecords } from '../../db/clientRecords.js';
+import { prepared } from '../../db/prepared.js';
 import { photos } from '../../db/schema/photos.js';
 import { noFutureDate, onlyClient } from '../../http/guards.js';
 import { clientParams, datedQuery, noContent, pageOf, recordParams } from '../../http/shapes.js';
@@ -11,7 +12,19 @@ import { changePhoto, savePhoto } from '../../services/photos.js';
 
 const RECENT_CHECK_INS = 4;
 
-const visibleTo = ({ user, client }) => (user.id === client.id ? undefined : eq(photos.onlyMe, false));
+const visibleTo = userId => or(eq(photos.clientId, userId), not(photos.onlyMe));
+
+/** Her first check-in and her latest few: what the ghost and Compare open on. */
+const firstAndLatest = prepared((db, { clientId, userId }) => {
+    const take = (direction, checkIns) =>
+        db
+            .select()
+            .from(photos)
+            .where(and(eq(photos.clientId, clientId), visibleTo(userId)))
+            .orderBy(direction(photos.date))
+            .limit(checkIns * PHOTO_VIEWS.length);
+    return take(asc, 1).union(take(desc, RECENT_CHECK_INS));
+});
 
 /** The coach hears of a write only when it changes what she can see. */
 const keepQuietIfHidden = (request, touched) => {
@@ -21,26 +34,16 @@ const keepQuietIfHidden = (request, touched) => {
 const photoRoutes = async app => {
     const writing = body => ({ params: recordParams, body, response: { 200: photoRecord } });
 
-    // Her first check-in and her latest few: what the ghost and Compare open on.
     app.snapshotParts.set('photos', {
         record: photoRecord,
-        load: request => {
-            const take = (direction, checkIns) =>
-                app.db
-                    .select()
-                    .from(photos)
-                    .where(and(eq(photos.clientId, request.client.id), visibleTo(request)))
-                    .orderBy(direction(photos.date))
-                    .limit(checkIns * PHOTO_VIEWS.length);
-            return take(asc, 1).union(take(desc, RECENT_CHECK_INS));
-        },
+        load: ({ client, user }) => firstAndLatest(app.db, { clientId: client.id, userId: user.id }),
     });
 
     app.get(
         '/photos',
         { schema: { params: clientParams, querystring: datedQuery, response: { 200: pageOf(photoRecord) } } },
-        request =>
-            listRecords(app.db, photos, request.client.id, request.query, { where: visibleTo(request) }),
+        ({ client, user, query }) =>
+            listRecords(app.db, photos, client.id, query, { where: visibleTo(user.id) }),
     );
 
     app.put(

@@ -1,8 +1,8 @@
-import { id } from '@damson/domain/schemas/fields';
+import { id, oneOf } from '@damson/domain/schemas/fields';
 import { painSeenInput, workoutLogInput, workoutLogRecord } from '@damson/domain/schemas/workoutLogs';
 import { recentLogsStart } from '@damson/domain/workoutLogs';
 
-import { listLogs, prepareTrainingReads } from '../../db/training.js';
+import { listLogs, recentLogs } from '../../db/training.js';
 import { onlyClient, onlyCoach } from '../../http/guards.js';
 import { clientParams, datedQuery, noContent, pageOf, recordParams } from '../../http/shapes.js';
 import {
@@ -12,15 +12,18 @@ import {
     saveWorkoutLog,
 } from '../../services/workoutLogs.js';
 
-const querystring = datedQuery.extend({ exerciseId: id.optional(), id: id.optional() });
+const querystring = datedQuery.extend({
+    exerciseId: id.optional(),
+    id: id.optional(),
+    detail: oneOf(['whole', 'exercise']).optional(),
+});
 
 const workoutLogRoutes = async app => {
-    const { recentLogs } = prepareTrainingReads(app.db);
     const response = { 200: workoutLogRecord };
 
     app.snapshotParts.set('workout-logs', {
         record: workoutLogRecord,
-        load: ({ client }) => recentLogs.execute({ clientId: client.id, since: recentLogsStart(app.now()) }),
+        load: ({ client }) => recentLogs(app.db, { clientId: client.id, since: recentLogsStart(app.now()) }),
     });
 
     app.get(
