@@ -6,7 +6,7 @@ import { useShelf, useShelfWriter } from './library';
 
 const byTitle = plans => sortBy(plans, plan => plan.title.normalize('NFKD').toLowerCase());
 
-// In memory only: sixty plans can pass the size of a row that Android reads back.
+// In memory only: sixty plans are megabytes to write at each fetch and to read at each start.
 export const usePlans = () => useShelf('plans', { select: byTitle, meta: { persist: false } });
 
 /** Fetched again whenever the screen comes to the front, since who is on a plan changes elsewhere. */
