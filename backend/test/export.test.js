@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 
 import { messages } from '../src/db/schema/chat.js';
+import { measurements } from '../src/db/schema/measurements.js';
 import { smallJpeg } from './support/images.js';
 import { assign, complete, newPlan, workoutsOf } from './support/schedule.js';
 import { testServer, TODAY } from './support/testServer.js';
@@ -20,15 +21,13 @@ const exportOf = async ({ tokens }) => {
 };
 
 const say = (sender, body, client, coach) =>
-    server.app.db
-        .insert(messages)
-        .values({
-            threadId: client.id,
-            coachId: coach.id,
-            senderId: sender.id,
-            body,
-            sentAt: new Date().toISOString(),
-        });
+    server.app.db.insert(messages).values({
+        threadId: client.id,
+        coachId: coach.id,
+        senderId: sender.id,
+        body,
+        sentAt: new Date().toISOString(),
+    });
 
 test('her export holds her sets by exercise name, and her photos under the names that their sheet gives', async () => {
     const coach = await server.newCoach();
@@ -96,4 +95,16 @@ test('an export holds no secret, and nothing of a former coach or of anyone else
         'profile.csv',
     ]);
     expect(coachs.everything).not.toMatch(/To her coach|Helen/);
+});
+
+test('a long sheet has one byte order mark, one header and every row', async () => {
+    const client = await server.newClient();
+    const reading = { clientId: client.id, date: TODAY, site: 'weight', value: 70 };
+    await server.app.db.insert(measurements).values(Array(1001).fill(reading));
+
+    const sheet = (await exportOf(client)).sheet('measurements');
+
+    expect(sheet.lastIndexOf('\ufeff')).toBe(0);
+    expect(sheet.match(/"site"/g)).toHaveLength(1);
+    expect(new Set(sheet.trimEnd().split('\n')).size).toBe(1002);
 });

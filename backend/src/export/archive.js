@@ -3,23 +3,27 @@ import { extname } from 'node:path';
 import { addAbortSignal, Readable } from 'node:stream';
 import { finished } from 'node:stream/promises';
 
-import { stringify } from 'csv-stringify';
+import { stringify } from 'csv-stringify/sync';
 import { ZipFile } from 'yazl';
 
 import { fileOf } from '../media/uploads.js';
 import { sheetsOf } from './sheets.js';
 
-// Without the byte order mark, Excel misreads accents.
-const CSV = {
-    bom: true,
-    header: true,
-    escape_formulas: true,
-    quoted_string: true,
-    cast: { boolean: String },
-};
+const CSV = { escape_formulas: true, quoted_string: true, cast: { boolean: String } };
 
-const csvOf = rows =>
-    Readable.from(rows).compose(stringify({ ...CSV, columns: [...new Set(rows.flatMap(Object.keys))] }));
+// Each piece makes a trip to the thread that compresses it, which for a single row costs more than the work.
+const ROWS_A_PIECE = 500;
+
+function* csvPiecesOf(rows) {
+    const columns = [...new Set(rows.flatMap(Object.keys))];
+    for (let start = 0; start < rows.length; start += ROWS_A_PIECE) {
+        // Without the byte order mark, Excel misreads accents.
+        const opening = start === 0 && { bom: true, header: true };
+        yield stringify(rows.slice(start, start + ROWS_A_PIECE), { ...CSV, ...opening, columns });
+    }
+}
+
+const csvOf = rows => Readable.from(csvPiecesOf(rows), { objectMode: false });
 
 async function* entriesOf(app, user) {
     for await (const [sheet, rows] of sheetsOf(app, user)) {
