@@ -1,5 +1,3 @@
-import { readFile } from 'node:fs/promises';
-
 import sharp from 'sharp';
 
 // Loading sharp in a thread turns the whole process's cache back on.
@@ -26,9 +24,8 @@ const withProfile = (jpeg, icc) => {
 };
 
 const heicToJpeg = async (file, icc) => {
-    const { default: decode } = await import('heic-decode');
-    const { data, width, height } = await decode({ buffer: await readFile(file) });
-    const jpeg = await sharp(data, { raw: { width, height, channels: 4 } })
+    const { decodeHeic } = await import('./decodeHeic.js');
+    const jpeg = await (await decodeHeic(file))
         .flatten({ background: 'white' })
         .resize(within(FULL_EDGE))
         // Optimising would hold the whole image in memory, for a copy that is read once.
