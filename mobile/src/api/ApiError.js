@@ -9,14 +9,18 @@ class ApiError extends Error {
         return new ApiError({ status: 0, code: 'offline' });
     }
 
+    /** A proxy or a hotel's login page can answer in the server's place, and has stored or refused nothing. */
+    static notFromServer() {
+        return new ApiError({ status: 502, code: 'server_fault' });
+    }
+
     static from({ response }) {
         if (!response) {
             return ApiError.unreachable();
         }
-        // A proxy or a hotel's login page can answer in the server's place, and has refused nothing.
         return response.data?.code
             ? new ApiError({ ...response.data, status: response.status })
-            : new ApiError({ status: 502, code: 'server_fault' });
+            : ApiError.notFromServer();
     }
 
     /** Asking again would get the same answer. */

@@ -11,15 +11,16 @@ const verbsOver = request => ({
     delete: url => request({ method: 'delete', url }),
 });
 
+// The server answers with JSON or with nothing, and axios leaves whatever else as text.
+const bodyOf = ({ status, data }) =>
+    typeof data === 'string' && status !== 204 ? Promise.reject(ApiError.notFromServer()) : data;
+
 /** Each verb gives the reply's body, or throws an ApiError. */
 export const createPublicHttp = apiUrl => {
     const client = axios.create({ baseURL: apiUrl, timeout: 15_000 });
 
     return verbsOver(config =>
-        client.request(config).then(
-            response => response.data,
-            error => Promise.reject(ApiError.from(error)),
-        ),
+        client.request(config).then(bodyOf, error => Promise.reject(ApiError.from(error))),
     );
 };
 
