@@ -71,6 +71,20 @@ describe('sending', () => {
         expect(stored()).toEqual(['b']);
     });
 
+    test('what failed only through the server goes by itself later, and what lies beneath it waits till then', async () => {
+        const recover = api.fail(/measurements\/a$/, 500);
+        await outbox().add(write('a'));
+        await outbox().add({ ...write('tick'), path: `${write('a').path}/entries/tick` });
+        await outbox().add(write('b'));
+        await waitFor(() => expect(stored()).toEqual(['b']));
+        expect(sent()).not.toContain('tick');
+
+        recover();
+
+        await waitFor(() => expect(sent().slice(-2)).toEqual(['a', 'tick']));
+        expect(stored()).toContain('a');
+    });
+
     test.each([0, 429, 503])('nothing is set aside while everything gets %i', async status => {
         const recover = api.fail(/./, status);
         await outbox().add(write('a'));

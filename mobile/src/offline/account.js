@@ -44,6 +44,7 @@ export const openAccount = async ({ user, http, folder, services, retryDelay }) 
         sendNow: courier.sendNow,
         close: async () => {
             courier.stop();
+            outbox.close();
             drafts.close();
             images.close();
             await cache.close();

@@ -26,7 +26,8 @@ const withRecord = (data, id, record) => ({
 /** One account's query cache, restored from disk and kept there. */
 export const openCache = async folder => {
     const queryClient = new QueryClient({ defaultOptions });
-    await restoreQueries(queryClient, folder);
+    // The server has all of it, so a damaged cache or a full disk must not keep her from her unsent work.
+    await restoreQueries(queryClient, folder).catch(() => {});
     const persistence = persistQueries(queryClient, folder);
 
     // Cancelled first, since a fetch that began before the change would bring back the old state.

@@ -1,4 +1,5 @@
-import { keyOf } from './writes';
+import ApiError from '../api/ApiError';
+import { isBeneath, keyOf } from './writes';
 
 const LANES = ['records', 'files', 'messages'];
 const MAX_FAULTS = 5;
@@ -13,14 +14,30 @@ const laneOf = write => {
 
 const backoff = failures => Math.min(1000 * 2 ** (failures - 1), 30_000) * (0.75 + Math.random() / 2);
 
+// Not a message: she has been told that it was not sent, and may have said it another way since.
+const mayYetSucceed = write =>
+    Boolean(write.refusal) && !new ApiError(write.refusal).isRefusal && laneOf(write) !== 'messages';
+
 /**
- * Sends the outbox in order, files and messages in their own lanes. `deliver(write, signal)` sends one and
- * removes it. A write that is refused, or keeps failing while the server is up, is set aside.
+ * Sends the outbox in order, files and messages in their own lanes. `deliver(write, signal)` sends one.
+ * A write that is refused, or keeps failing while the server is up, is set aside. One that only failed gets
+ * another try every two minutes or so, so that it goes by itself once the server has been mended.
  */
 export const startCourier = ({ outbox, deliver, isServerUp, retryDelay = backoff }) => {
     const lanes = LANES.map(name => ({ name, sending: null, timer: null, failures: 0 }));
     const faults = new WeakMap();
+    const dueAnotherTry = new WeakSet();
     const stopper = new AbortController();
+    let anotherTryTimer;
+
+    const grantAnotherTry = () => {
+        clearTimeout(anotherTryTimer);
+        outbox
+            .get()
+            .filter(mayYetSucceed)
+            .forEach(write => dueAnotherTry.add(write));
+        advance();
+    };
 
     const isHopeless = async (write, error) => {
         if (error.isRefusal) {
@@ -30,7 +47,15 @@ export const startCourier = ({ outbox, deliver, isServerUp, retryDelay = backoff
             return false;
         }
         faults.set(write, (faults.get(write) ?? 0) + 1);
-        return faults.get(write) >= MAX_FAULTS;
+        return dueAnotherTry.has(write) || faults.get(write) >= MAX_FAULTS;
+    };
+
+    const setAside = async (write, { status, code, message, fields }) => {
+        await outbox.amend(write, { refusal: { status, code, message, fields } });
+        clearTimeout(anotherTryTimer);
+        if (!stopper.signal.aborted && outbox.get().some(mayYetSucceed)) {
+            anotherTryTimer = setTimeout(grantAnotherTry, 4 * retryDelay(Infinity));
+        }
     };
 
     const deliverOrSetAside = async write => {
@@ -40,9 +65,9 @@ export const startCourier = ({ outbox, deliver, isServerUp, retryDelay = backoff
             if (stopper.signal.aborted || !(await isHopeless(write, error))) {
                 throw error;
             }
-            const { status, code, message, fields } = error;
-            await outbox.amend(write, { refusal: { status, code, message, fields } });
+            return setAside(write, error);
         }
+        return outbox.remove(write);
     };
 
     const resume = lane => {
@@ -65,7 +90,11 @@ export const startCourier = ({ outbox, deliver, isServerUp, retryDelay = backoff
         advance();
     };
 
-    const isReady = write => !write.refusal && lanes.every(lane => lane.sending !== keyOf(write));
+    // A tick would be refused for good while the server has yet to hear of its habit.
+    const isReady = write =>
+        (!write.refusal || dueAnotherTry.has(write)) &&
+        lanes.every(lane => lane.sending !== keyOf(write)) &&
+        !outbox.get().some(other => mayYetSucceed(other) && isBeneath(write, other));
 
     const advance = () => {
         for (const lane of lanes) {
@@ -78,13 +107,17 @@ export const startCourier = ({ outbox, deliver, isServerUp, retryDelay = backoff
     };
 
     const unsubscribe = outbox.subscribe(advance);
-    advance();
+    grantAnotherTry();
 
     return {
-        sendNow: () => lanes.forEach(resume),
+        sendNow: () => {
+            grantAnotherTry();
+            lanes.forEach(resume);
+        },
         stop: () => {
             stopper.abort();
             unsubscribe();
+            clearTimeout(anotherTryTimer);
             lanes.forEach(lane => clearTimeout(lane.timer));
         },
     };

@@ -1,8 +1,8 @@
-/** How one write reaches the server. It leaves the outbox only when the cache holds the server's answer. */
+/** How one write reaches the server. It is done only when the cache holds the server's answer. */
 export const createDelivery = ({ http, outbox, cache, images, uploader, senders }) => {
-    const sendRecord = async write => {
+    const sendRecord = async (write, signal) => {
         const record = await (senders[write.resource]?.(write) ??
-            http.request({ method: write.action, url: write.path, data: write.fields }));
+            http.request({ method: write.action, url: write.path, data: write.fields, signal }));
         await cache.absorb(write, record);
     };
 
@@ -10,7 +10,7 @@ export const createDelivery = ({ http, outbox, cache, images, uploader, senders 
         await uploader.upload(write, signal);
         // She may have hidden or deleted it during the upload. The changed write goes instead.
         if (outbox.latest(write) === write) {
-            await sendRecord(write);
+            await sendRecord(write, signal);
             // It takes over from the full copy. Failing here, it is fetched when it is next shown.
             await images.keepThumbnail(write.file.path).catch(() => {});
         }
@@ -24,10 +24,8 @@ export const createDelivery = ({ http, outbox, cache, images, uploader, senders 
         return sendWithFile(write, signal);
     };
 
-    return async (write, signal) => {
-        await (write.file
+    return (write, signal) =>
+        write.file
             ? sendWithFile(write, signal).catch(sendAgainIfSwept(write, signal))
-            : sendRecord(write));
-        await outbox.remove(write);
-    };
+            : sendRecord(write, signal);
 };

@@ -1,7 +1,8 @@
 import { sortBy } from '@damson/domain/lists';
 
 import { observable } from '../observable';
-import { keyOf, mergeWrites } from './writes';
+import { oneAtATime } from './oneAtATime';
+import { isBeneath, keyOf, mergeWrites } from './writes';
 
 const inOrder = writes => sortBy(writes, write => write.order);
 
@@ -9,15 +10,13 @@ const inOrder = writes => sortBy(writes, write => write.order);
 export const openOutbox = async folder => {
     const writes = observable(inOrder(await folder.readAll()));
     let lastOrder = writes.get().at(-1)?.order ?? 0;
-    let lastChange = Promise.resolve();
+    let isOpen = true;
 
+    const takeTurn = oneAtATime();
     const inTurn =
         change =>
-        (...args) => {
-            const result = lastChange.then(() => change(...args));
-            lastChange = result.catch(() => {});
-            return result;
-        };
+        (...args) =>
+            takeTurn(() => change(...args));
 
     const latest = write => writes.get().find(waiting => keyOf(waiting) === keyOf(write));
 
@@ -33,7 +32,9 @@ export const openOutbox = async folder => {
         }
     };
 
-    const beneath = ({ path }) => writes.get().filter(write => write.path.startsWith(`${path}/`));
+    const beneath = parent => writes.get().filter(write => isBeneath(write, parent));
+
+    const isStillWaiting = write => isOpen && latest(write) === write;
 
     return {
         get: writes.get,
@@ -49,7 +50,12 @@ export const openOutbox = async folder => {
         }),
 
         // These two leave alone a write that she has changed since, because that change is still unsent.
-        amend: inTurn((write, changes) => latest(write) === write && store({ ...write, ...changes })),
-        remove: inTurn(write => remove(latest(write) === write ? [write] : [])),
+        amend: inTurn((write, changes) => isStillWaiting(write) && store({ ...write, ...changes })),
+        remove: inTurn(write => remove(isStillWaiting(write) ? [write] : [])),
+
+        /** A late answer must not touch the folder once her next sign-in has opened it again. */
+        close: () => {
+            isOpen = false;
+        },
     };
 };

@@ -1,6 +1,6 @@
 const FORGET_AFTER_MS = 90 * 86_400_000;
 
-// Only the first page, since Android cannot read back a very large row.
+// Only the first page, to keep the start quick.
 const storable = data =>
     data.pages ? { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) } : data;
 

@@ -115,7 +115,8 @@ export const openPrivateImages = async ({ user, http, outbox, cache, services })
             isOpen = false;
             stops.forEach(stop => stop());
         },
-
-        clear: () => Promise.all([folder.clear(), services.mediaPicker.releaseAll()]),
     };
 };
+
+export const clearPrivateImages = ({ files, mediaPicker }, user) =>
+    Promise.all([files.open(user.id).then(folder => folder.clear()), mediaPicker.releaseAll()]);

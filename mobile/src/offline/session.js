@@ -1,9 +1,11 @@
 import { createPublicHttp, createSignedInHttp } from '../api/http';
 import { observable } from '../observable';
 import { openAccount } from './account';
+import { clearPrivateImages } from './privateImages';
 import { blankWatch, dropWatchEvents } from './watchInbox';
 
 const CURRENT_USER = 'currentUser';
+const BEING_WIPED = 'beingWiped';
 
 /** Who is signed in on this phone: `{ account }`, or `{ account: null, wasEnded }`. */
 export const openSession = async ({ services, storage, retryDelay }) => {
@@ -13,11 +15,26 @@ export const openSession = async ({ services, storage, retryDelay }) => {
 
     const folderOf = user => storage.folder(`users/${user.id}`);
 
-    const leave = async (account, { wasEnded }) => {
+    const leave = (account, { wasEnded }) => {
         state.set({ account: null, wasEnded });
         blankWatch(watch);
-        await account.close();
-        await Promise.all([tokenStore.clear(), storage.remove(CURRENT_USER)]);
+        return account.close();
+    };
+
+    const forgetSignIn = () => Promise.all([tokenStore.clear(), storage.remove(CURRENT_USER)]);
+
+    const wipe = async user => {
+        dropWatchEvents(watch);
+        await Promise.all([forgetSignIn(), folderOf(user).clear(), clearPrivateImages(services, user)]);
+        await storage.remove(BEING_WIPED);
+    };
+
+    // A sign-out can be cut short by a failing disk, or by the app being killed.
+    const finishAnyWipe = async () => {
+        const user = await storage.read(BEING_WIPED);
+        if (user) {
+            await wipe(user);
+        }
     };
 
     const enter = async (user, tokens) => {
@@ -27,12 +44,15 @@ export const openSession = async ({ services, storage, retryDelay }) => {
             tokens,
             onTokens: fresh => isCurrent() && tokenStore.write({ ...fresh, userId: user.id }),
             // Her folder stays, so that her outbox is sent when she next signs in.
-            onSignedOut: () => isCurrent() && leave(state.get().account, { wasEnded: true }),
+            onSignedOut: () =>
+                isCurrent() && leave(state.get().account, { wasEnded: true }).then(forgetSignIn),
         });
         state.set({
             account: await openAccount({ user, http, folder: folderOf(user), services, retryDelay }),
         });
     };
+
+    await finishAnyWipe();
 
     // The iOS keychain outlives an uninstall, so tokens count only beside their user.
     const [savedUser, savedTokens] = await Promise.all([storage.read(CURRENT_USER), tokenStore.read()]);
@@ -53,6 +73,7 @@ export const openSession = async ({ services, storage, retryDelay }) => {
         /** Takes the server's answer to any of the ways of signing in. */
         signIn: async ({ user, accessToken, refreshToken }) => {
             await state.get().account?.close();
+            await finishAnyWipe();
             await tokenStore.write({ accessToken, refreshToken, userId: user.id });
             await storage.write(CURRENT_USER, user);
             await enter(user, { accessToken, refreshToken });
@@ -63,9 +84,10 @@ export const openSession = async ({ services, storage, retryDelay }) => {
             const { refreshToken } = account.http.getTokens();
             // Without signal the server is not told, and the token, which nobody holds any more, expires.
             publicHttp.post('/auth/logout', { refreshToken }).catch(() => {});
-            await leave(account, { wasEnded: false });
-            dropWatchEvents(watch);
-            await Promise.all([folderOf(account.user).clear(), account.images.clear()]);
+            // A disk too full for the note can still be cleared.
+            const noting = storage.write(BEING_WIPED, { id: account.user.id }).catch(() => {});
+            await Promise.all([noting, leave(account, { wasEnded: false })]);
+            await wipe(account.user);
         },
 
         close: () => state.get().account?.close(),

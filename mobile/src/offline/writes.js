@@ -5,6 +5,9 @@
 
 export const keyOf = write => `${write.resource}/${write.recordId}`;
 
+/** As a tick is beneath its habit. */
+export const isBeneath = (write, parent) => write.path.startsWith(`${parent.path}/`);
+
 /** What `earlier` and then `later` add up to, in the earlier one's place in the queue. */
 export const mergeWrites = (earlier, later) => {
     const { refusal, ...waiting } = earlier;
