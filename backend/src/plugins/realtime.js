@@ -14,7 +14,7 @@ const realtime = async app => {
         maxHttpBufferSize: app.initialConfig.bodyLimit,
     });
 
-    serveEvents(app, io, chatEvents);
+    serveEvents(app, io, chatEvents, link);
     relayAppEvents(app, io);
     await link.settled();
 

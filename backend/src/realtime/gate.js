@@ -8,7 +8,7 @@ import { roomOfSignIn, roomsOfUsers } from './rooms.js';
  * schema. `events` maps each name to `{ input, handle }`. An event is acknowledged with what its handler
  * gives, or with `{ error: { status, code, message, fields? } }`.
  */
-export const serveEvents = (app, io, events) => {
+export const serveEvents = (app, io, events, link) => {
     const countRequest = app.createRateLimit();
 
     const claimsOf = socket => readAccessToken(app, socket.handshake.auth.token);
@@ -40,7 +40,10 @@ export const serveEvents = (app, io, events) => {
             if (error) {
                 throw error;
             }
-            return await handle(app, { ...caller, socket }, value);
+            const result = await handle(app, { ...caller, socket }, value);
+            // If this node dies before the others have heard, only the sender's repeat will tell them.
+            await link.published();
+            return result;
         } catch (error) {
             return { error: describe(error) };
         }

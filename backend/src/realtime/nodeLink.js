@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 
 import { createAdapter } from '@socket.io/postgres-adapter';
 
@@ -15,6 +16,7 @@ export const openNodeLink = ({ settings, log }, { onRestored }) => {
     let listener = null;
     let listening;
     let wasCut = false;
+    let lastQuery;
 
     const noteCut = () => {
         listener = null;
@@ -42,13 +44,23 @@ export const openNodeLink = ({ settings, log }, { onRestored }) => {
         return listener;
     };
 
+    const query = (...statement) => {
+        const result = pool.query(...statement);
+        lastQuery = Promise.allSettled([result]);
+        return result;
+    };
+
     return {
-        adapter: createAdapter(
-            { connect: connectListener, query: (...query) => pool.query(...query) },
-            { errorHandler: onError },
-        ),
+        adapter: createAdapter({ connect: connectListener, query }, { errorHandler: onError }),
         /** Resolves once the current attempt to listen has ended, well or badly. */
         settled: () => listening,
+        /** Resolves once the events emitted so far have left this node, or failed to. */
+        published: async () => {
+            await lastQuery;
+            // A large event takes a second query.
+            await nextTurn();
+            await lastQuery;
+        },
         close: () => pool.end(),
     };
 };

@@ -1,6 +1,7 @@
 import { ROSTER_KEY } from '../offline/resources';
 import { createConnection } from './connection';
 import { createHeldMessages } from './heldMessages';
+import { refetchFailures } from './refetchFailures';
 import { createSeenMessages } from './seenMessages';
 import { createThreadList, THREADS_KEY } from './threadList';
 import { createTyping } from './typing';
@@ -112,8 +113,10 @@ export const createRealtime = (account, apiUrl) => {
         start: () => {
             account.senders.messages = sendMessage;
             const disconnect = connection.start();
+            const stopRefetching = refetchFailures(cache.queryClient, connection);
             return () => {
                 disconnect();
+                stopRefetching();
                 refresher.stop();
             };
         },
