@@ -18,7 +18,9 @@ const folder = name => fileURLToPath(new URL(name, import.meta.url));
  * `{ signInIds }` to whoever is connected.
  */
 export const buildApp = async ({ settings, now = () => new Date(), mailer = smtpMailer(settings) }) => {
-    const app = Fastify({ logger: loggerOptions(settings.LOG_LEVEL), trustProxy: settings.TRUSTED_PROXIES,
+    const app = Fastify({
+        logger: loggerOptions(settings.LOG_LEVEL),
+        trustProxy: settings.TRUSTED_PROXIES,
         frameworkErrors: (error, request, reply) => answerFailure(notFound(), request, reply),
         // A busy machine makes the start slow, which is no reason to give it up.
         pluginTimeout: 120_000,

@@ -11,7 +11,9 @@ await requireDatabase(settings.DATABASE_URL);
 const app = await buildApp({ settings });
 const jobs = await startJobs(app);
 
-closeWithGrace({ delay: 15_000, logger: app.log }, async ({ err }) => {
+const STOP_SIGNALS = ['SIGTERM', 'SIGINT'];
+
+const { close } = closeWithGrace({ delay: 15_000, logger: app.log, skip: STOP_SIGNALS }, async ({ err }) => {
     if (err) {
         app.log.error({ err }, 'Stopping after a fault');
     }
@@ -20,5 +22,8 @@ closeWithGrace({ delay: 15_000, logger: app.log }, async ({ err }) => {
     await jobs.stop();
     await app.close();
 });
+
+// Under npm a signal often arrives twice, and the library would take the second as an order to exit at once.
+STOP_SIGNALS.forEach(signal => process.on(signal, () => closeWithGrace.closing || close()));
 
 await app.listen({ host: settings.HOST, port: settings.PORT });

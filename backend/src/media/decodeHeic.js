@@ -15,5 +15,10 @@ export const decodeHeic = async file => {
         libheif.heif_chroma.heif_chroma_interleaved_RGBA,
     );
     const [{ data, width, height, stride }] = channels;
-    return sharp(data, { raw: { width: stride / 4, height, channels: 4 } }).extract({ left: 0, top: 0, width, height });
+    return sharp(data, { raw: { width: stride / 4, height, channels: 4 } }).extract({
+        left: 0,
+        top: 0,
+        width,
+        height,
+    });
 };

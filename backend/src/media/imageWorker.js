@@ -25,7 +25,9 @@ const withProfile = (jpeg, icc) => {
 
 const heicToJpeg = async (file, icc) => {
     const { decodeHeic } = await import('./decodeHeic.js');
-    const jpeg = await (await decodeHeic(file))
+    const jpeg = await (
+        await decodeHeic(file)
+    )
         .flatten({ background: 'white' })
         .resize(within(FULL_EDGE))
         // Optimising would hold the whole image in memory, for a copy that is read once.

@@ -33,7 +33,10 @@ export const withScratchFolder = async (app, work) => {
 // A new name outlasts a power cut only once its folder is flushed. Windows does not allow that.
 const flushFolder = async folder => {
     const handle = await open(folder);
-    await handle.sync().catch(unless('EPERM')).finally(() => handle.close());
+    await handle
+        .sync()
+        .catch(unless('EPERM'))
+        .finally(() => handle.close());
 };
 
 /** Of two tries at the same upload, the first to finish stays. */

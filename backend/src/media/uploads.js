@@ -54,7 +54,9 @@ const removeIfUnattached = (app, id) =>
  */
 export const discardUpload = async (app, path) => {
     if (path) {
-        await removeIfUnattached(app, mediaIdOf(path)).catch(err => app.log.error({ err }, 'An upload was not removed'));
+        await removeIfUnattached(app, mediaIdOf(path)).catch(err =>
+            app.log.error({ err }, 'An upload was not removed'),
+        );
     }
 };
 

@@ -7,7 +7,11 @@ import { z } from 'zod';
 import { parseInput } from '../http/parseInput.js';
 
 const schemas = async app => {
-    app.setValidatorCompiler(({ schema }) => input => parseInput(schema, input));
+    app.setValidatorCompiler(
+        ({ schema }) =>
+            input =>
+                parseInput(schema, input),
+    );
 
     // A response schema is the list of fields that may leave. Compiling on first use keeps the start quick.
     app.setSerializerCompiler(({ schema }) => {
