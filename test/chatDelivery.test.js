@@ -1,10 +1,10 @@
-import { focusManager } from '@tanstack/react-query';
 import { sql } from 'drizzle-orm';
 import fc from 'fast-check';
 
 import { eventually, startNode } from '../backend/test/support/chat.js';
 import { testServer, TODAY } from '../backend/test/support/testServer.js';
-import { headlessPhone } from './support/headlessPhone.js';
+import { chattingPhone } from './support/chattingPhone.js';
+import { bringToFront } from './support/headlessPhone.js';
 import { patchyNetwork } from './support/patchyNetwork.js';
 
 const server = testServer({ LOG_LEVEL: 'silent' });
@@ -14,12 +14,14 @@ const isAcknowledgement = text => /43\d+\[\{"id"/.test(text);
 const phonesOnTwoNodes = async () => {
     const coach = await server.newCoach();
     const client = await server.newClient({ coach });
+    const thread = { id: client.id, coachId: coach.id };
 
     const phoneOf = async (person, node) => {
         const network = await patchyNetwork(node.url);
-        const phone = headlessPhone(network.url, person, { id: client.id, coachId: coach.id });
+        const phone = chattingPhone(network.url, person, thread, { retryDelay: () => 5 });
         await phone.launch();
-        onTestFinished(() => phone.kill().then(network.close));
+        onTestFinished(network.close);
+        onTestFinished(phone.kill);
         return { ...phone, network };
     };
 
@@ -38,8 +40,6 @@ const expectToShow = (phones, bodies) =>
             expect(await phone.transcript()).toEqual(bodies);
         }
     });
-
-const bringToFront = () => [false, true].forEach(isInFront => focusManager.setFocused(isInFront));
 
 test(
     '500 messages cross two nodes once each and in one order, through drops and lost acknowledgements',
@@ -85,7 +85,7 @@ test('a message is sent once, unaided, when the app is killed before its acknowl
     helen.network.cutsAt = isAcknowledgement;
     await helen.write('Done!');
     await eventually(() => expect(helen.network.cuts).toBeGreaterThan(0));
-    await helen.kill();
+    helen.kill();
     expect(helen.unsent()).toHaveLength(1);
 
     helen.network.cutsAt = () => false;
@@ -117,4 +117,28 @@ test('a message that the server keeps failing to store ends as failed, and the n
 
     await eventually(() => expect(helen.unsent()).toMatchObject([{ refusal: { code: 'server_fault' } }]));
     expect(await stored()).toEqual(['Next']);
+});
+
+test('a message that she missed still shows, unaided, when the fetch that should bring it fails', async () => {
+    const { helen, joanna } = await phonesOnTwoNodes();
+    await helen.write('Before');
+    await expectToShow([helen, joanna], ['Before']);
+    helen.kill();
+    await joanna.write('Missed');
+    await expectToShow([joanna], ['Before', 'Missed']);
+
+    await server.app.db.execute(sql`alter table messages rename to away`);
+    await helen.launch();
+    const { queryClient } = helen.account().cache;
+    await vi.waitUntil(
+        () =>
+            queryClient
+                .getQueryCache()
+                .getAll()
+                .some(query => query.state.error),
+        30_000,
+    );
+    await server.app.db.execute(sql`alter table away rename to messages`);
+
+    await expectToShow([helen], ['Before', 'Missed']);
 });

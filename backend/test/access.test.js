@@ -1,34 +1,10 @@
-import { subscribe } from 'node:diagnostics_channel';
+import { features, household, watchRoutes } from './support/goodRequests.js';
+import { testServer } from './support/testServer.js';
 
-import { testServer, TODAY } from './support/testServer.js';
-
-// Each file in access/ makes records for a coach and her client, and gives one good request per route:
-// `{ route, as, params?, query?, body?, chosenIds? }`, or `{ route, public: true }`. `chosenIds` names body
-// fields whose id the caller makes up. The requests run in the order given, so deletions come last.
-const features = Object.entries(import.meta.glob('./access/*.js', { eager: true, import: 'default' }));
-
-const registered = [];
-subscribe('fastify.initialization', ({ fastify }) =>
-    fastify.addHook('onRoute', ({ method, url, config }) => {
-        for (const verb of [method].flat().filter(name => name !== 'HEAD')) {
-            registered.push(`${verb} ${url}${config?.public ? ' (public)' : ''}`);
-        }
-    }),
-);
-
+const routes = watchRoutes();
 const server = testServer();
 
 const UUID = /[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/;
-
-const household = async describeRequests => {
-    const coach = await server.newCoach();
-    const client = await server.newClient({ coach });
-    const all = await describeRequests({ coach, client, server, today: TODAY });
-    const requests = all
-        .filter(request => !request.public)
-        .map(request => ({ ...request, params: { clientId: client.id, ...request.params } }));
-    return { coach, client, all, requests };
-};
 
 const send = (caller, { route, params, query, body }) => {
     const [method, pattern] = route.split(' ');
@@ -59,14 +35,18 @@ const borrowings = (theirs, mine) =>
 test('every registered route is described in access/, and is public only where it says so', async () => {
     const described = new Set();
     for (const [, describeRequests] of features) {
-        const { all } = await household(describeRequests);
+        const { all } = await household(server, describeRequests);
         all.forEach(request => described.add(request.route + (request.public ? ' (public)' : '')));
     }
-    expect([...described].sort()).toEqual([...new Set(registered)].sort());
+    const registered = [...routes].map(([route, { config }]) => route + (config?.public ? ' (public)' : ''));
+    expect([...described].sort()).toEqual(registered.sort());
 });
 
 test.each(features)('the routes of %s answer only to their owners', async (file, describeRequests) => {
-    const [owners, others] = [await household(describeRequests), await household(describeRequests)];
+    const [owners, others] = [
+        await household(server, describeRequests),
+        await household(server, describeRequests),
+    ];
 
     for (const [index, request] of owners.requests.entries()) {
         const { route } = request;
