@@ -4,6 +4,7 @@ import { useMemo } from 'react';
 
 import { useAccount } from '../context/AccountContext';
 import useDraft from '../hooks/useDraft';
+import useObservable from '../hooks/useObservable';
 import { newId } from '../ids';
 import { useWorkoutActions } from './schedule';
 import { useWriter } from './writes';
@@ -51,3 +52,7 @@ export const useOpenWorkout = () => {
 
     return { workout, ...actions };
 };
+
+/** The scheduled workout that is open, or null, for what need not render with each set. */
+export const useOpenWorkoutId = () =>
+    useObservable(useAccount().drafts, drafts => drafts[OPEN_WORKOUT]?.scheduledWorkoutId ?? null);

@@ -1,5 +1,6 @@
 import { countSets } from '@damson/domain/openWorkout';
 import { useNavigation } from '@react-navigation/native';
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import Button from '../../../components/Button';
@@ -14,17 +15,11 @@ import { useOpenWorkout } from '../../../src/queries/openWorkout';
 import { themedStyles } from '../../../src/theme';
 import useEndWorkout from '../training/useEndWorkout';
 
-const OpenWorkoutCard = () => {
+const Standing = ({ workout, onDiscard }) => {
     const styles = useStyles();
     const { t } = useTranslation();
     const navigation = useNavigation();
     const today = useToday(useMe().id);
-    const { workout } = useOpenWorkout();
-    const { discard } = useEndWorkout();
-
-    if (!workout) {
-        return null;
-    }
     const { done, total } = countSets(workout);
     const progress = t('training.setsLogged', { done, count: total });
 
@@ -58,10 +53,18 @@ const OpenWorkoutCard = () => {
                         onPress={() => navigation.navigate('FinishWorkout')}
                     />
                 ) : null}
-                <Button grow variant="plain" label={t('training.open.discard')} onPress={discard} />
+                <Button grow variant="plain" label={t('training.open.discard')} onPress={onDiscard} />
             </Inline>
         </Card>
     );
+};
+
+const OpenWorkoutCard = () => {
+    const { workout } = useOpenWorkout();
+    const { discard } = useEndWorkout();
+    // Deferred, since it lies beneath the player, where a set must not wait for it.
+    const card = useDeferredValue(workout && <Standing workout={workout} onDiscard={discard} />);
+    return workout && card;
 };
 
 const useStyles = themedStyles(({ colors, space }) => ({

@@ -2,6 +2,7 @@ import { firstName } from '@damson/domain/text';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import BelowFold from '../../../components/BelowFold';
 import { ScrollBody } from '../../../components/screen/bodies';
 import Screen from '../../../components/screen/Screen';
 import Section from '../../../components/Section';
@@ -54,13 +55,15 @@ const TodayScreen = () => {
                 <ActivityTiles />
                 <NotificationsNotice />
                 <TodayHabits />
-                <Section title={t('common.yourDay')}>
-                    <WeighInCard />
-                    <LogActivityCard />
-                    <SleepCard />
-                    <DevicePrompt />
-                </Section>
-                <TodayReminders />
+                <BelowFold>
+                    <Section title={t('common.yourDay')}>
+                        <WeighInCard />
+                        <LogActivityCard />
+                        <SleepCard />
+                        <DevicePrompt />
+                    </Section>
+                    <TodayReminders />
+                </BelowFold>
             </ScrollBody>
         </Screen>
     );

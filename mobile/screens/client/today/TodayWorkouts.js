@@ -1,7 +1,7 @@
 import { agendaFor } from '@damson/domain/agenda';
 import Loadable from '../../../components/Loadable';
 import { useMe } from '../../../src/context/MeContext';
-import { useOpenWorkout } from '../../../src/queries/openWorkout';
+import { useOpenWorkoutId } from '../../../src/queries/openWorkout';
 import { useSchedule } from '../../../src/queries/schedule';
 import { WorkoutMenuHost } from '../../common/schedule/WorkoutMenuButton';
 import WorkoutRows from '../../common/schedule/WorkoutRows';
@@ -11,8 +11,8 @@ import MissedCard from './workouts/MissedCard';
 import PlanStanding from './workouts/PlanStanding';
 
 const Cards = ({ schedule: { today, plans, plan, nextPlan, workouts } }) => {
-    const { workout: open } = useOpenWorkout();
-    const isNotOpen = ({ id }) => id !== open?.scheduledWorkoutId;
+    const openId = useOpenWorkoutId();
+    const isNotOpen = ({ id }) => id !== openId;
     const { due, settled, missed, next, isRestDay } = agendaFor(workouts, today);
 
     return (
@@ -27,7 +27,7 @@ const Cards = ({ schedule: { today, plans, plan, nextPlan, workouts } }) => {
             ))}
             <DoneToday today={today} />
             <WorkoutRows workouts={settled.filter(isNotOpen)} today={today} />
-            {due.length === 0 && !open ? (
+            {due.length === 0 && !openId ? (
                 <PlanStanding
                     plan={plan}
                     nextPlan={nextPlan}

@@ -2,6 +2,7 @@ import { lockedBadges } from '@damson/domain/lockedBadges';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import BelowFold from '../../../components/BelowFold';
 import { Inline } from '../../../components/layout';
 import Loadable from '../../../components/Loadable';
 import RowGroup from '../../../components/RowGroup';
@@ -15,6 +16,9 @@ import LockedBadgeRow from './LockedBadgeRow';
 import MilestoneTile from './MilestoneTile';
 
 const BESTS_SHOWN = 3;
+const TILES_IN_VIEW = 6;
+
+const tilesOf = badges => badges.map(badge => <MilestoneTile key={badge.id} badge={badge} />);
 
 const BadgesPanel = ({ clientId }) => {
     const navigation = useNavigation();
@@ -36,9 +40,8 @@ const BadgesPanel = ({ clientId }) => {
                 {milestones.length > 0 ? (
                     <Section title={t('badges.earned')}>
                         <Inline wrap align="stretch" gap="md">
-                            {milestones.map(badge => (
-                                <MilestoneTile key={badge.id} badge={badge} />
-                            ))}
+                            {tilesOf(milestones.slice(0, TILES_IN_VIEW))}
+                            <BelowFold>{tilesOf(milestones.slice(TILES_IN_VIEW))}</BelowFold>
                         </Inline>
                     </Section>
                 ) : null}

@@ -3,6 +3,7 @@ import { lastTimeOf } from '@damson/domain/workoutLogs';
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import BelowFold from '../../../../components/BelowFold';
 import Button from '../../../../components/Button';
 import ExerciseMedia from '../../../../components/exercise/ExerciseMedia';
 import Notice from '../../../../components/Notice';
@@ -40,19 +41,21 @@ const StepPage = ({ workout, exercises, logs, bests, change, controls }) => {
                 {exercise?.cues ? <Text>{exercise.cues}</Text> : null}
                 <Notice tone="primary" icon="chatbubble-ellipses-outline" message={step.item.note} />
                 <SetList {...shared} workout={workout} bests={bests} />
-                {next >= 0 && next !== workout.current ? (
-                    <Section title={t('training.player.upNext')} action={showAll}>
-                        <RowGroup>
-                            <StepRow
-                                step={workout.steps[next]}
-                                exercises={exercises}
-                                onPress={() => goTo(next)}
-                            />
-                        </RowGroup>
-                    </Section>
-                ) : (
-                    <Button variant="plain" {...showAll} />
-                )}
+                <BelowFold>
+                    {next >= 0 && next !== workout.current ? (
+                        <Section title={t('training.player.upNext')} action={showAll}>
+                            <RowGroup>
+                                <StepRow
+                                    step={workout.steps[next]}
+                                    exercises={exercises}
+                                    onPress={() => goTo(next)}
+                                />
+                            </RowGroup>
+                        </Section>
+                    ) : (
+                        <Button variant="plain" {...showAll} />
+                    )}
+                </BelowFold>
             </ScrollBody>
             {isListOpen ? (
                 <StepsSheet
