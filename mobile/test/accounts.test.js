@@ -5,6 +5,7 @@ import deviceStorage from '../src/offline/deviceStorage';
 import { fakePush } from './support/fakePush';
 import { HELEN, JOANNA } from './support/people';
 import { renderApp, settle } from './support/renderApp';
+import { type } from './support/user';
 
 const NEWCOMER = {
     ...HELEN,
@@ -21,9 +22,6 @@ const press = async (name, role = 'button') => {
     fireEvent.press((await screen.findAllByRole(role, { name })).at(-1));
     await settle();
 };
-
-const type = async (label, text) =>
-    fireEvent.changeText((await screen.findAllByLabelText(label)).at(-1), text);
 
 const expectText = async text => expect(await screen.findByText(text)).toBeOnTheScreen();
 

@@ -5,6 +5,7 @@ import { socketServer } from './support/fakeSocket';
 import { HELEN, JOANNA } from './support/people';
 import { renderApp, settle } from './support/renderApp';
 import { onRoster } from './support/roster';
+import { press } from './support/user';
 
 const thread = { threadId: HELEN.id, coachId: JOANNA.id };
 
@@ -56,7 +57,6 @@ const renderChat = async ({ user = HELEN, history = [], records, prepare } = {})
     return { ...app, messages, store };
 };
 
-const press = async name => fireEvent.press(await screen.findByRole('button', { name }));
 const openChatTab = async () => fireEvent.press(await screen.findByLabelText(/^Chat/));
 const type = async text => fireEvent.changeText(await screen.findByLabelText('Message'), text);
 const send = async text => {

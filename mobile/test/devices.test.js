@@ -1,14 +1,14 @@
 import { focusManager } from '@tanstack/react-query';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { day } from './support/agenda';
 import { HELEN } from './support/people';
 import { renderApp } from './support/renderApp';
+import { press } from './support/user';
 
 const STAT = { kind: 'daily_stat', externalId: 'today', date: day(0), steps: 6240, sleepMin: 440 };
 const IMPORTS = `POST /clients/${HELEN.id}/imports`;
 
-const press = async name => fireEvent.press(await screen.findByRole('button', { name }));
 const openDevices = () => press('Settings').then(() => press(/^Connected devices/));
 
 const withRing = async ({ read = async () => [STAT], rejected = [], prepare } = {}) => {

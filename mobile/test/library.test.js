@@ -5,6 +5,7 @@ import VideoView from '../device/VideoView';
 import { HELEN, JOANNA } from './support/people';
 import { renderApp } from './support/renderApp';
 import { onRoster } from './support/roster';
+import { press } from './support/user';
 
 jest.mock('react-native-video', () => jest.fn(() => null));
 
@@ -32,9 +33,6 @@ const PLAN = {
     clientCount: 0,
     workouts: [1, 2].map(week => ({ id: idOf(4 + week), week, dayOfWeek: 1, title: 'Legs', items: [ITEM] })),
 };
-
-const press = async (name, role = 'button') =>
-    fireEvent.press((await screen.findAllByRole(role, { name })).at(-1));
 
 const openLibrary = async ({ exercises = [SQUAT, PLANK], user = JOANNA, prepare } = {}) => {
     const app = await renderApp({

@@ -5,6 +5,7 @@ import moment from 'moment';
 import { HELEN, JOANNA } from './support/people';
 import { renderApp, settle } from './support/renderApp';
 import { onRoster } from './support/roster';
+import { press, type } from './support/user';
 
 const daysAgo = count => addDays(moment().format('YYYY-MM-DD'), -count);
 
@@ -48,13 +49,7 @@ const records = () => ({
     badges: [30, 31, 32, 33].map(best),
 });
 
-const press = async (name, role = 'button') =>
-    fireEvent.press((await screen.findAllByRole(role, { name })).at(-1));
-
 const openProgress = async () => fireEvent.press(await screen.findByLabelText('Progress'));
-
-const type = async (label, text) =>
-    fireEvent.changeText((await screen.findAllByLabelText(label)).at(-1), text);
 
 test('the chart is drawn with its goal, and summed up for a screen reader', async () => {
     await renderApp({ records: records() });

@@ -4,6 +4,7 @@ import moment from 'moment';
 import { HELEN, JOANNA } from './support/people';
 import { renderApp, settle } from './support/renderApp';
 import { onRoster } from './support/roster';
+import { type } from './support/user';
 
 const SOUP = {
     id: '00000000-0000-4000-8000-0000000000b1',
@@ -25,7 +26,6 @@ const press = async (name, role = 'button') => {
     fireEvent.press((await screen.findAllByRole(role, { name })).at(-1));
     await settle();
 };
-const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
 const openNutrition = async () => fireEvent.press(await screen.findByLabelText(/^Nutrition/));
 
 test('a meal from the food list counts at once while the server is slow and failing', async () => {

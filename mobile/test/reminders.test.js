@@ -5,8 +5,8 @@ import moment from 'moment';
 import { day, planWithWorkoutsOn, WALK } from './support/agenda';
 import { fakePush } from './support/fakePush';
 import { renderApp, settle } from './support/renderApp';
+import { press } from './support/user';
 
-const press = async name => fireEvent.press(await screen.findByRole('button', { name }));
 const setInFront = isInFront => act(() => focusManager.setFocused(isInFront));
 const comeBack = () => [false, true].forEach(setInFront);
 

@@ -4,9 +4,9 @@ import moment from 'moment';
 import { HELEN, JOANNA } from './support/people';
 import { renderApp } from './support/renderApp';
 import { onRoster } from './support/roster';
+import { press } from './support/user';
 
 const day = offset => addDays(moment().format('YYYY-MM-DD'), offset);
-const press = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }));
 const sees = async text => expect((await screen.findAllByText(text))[0]).toBeOnTheScreen();
 const writesTo = (api, path) =>
     api.requests.filter(({ method, url }) => method !== 'GET' && url.includes(path));

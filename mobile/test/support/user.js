@@ -1,0 +1,9 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+// The last match is the one in front: screens beneath it stay mounted.
+
+export const press = async (name, role = 'button') =>
+    fireEvent.press((await screen.findAllByRole(role, { name })).at(-1));
+
+export const type = async (label, text) =>
+    fireEvent.changeText((await screen.findAllByLabelText(label)).at(-1), text);
