@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { themedStyles, useTheme } from '../src/theme';
 import AlertText from './AlertText';
@@ -10,13 +10,14 @@ import Text from './Text';
 /** A tinted message, by default of a problem. Nothing shows without a `message`. `action` is a button's props. */
 const Notice = ({ message, tone = 'danger', icon = 'alert-circle-outline', action }) => {
     const styles = useStyles();
-    const { tint } = useTheme();
+    const { isCramped, tint } = useTheme();
     const Words = tone === 'danger' ? AlertText : Text;
 
     return message ? (
-        <View style={[styles.notice, { backgroundColor: tint(tone) }]}>
+        <View style={styles.notice}>
+            <View style={[StyleSheet.absoluteFill, { backgroundColor: tint(tone) }]} />
             <Inline align="flex-start" gap="md">
-                <Icon name={icon} tone={tone} />
+                {isCramped ? null : <Icon name={icon} tone={tone} />}
                 <Words>{message}</Words>
             </Inline>
             {action ? (
@@ -28,8 +29,14 @@ const Notice = ({ message, tone = 'danger', icon = 'alert-circle-outline', actio
     ) : null;
 };
 
-const useStyles = themedStyles(({ radius, space }) => ({
-    notice: { padding: space.md, borderRadius: radius.control },
+const useStyles = themedStyles(({ colors, radius, space }) => ({
+    // Straight on the ground, a tint turns muddy.
+    notice: {
+        padding: space.md,
+        overflow: 'hidden',
+        backgroundColor: colors.card,
+        borderRadius: radius.card,
+    },
     action: { alignSelf: 'flex-end', marginBottom: -space.sm },
 }));
 

@@ -4,7 +4,7 @@ import { Keyboard, View } from 'react-native';
 import ActionSheet from 'react-native-actions-sheet';
 
 import { useConfirmDiscard } from '../src/hooks/useConfirm';
-import { themedStyles } from '../src/theme';
+import { themedStyles, useTheme } from '../src/theme';
 import IconButton from './IconButton';
 import { Inline } from './layout';
 import { SheetScrollView } from './sheetBodies';
@@ -16,6 +16,7 @@ import Text from './Text';
  */
 const Sheet = ({ ref, title, footer, hasChanges, scrolls = true, onClose, children }) => {
     const styles = useStyles();
+    const { isCramped } = useTheme();
     const { t } = useTranslation();
     const confirmDiscard = useConfirmDiscard();
     const sheet = useRef(null);
@@ -66,7 +67,7 @@ const Sheet = ({ ref, title, footer, hasChanges, scrolls = true, onClose, childr
             onClose={finishClosing}
         >
             <Inline spread style={styles.header}>
-                <Text role="heading" variant="stat">
+                <Text role="heading" variant={isCramped ? 'section' : 'stat'} style={styles.title}>
                     {title}
                 </Text>
                 <IconButton
@@ -100,6 +101,7 @@ const useStyles = themedStyles(({ colors, radius, size, space }) => ({
         paddingLeft: space.lg,
         paddingRight: space.xs,
     },
+    title: { flex: 1, minWidth: 0 },
     content: {
         width: '100%',
         maxWidth: size.content,

@@ -4,6 +4,7 @@ const SMALL = { width: 320, height: 568 };
 const USUAL = { width: 390, height: 844 };
 
 // A phone's theme and size can change at a stop, but not its text size, which takes a walk of its own.
+// The walk goes on in the last look, where the larger screen needs less scrolling.
 const project = (name, textScale, looks) => ({ name, metadata: { textScale, looks } });
 
 export default {
@@ -16,9 +17,9 @@ export default {
     timeout: 600_000,
     projects: [
         project('usual', 1, {
+            'dark-320': { colorScheme: 'dark', viewport: SMALL },
             'light-390': { colorScheme: 'light', viewport: USUAL },
             'dark-390': { colorScheme: 'dark', viewport: USUAL },
-            'light-320': { colorScheme: 'light', viewport: SMALL },
         }),
         project('large-text', 2, {
             'light-320-large': { colorScheme: 'light', viewport: SMALL },

@@ -3,7 +3,7 @@ import { StyleSheet, Switch } from 'react-native';
 import { useTheme } from '../../src/theme';
 import Row from '../Row';
 
-const SwitchRow = ({ label, detail, leading, value, onChange }) => {
+const SwitchRow = ({ label, detail, icon, value, onChange }) => {
     const { colors } = useTheme();
     const toggle = (
         <Switch
@@ -17,7 +17,7 @@ const SwitchRow = ({ label, detail, leading, value, onChange }) => {
             style={styles.toggle}
         />
     );
-    return <Row title={label} detail={detail} leading={leading} trailing={toggle} />;
+    return <Row title={label} detail={detail} icon={icon} trailing={toggle} />;
 };
 
 // On iOS it would otherwise keep to the top of its row.

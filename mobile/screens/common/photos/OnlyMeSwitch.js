@@ -2,7 +2,6 @@ import { firstName } from '@damson/domain/text';
 import { useTranslation } from 'react-i18next';
 
 import SwitchRow from '../../../components/form/SwitchRow';
-import IconTile from '../../../components/IconTile';
 import { useMe } from '../../../src/context/MeContext';
 
 /** `isUnsent` is for a change that the server has yet to hear of: until then, the coach still sees the photo. */
@@ -16,7 +15,7 @@ const OnlyMeSwitch = ({ value, isUnsent, onChange }) => {
         <SwitchRow
             label={t('photos.onlyMe.label')}
             detail={t(`photos.onlyMe.${coachId ? state : 'alone'}`, { name: firstName(coachName) })}
-            leading={<IconTile icon={value ? 'lock-closed' : 'lock-open-outline'} />}
+            icon={value ? 'lock-closed' : 'lock-open-outline'}
             value={value}
             onChange={onChange}
         />
