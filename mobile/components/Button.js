@@ -53,7 +53,7 @@ const useStyles = themedStyles(({ colors, radius, scale, size, space, tint }) =>
     plain: { minHeight: size.target, paddingHorizontal: space.sm },
     danger: { backgroundColor: tint('danger') },
     inverse: { backgroundColor: colors.onPrimary },
-    grow: { flexGrow: 1, flexShrink: 1, flexBasis: 136 * scale },
+    grow: { flexGrow: 1, flexShrink: 1, flexBasis: 136 * scale, paddingHorizontal: space.sm },
 }));
 
 export default Button;

@@ -8,7 +8,7 @@ import Touchable from './Touchable';
 
 /**
  * A line of a RowGroup. `prompt` is a word, in the chevron's place, for what a tap does. With large text,
- * `icon` gives its room to the words, and what follows them moves beneath.
+ * `icon` gives its room to the words, and what follows them moves beneath, as it does when `stacked`.
  */
 const Row = ({
     title,
@@ -19,12 +19,14 @@ const Row = ({
     leading,
     trailing,
     prompt,
+    stacked,
     onPress,
     chevron = Boolean(onPress) && !prompt,
     ...props
 }) => {
     const styles = useStyles();
     const { isCramped } = useTheme();
+    const isStacked = stacked || isCramped;
     const Container = onPress ? Touchable : View;
     const end = prompt ? (
         <Text variant="strong" tone="primary">
@@ -46,9 +48,9 @@ const Row = ({
                         {detail}
                     </Text>
                 ) : null}
-                {isCramped ? end : null}
+                {isStacked ? end : null}
             </View>
-            {isCramped ? null : end}
+            {isStacked ? null : end}
             {chevron ? <Icon name="chevron-forward" size={20} tone="soft" /> : null}
         </Container>
     );

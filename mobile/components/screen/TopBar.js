@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useMe } from '../../src/context/MeContext';
+import useIsNarrow from '../../src/hooks/useIsNarrow';
 import { useClient } from '../../src/queries/roster';
 import { themedStyles, useTheme } from '../../src/theme';
 import Avatar from '../Avatar';
@@ -43,9 +44,12 @@ const Owner = ({ clientId }) => {
 const TopBar = ({ title, clientId, leading = <DefaultLeading />, action }) => {
     const styles = useStyles();
     const { isCramped } = useTheme();
+    const controls = [styles.controls, !useIsNarrow() && styles.roomy];
     return (
         <View style={[styles.bar, { paddingTop: useSafeAreaInsets().top }]}>
-            <View style={styles.side}>{leading}</View>
+            <View style={styles.side}>
+                <View style={controls}>{leading}</View>
+            </View>
             <View style={styles.titles}>
                 {title ? (
                     <Text
@@ -59,12 +63,14 @@ const TopBar = ({ title, clientId, leading = <DefaultLeading />, action }) => {
                 ) : null}
                 {clientId ? <Owner clientId={clientId} /> : null}
             </View>
-            <View style={[styles.side, styles.end]}>{action}</View>
+            <View style={[styles.side, styles.end]}>
+                <View style={[controls, styles.end]}>{action}</View>
+            </View>
         </View>
     );
 };
 
-const useStyles = themedStyles(({ colors, isCramped, space }) => ({
+const useStyles = themedStyles(({ colors, size, space }) => ({
     bar: {
         paddingHorizontal: space.sm,
         flexDirection: 'row',
@@ -73,13 +79,15 @@ const useStyles = themedStyles(({ colors, isCramped, space }) => ({
         borderBottomWidth: 1,
         borderBottomColor: colors.line,
     },
-    side: {
+    side: { flexGrow: 1, flexDirection: 'row' },
+    // Equal sides centre the title, and a wider one pushes it along.
+    controls: {
         minHeight: 58,
-        flexGrow: 1,
-        flexBasis: isCramped ? 'auto' : 76,
+        minWidth: size.target + space.sm,
         flexDirection: 'row',
         alignItems: 'center',
     },
+    roomy: { minWidth: 88 },
     titles: { flexShrink: 1 },
     end: { justifyContent: 'flex-end' },
     avatar: { paddingVertical: space.xs, paddingHorizontal: space.sm },

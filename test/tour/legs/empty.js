@@ -12,7 +12,8 @@ const newClient = [
     screen('goals', 'Progress', choose('Goals')),
     screen('badges', 'Progress', choose('Badges')),
     screen('measurements', 'Progress', choose('Measurements')),
-    sheet('weigh-in', 'Add weight', tab('Today'), 'Add weight'),
+    sheet('log-activity', 'Log an activity', tab('Today'), 'Log an activity'),
+    sheet('weigh-in', 'Add weight', 'Close', 'Add weight'),
     screen('first-weight', 'Progress', type('Weight', '72.4'), 'Save', tab('Progress')),
 ];
 

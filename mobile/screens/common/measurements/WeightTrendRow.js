@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import Row from '../../../components/Row';
 import RowGroup from '../../../components/RowGroup';
+import useIsNarrow from '../../../src/hooks/useIsNarrow';
 import useToday from '../../../src/hooks/useToday';
 import useUnits from '../../../src/hooks/useUnits';
 import { timeSince } from '../../../src/i18n/dates';
@@ -16,6 +17,7 @@ const WeightTrendRow = ({ clientId }) => {
     const navigation = useNavigation();
     const { t } = useTranslation();
     const units = useUnits();
+    const isNarrow = useIsNarrow();
     const today = useToday(clientId);
     const { daily } = useRecentReadings(clientId);
     const trend = useMemo(() => trendOf(daily.weight), [daily]);
@@ -27,6 +29,7 @@ const WeightTrendRow = ({ clientId }) => {
     return (
         <RowGroup>
             <Row
+                stacked={isNarrow}
                 icon="scale-outline"
                 title={t('measurements.weighed', {
                     amount: units.format(latest.value, 'mass'),

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import Button from '../../../components/Button';
 import Pill from '../../../components/Pill';
 import RowGroup from '../../../components/RowGroup';
+import useIsNarrow from '../../../src/hooks/useIsNarrow';
 import useUnits from '../../../src/hooks/useUnits';
 import { describeTarget } from '../../../src/i18n/targets';
 import ExerciseRow from './ExerciseRow';
@@ -26,6 +27,7 @@ const Departure = ({ group: { item, sets } }) => {
 const DoneExercise = ({ group, exercises, bestSets, onOpen, onEdit, onAdd }) => {
     const { t } = useTranslation();
     const units = useUnits();
+    const isNarrow = useIsNarrow();
     const { item, exerciseId, sets } = group;
     const nameOf = id => nameExercise(exercises.get(id));
     const exercise = exercises.get(exerciseId);
@@ -39,6 +41,7 @@ const DoneExercise = ({ group, exercises, bestSets, onOpen, onEdit, onAdd }) => 
     return (
         <RowGroup>
             <ExerciseRow
+                stacked={isNarrow}
                 exercise={exercise}
                 detail={lines.filter(Boolean).join('\n')}
                 trailing={<Departure group={group} />}
