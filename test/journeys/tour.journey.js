@@ -3,6 +3,9 @@ import { barriersOn } from '../tour/barriers.js';
 import { LEGS } from '../tour/index.js';
 import { walk } from '../tour/walk.js';
 
+// The first leg on each server also waits for the sample data.
+test.slow();
+
 for (const leg of LEGS) {
     test(`no screen of ${leg.name} has a serious barrier to access, or logs an error`, async ({
         server,
