@@ -1,8 +1,8 @@
 import { assign, complete, newPlan, workoutsOf } from '../support/schedule.js';
 
 export default async ({ coach, client, today }) => {
-    await assign(coach, client, await newPlan(coach), today);
-    const workout = (await workoutsOf(client)).find(({ state }) => state === 'scheduled');
+    const assignment = await assign(coach, client, await newPlan(coach), today);
+    const workout = (await workoutsOf(client)).find(({ assignmentId }) => assignmentId === assignment.id);
     const { id, scheduledWorkoutId, startedAt, endedAt, sets, planned } = await complete(client, workout);
     const logs = '/clients/:clientId/workout-logs';
     const params = { id };
