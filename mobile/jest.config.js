@@ -24,4 +24,4 @@ const on = platform => ({
     setupFilesAfterEnv: ['<rootDir>/test/support/setup.js'],
 });
 
-module.exports = { testTimeout: 120_000, projects: [on('ios'), on('android')] };
+module.exports = { testTimeout: 120_000, maxWorkers: '100%', projects: [on('ios'), on('android')] };

@@ -33,3 +33,15 @@ for (const level of ['error', 'warn']) {
     const print = console[level];
     console[level] = (message, ...details) => NOISE.test(message) || print(message, ...details);
 }
+
+// A phone ends an app's timers with the app. Here a banner's would fire in the next test file, and a signed
+// link's would keep Jest running.
+const timers = [];
+const startTimer = setTimeout;
+
+globalThis.setTimeout = (...args) => {
+    timers.push(startTimer(...args));
+    return timers.at(-1);
+};
+
+afterAll(() => timers.forEach(clearTimeout));
