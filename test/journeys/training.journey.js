@@ -13,6 +13,7 @@ import {
     goOnline,
     openTab,
     shown,
+    snapshotSaved,
     tap,
     test,
     TODAY,
@@ -87,6 +88,7 @@ test('two days without signal and a plan edited meanwhile: her log reaches the c
     const { coach, client, plan } = await trainee(server);
     const phone = await openPhone(client);
     await expect(control(phone, 'button', 'Start workout')).toBeVisible();
+    await snapshotSaved(phone);
 
     await goOffline(phone);
     await phone.reload();

@@ -1,3 +1,4 @@
+import { SNAPSHOT_PARTS } from '@damson/domain/snapshot';
 import { test as base, expect } from '@playwright/test';
 import getPort from 'get-port';
 
@@ -45,6 +46,15 @@ export const signIn = async (page, { email }) => {
     await tap(page, 'Sign in');
     await expect(page.getByRole('tablist')).toBeVisible();
 };
+
+/** Her snapshot shows a moment before it is all on disk, so wait for this before an early restart offline. */
+export const snapshotSaved = page =>
+    expect
+        .poll(async () => {
+            const disk = JSON.stringify(await page.context().storageState({ indexedDB: true }));
+            return SNAPSHOT_PARTS.filter(part => !disk.includes(`\\"${part}\\",\\"snapshot\\"`));
+        })
+        .toEqual([]);
 
 const APP_FILES = /\/(assets\/[^/]+)?(\?textScale=.*)?$/;
 
