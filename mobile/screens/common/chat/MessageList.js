@@ -24,7 +24,7 @@ const OlderStatus = ({ older }) => {
     const { colors } = useTheme();
 
     if (older.isLoading) {
-        return <ActivityIndicator aria-label={t('chat.loadingOlder')} color={colors.primary} />;
+        return <ActivityIndicator accessibilityLabel={t('chat.loadingOlder')} color={colors.primary} />;
     }
     return (
         <Notice
