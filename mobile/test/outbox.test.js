@@ -56,7 +56,7 @@ describe('sending', () => {
 
         await signIn(JOANNA);
         expect(outbox().get()).toEqual([]);
-        await session.signOut();
+        await session.signOut(session.get().account);
         await signIn(HELEN);
 
         await waitFor(() => expect(outbox().get()).toEqual([]));

@@ -11,7 +11,9 @@ const DAY_OF_WEEK = { min: 1, max: 7, whole: true };
 
 const MAX_WORKOUTS = 750;
 
-const tooManyWorkouts = problem('workoutCount', 'A plan holds at most {{max}} workouts.', { max: MAX_WORKOUTS });
+const tooManyWorkouts = problem('workoutCount', 'A plan holds at most {{max}} workouts.', {
+    max: MAX_WORKOUTS,
+});
 const pastTheEnd = problem('pastLastWeek', 'This workout lies after the plan’s last week.');
 const repeatedId = problem('repeatedId', 'Each workout needs an id of its own.');
 
@@ -23,7 +25,11 @@ export const planWorkout = z.object({
     items: workoutItems,
 });
 
-const plan = z.object({ title, weeks: numberIn(WEEKS), workouts: z.array(planWorkout).max(MAX_WORKOUTS, { error: tooManyWorkouts }) });
+const plan = z.object({
+    title,
+    weeks: numberIn(WEEKS),
+    workouts: z.array(planWorkout).max(MAX_WORKOUTS, { error: tooManyWorkouts }),
+});
 
 export const planInput = plan
     .extend({ updateUpcoming: z.boolean().optional() })
