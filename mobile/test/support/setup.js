@@ -15,12 +15,6 @@ jest.mock(
     () => require('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('socket.io-client', () => require('./fakeSocket'));
-// A banner that slides in as its test ends would set a timer that fires during a later file.
-jest.mock('react-native-flash-message', () => {
-    const { default: Banners, ...actual } = jest.requireActual('react-native-flash-message');
-    const StillBanners = props => <Banners {...props} animated={false} />;
-    return { ...actual, __esModule: true, default: StillBanners };
-});
 
 beforeEach(socketServer.reset);
 
