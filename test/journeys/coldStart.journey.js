@@ -4,7 +4,7 @@ import { expect, shown, test, TODAY } from '../support/journey.js';
 
 const SOCKET_ACCEPTED = /^40\{/;
 
-test('opening the app with an expired token loads her records once', async ({ server, openPhone }) => {
+test('opening the app with an expired token asks for her records once', async ({ server, openPhone }) => {
     const coach = await server.newCoach();
     const client = await server.newClient({ coach });
     const page = await openPhone(client);
@@ -14,7 +14,7 @@ test('opening the app with an expired token loads her records once', async ({ se
     server.setClock(evening);
     await page.context().clock.setSystemTime(evening);
     const [urls, frames] = [[], []];
-    page.on('response', response => response.ok() && urls.push(response.url()));
+    page.on('request', request => urls.push(request.url()));
     page.on('websocket', socket => socket.on('framereceived', ({ payload }) => frames.push(payload)));
     await page.goto(server.previewUrl);
     await expect.poll(() => frames).toContainEqual(expect.stringMatching(SOCKET_ACCEPTED));

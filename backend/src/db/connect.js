@@ -33,7 +33,13 @@ const transactionsOver = pool => {
 };
 
 export const connect = ({ url, poolSize, onError }) => {
-    const pool = new pg.Pool({ connectionString: url, max: poolSize, ...PATIENCE });
+    // Idle connections are kept, since each holds its prepared queries.
+    const pool = new pg.Pool({
+        connectionString: url,
+        max: poolSize,
+        idleTimeoutMillis: 600_000,
+        ...PATIENCE,
+    });
     // A dropped connection with no listener ends the process; the pool listens only to idle ones.
     pool.on('error', onError);
     pool.on('connect', connection => connection.on('error', onError));

@@ -1,12 +1,12 @@
 import { createHash, createHmac, randomBytes } from 'node:crypto';
 
+import { ACCESS_TOKEN_MS } from '@damson/domain/signIns';
 import { and, eq, gt, inArray, isNotNull, or } from 'drizzle-orm';
 
 import { signIns, users } from '../db/schema/accounts.js';
 import { signedOut } from '../refusals.js';
 import { ownProfileOf } from './profiles.js';
 
-const ACCESS_MS = 15 * 60_000;
 const REFRESH_MS = 180 * 86_400_000;
 
 const hash = token => createHash('sha256').update(token).digest('base64url');
@@ -14,7 +14,7 @@ const hash = token => createHash('sha256').update(token).digest('base64url');
 const expiry = now => new Date(now().getTime() + REFRESH_MS).toISOString();
 
 const accessTokenFor = ({ jwt, now }, signIn) =>
-    jwt.sign({ userId: signIn.userId, signInId: signIn.id, expiresAt: now().getTime() + ACCESS_MS });
+    jwt.sign({ userId: signIn.userId, signInId: signIn.id, expiresAt: now().getTime() + ACCESS_TOKEN_MS });
 
 /** The claims of a good access token, and null for any other. Expiry goes by the app's own clock. */
 export const readAccessToken = ({ jwt, now }, token) => {

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { id, instant, oneOf } from './fields.js';
 
-export const BADGE_KINDS = ['first_workout', 'personal_best', 'streak_7', 'streak_30', 'streak_100'];
+const BADGE_KINDS = ['first_workout', 'personal_best', 'streak_7', 'streak_30', 'streak_100'];
 
 export const badgeKind = oneOf(BADGE_KINDS);
 

@@ -5,7 +5,7 @@ import { formatNumber } from '../numbers.js';
 import { problem } from '../problems.js';
 
 export const MAX_TITLE = 120;
-export const MAX_NOTE = 4000;
+const MAX_NOTE = 4000;
 
 export const required = problem('required', 'Fill this in.');
 export const notInFuture = problem('future', 'Choose today or an earlier day.');

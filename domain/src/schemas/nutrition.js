@@ -9,10 +9,10 @@ export const MACROS = ['proteinG', 'carbsG', 'fatG'];
 
 export const NUTRIENTS = ['kcal', ...MACROS];
 
-export const MEAL_KCAL = { min: 0, max: 5000, whole: true };
-export const MEAL_MACRO = { min: 0, max: 500 };
-export const TARGET_KCAL = { min: 500, max: 10_000, whole: true };
-export const TARGET_MACRO = { min: 0, max: 1000 };
+const MEAL_KCAL = { min: 0, max: 5000, whole: true };
+const MEAL_MACRO = { min: 0, max: 500 };
+const TARGET_KCAL = { min: 500, max: 10_000, whole: true };
+const TARGET_MACRO = { min: 0, max: 1000 };
 
 const eachMacro = schema => Object.fromEntries(MACROS.map(macro => [macro, schema]));
 

@@ -7,7 +7,7 @@ import { day, id, instant, note, oneOf, title } from './fields.js';
 import { numberIn, typedNumberIn } from './numbers.js';
 import { LOAD, MAX_ITEMS, REPS, SECONDS, workoutItem } from './workoutItems.js';
 
-export const LOG_SOURCES = ['app', 'watch', 'import'];
+const LOG_SOURCES = ['app', 'watch', 'import'];
 export const MAX_LOGGED_SETS = 300;
 export const EFFORT = { min: 1, max: 5, whole: true };
 
@@ -38,7 +38,7 @@ export const feedbackFields = {
 
 export const feedbackInput = z.object(feedbackFields);
 
-export const workoutLogFields = {
+const workoutLogFields = {
     scheduledWorkoutId: id.nullish(),
     date: day.optional(),
     title: title.nullish(),

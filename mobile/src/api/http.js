@@ -1,3 +1,4 @@
+import { ACCESS_TOKEN_MS } from '@damson/domain/signIns';
 import axios from 'axios';
 
 import ApiError from './ApiError';
@@ -31,7 +32,8 @@ export const createSignedInHttp = ({ publicHttp, tokens: firstTokens, onTokens, 
 
     const exchangeTokens = async () => {
         try {
-            const fresh = await publicHttp.post('/auth/refresh', { refreshToken: tokens.refreshToken });
+            const answer = await publicHttp.post('/auth/refresh', { refreshToken: tokens.refreshToken });
+            const fresh = { ...answer, obtainedAt: Date.now() };
             // Stored first: using the new token is what retires the old one.
             await onTokens(fresh);
             tokens = fresh;
@@ -54,6 +56,10 @@ export const createSignedInHttp = ({ publicHttp, tokens: firstTokens, onTokens, 
         });
 
     const request = async config => {
+        // As at most starts of the app: sending first would only have every request refused once.
+        if (Date.now() - tokens.obtainedAt > ACCESS_TOKEN_MS) {
+            await refresh();
+        }
         const usedTokens = tokens;
         try {
             return await send(config);

@@ -74,9 +74,10 @@ export const openSession = async ({ services, storage, retryDelay }) => {
         signIn: async ({ user, accessToken, refreshToken }) => {
             await state.get().account?.close();
             await finishAnyWipe();
-            await tokenStore.write({ accessToken, refreshToken, userId: user.id });
+            const tokens = { accessToken, refreshToken, obtainedAt: Date.now() };
+            await tokenStore.write({ ...tokens, userId: user.id });
             await storage.write(CURRENT_USER, user);
-            await enter(user, { accessToken, refreshToken });
+            await enter(user, tokens);
         },
 
         /** Clears the phone of her records and photos, unsent ones included, even if her sign-in just ended. */

@@ -45,7 +45,7 @@ export const useScheduledWorkouts = clientId => {
 };
 
 /** Her current and recent assignments, oldest first, each with its status as of today. */
-export const useAssignments = clientId => {
+const useAssignments = clientId => {
     const today = useToday(clientId);
     const select = useCallback(
         assignments =>

@@ -1,6 +1,6 @@
 import { along, cornerAngle, distance, heading, pointOn } from './geometry';
 
-export const TORSO_LENGTH = 47;
+const TORSO_LENGTH = 47;
 export const ANKLE_HEIGHT = 8;
 export const WRIST_TO_GRIP = 6;
 
