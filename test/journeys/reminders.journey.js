@@ -15,6 +15,14 @@ const clientWithWorkout = async server => {
 const notification = phone => control(phone, 'alert', 'Notification');
 const todaysReminders = phone => control(phone, 'list', 'Today’s reminders').getByRole('listitem');
 
+/** Today lists a reminder a moment before the phone has been handed it. */
+const remindersHeld = phone =>
+    expect
+        .poll(async () =>
+            JSON.stringify(await phone.context().storageState({ indexedDB: true })).includes('v1/reminders'),
+        )
+        .toBe(true);
+
 const waitUntil = async (phone, time) => {
     await phone.clock.setSystemTime(`${TODAY}T${time}:00Z`);
     await phone.clock.runFor(1000);
@@ -32,6 +40,7 @@ test('acceptance check 8: at 18:00 a reminder arrives and opens Workout Player, 
 }) => {
     const phone = await openPhone(await clientWithWorkout(server));
     await expect(todaysReminders(phone)).toHaveText([/Legs.*18:00/]);
+    await remindersHeld(phone);
 
     await waitUntil(phone, '17:58');
     await expect(notification(phone)).toBeHidden();
@@ -76,7 +85,9 @@ test('she chooses her times, and after a restart is reminded only of what is sti
     await tap(phone, 'Back');
     await tap(phone, 'A walk', 'checkbox');
     await expect(todaysReminders(phone)).toHaveText([/Stretch.*19:00/]);
-    await expect.poll(async () => (await client.get(`${client.path}/snapshot`))['habit-entries']).toHaveLength(1);
+    await expect
+        .poll(async () => (await client.get(`${client.path}/snapshot`))['habit-entries'])
+        .toHaveLength(1);
 
     await phone.reload();
     await expect(todaysReminders(phone)).toHaveCount(1);
