@@ -5,6 +5,7 @@ import pg from 'pg';
 // A machine that loses power closes nothing, so neither end waits for the other for long.
 const PATIENCE = {
     connectionTimeoutMillis: 10_000,
+    statement_timeout: 25_000,
     query_timeout: 30_000,
     idle_in_transaction_session_timeout: 30_000,
     keepAlive: true,
