@@ -1,5 +1,9 @@
 const preset = require('@react-native/jest-preset');
 
+// The app runs on the real clock here, so the tests live in a zone where midnight is hours away.
+const hoursPastNoon = new Date().getUTCHours() - 12;
+process.env.TZ = `Etc/GMT${hoursPastNoon < 0 ? '' : '+'}${hoursPastNoon}`;
+
 const UNTRANSPILED = [
     '@react-native',
     'react-native',

@@ -1,6 +1,6 @@
 import { fileURLToPath } from 'node:url';
 
-import { build, createServer, preview, transformWithOxc } from 'vite';
+import { build, createLogger, createServer, preview, transformWithOxc } from 'vite';
 
 import { LOOPBACK } from './settings.js';
 
@@ -17,10 +17,19 @@ const jsxInJs = {
     },
 };
 
+// Closing a tab cuts its socket, which the proxy reports with a stack trace.
+const logger = createLogger('error');
+const customLogger = {
+    ...logger,
+    error: (message, details) =>
+        ['ECONNRESET', 'EPIPE'].includes(details?.error?.code) || logger.error(message, details),
+};
+
 const config = mode => ({
     configFile: false,
     mode,
     logLevel: 'error',
+    customLogger,
     root: fileURLToPath(new URL('../browser', import.meta.url)),
     define: { global: 'globalThis', __DEV__: mode === 'development' },
     resolve: { extensions, alias: [{ find: /^react-native$/, replacement: 'react-native-web' }] },

@@ -1,5 +1,6 @@
 import { KeyboardAvoidingView, View } from 'react-native';
 import FlashMessage, { hideMessage } from 'react-native-flash-message';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { themedStyles } from '../src/theme';
@@ -31,6 +32,7 @@ const Banner = ({ message: { message, type, action } }) => {
 const BannerHost = () => {
     const styles = useStyles();
     const bottom = useSafeAreaInsets().bottom + LIFT;
+    const prefersStillness = useReducedMotion();
 
     return (
         <KeyboardAvoidingView
@@ -39,7 +41,12 @@ const BannerHost = () => {
             style={[styles.host, { bottom }]}
         >
             <View style={styles.aboveKeyboard}>
-                <FlashMessage position="bottom" accessible={false} MessageComponent={Banner} />
+                <FlashMessage
+                    position="bottom"
+                    accessible={false}
+                    animated={!prefersStillness}
+                    MessageComponent={Banner}
+                />
             </View>
         </KeyboardAvoidingView>
     );

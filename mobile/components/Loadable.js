@@ -41,7 +41,7 @@ const Loadable = ({ of, children }) => {
                 action={{
                     label: t('common.retry'),
                     variant: 'tinted',
-                    onPress: () => failed.forEach(query => query.refetch()),
+                    onPress: () => queries.forEach(query => query.refetch()),
                 }}
             />
         );

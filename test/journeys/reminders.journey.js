@@ -23,8 +23,11 @@ const remindersHeld = phone =>
         )
         .toBe(true);
 
+/** Skips ahead, but lives through the last moments, so that the jump overtakes nothing the app is doing. */
 const waitUntil = async (phone, time) => {
-    await phone.clock.setSystemTime(`${TODAY}T${time}:00Z`);
+    const then = Date.parse(`${TODAY}T${time}:00Z`);
+    await phone.clock.setSystemTime(then - 2000);
+    await expect.poll(() => phone.evaluate(() => Date.now())).toBeGreaterThan(then);
     await phone.clock.runFor(1000);
 };
 
