@@ -121,6 +121,8 @@ const fieldsAbout = exerciseId => ({
 export const listLogs = (db, clientId, { exerciseId, id, detail, ...query }) => {
     const { from, to } = query;
     // The bounds are wide enough for any zone; they only keep the search off the rest of her history.
+    const startedInRange = ({ startedAt }) =>
+        and(from && gte(startedAt, addDays(from, -2)), to && lt(startedAt, addDays(to, 3)));
     const logsOfExercise = () =>
         db
             .select({ id: exerciseResults.logId })
@@ -129,11 +131,13 @@ export const listLogs = (db, clientId, { exerciseId, id, detail, ...query }) => 
                 and(
                     eq(exerciseResults.clientId, clientId),
                     eq(exerciseResults.exerciseId, exerciseId),
-                    from && gte(exerciseResults.startedAt, addDays(from, -2)),
-                    to && lt(exerciseResults.startedAt, addDays(to, 3)),
+                    startedInRange(exerciseResults),
                 ),
             );
-    const where = and(id && eq(workoutLogs.id, id), exerciseId && inArray(workoutLogs.id, logsOfExercise()));
+    const where = and(
+        id && eq(workoutLogs.id, id),
+        exerciseId && and(startedInRange(workoutLogs), inArray(workoutLogs.id, logsOfExercise())),
+    );
     const fields = exerciseId && detail === 'exercise' ? fieldsAbout(exerciseId) : undefined;
     return listRecords(db, workoutLogs, clientId, query, { by: 'startedAt', dated: 'date', where, fields });
 };
