@@ -83,3 +83,16 @@ test.each([74, 1974.5, 2012, 2030])('%d is refused as a birth year', async birth
 
     expect(body.fields).toEqual({ birthYear: 'Enter a year from 1900 to 2011.' });
 });
+
+test('a refused refresh tells her other phone that the account was deleted, and only then', async () => {
+    const [leaver, signedOut] = [await server.newClient(), await server.newClient()];
+    await leaver.delete('/me');
+    await server.stranger.post('/auth/logout', signedOut.tokens);
+    server.setClock(`${TODAY}T20:00:00Z`);
+    const codeFor = async tokens =>
+        (await server.stranger.request('POST', '/auth/refresh', tokens)).body.code;
+
+    expect(await codeFor(leaver.tokens)).toBe('account_deleted');
+    expect(await codeFor({ ...leaver.tokens, accessToken: 'made-up' })).toBe('signed_out');
+    expect(await codeFor(signedOut.tokens)).toBe('signed_out');
+});

@@ -63,6 +63,14 @@ describe('sending', () => {
         expect(sent()).toEqual(['a', 'b', 'c']);
     });
 
+    test('an account deleted from another phone is wiped from this one', async () => {
+        api.expireAccessToken();
+        api.fail(/refresh/, 401, { body: { code: 'account_deleted' } });
+        await outbox().add(write('a'));
+
+        await waitFor(async () => expect(await createAsyncStorage('outbox-test').getAllKeys()).toEqual([]));
+    });
+
     test.each([400, 500])('a write that keeps getting %i is set aside, and blocks no other', async status => {
         api.fail(/measurements\/a/, status);
         await Promise.all(['a', 'b'].map(id => outbox().add(write(id))));

@@ -18,7 +18,7 @@ export const ownProfileOf = async ({ db }, user) => {
 };
 
 // A request that was under way when she deleted her account must not bring any of it back.
-const living = id => and(eq(users.id, id), isNull(users.deletedAt));
+export const living = id => and(eq(users.id, id), isNull(users.deletedAt));
 
 const onlyUser = ([user]) => user ?? Promise.reject(signedOut());
 

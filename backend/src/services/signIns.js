@@ -4,8 +4,8 @@ import { ACCESS_TOKEN_MS } from '@damson/domain/signIns';
 import { and, eq, gt, inArray, isNotNull, or } from 'drizzle-orm';
 
 import { signIns, users } from '../db/schema/accounts.js';
-import { signedOut } from '../refusals.js';
-import { ownProfileOf } from './profiles.js';
+import { Refusal, signedOut } from '../refusals.js';
+import { living, ownProfileOf } from './profiles.js';
 
 const REFRESH_MS = 180 * 86_400_000;
 
@@ -16,14 +16,25 @@ const expiry = now => new Date(now().getTime() + REFRESH_MS).toISOString();
 const accessTokenFor = ({ jwt, now }, signIn) =>
     jwt.sign({ userId: signIn.userId, signInId: signIn.id, expiresAt: now().getTime() + ACCESS_TOKEN_MS });
 
-/** The claims of a good access token, and null for any other. Expiry goes by the app's own clock. */
-export const readAccessToken = ({ jwt, now }, token) => {
+const signedClaims = ({ jwt }, token) => {
     try {
-        const claims = token && jwt.verify(token);
-        return claims?.expiresAt > now().getTime() ? claims : null;
+        return token ? jwt.verify(token) : null;
     } catch {
         return null;
     }
+};
+
+/** The claims of a good access token, and null for any other. Expiry goes by the app's own clock. */
+export const readAccessToken = (app, token) => {
+    const claims = signedClaims(app, token);
+    return claims?.expiresAt > app.now().getTime() ? claims : null;
+};
+
+/** Her last access token, however old, shows whose the phone is, so that it can be told to wipe itself. */
+const refusalOfRefresh = async (app, accessToken) => {
+    const userId = signedClaims(app, accessToken)?.userId;
+    const isDeleted = userId && (await app.db.$count(users, living(userId))) === 0;
+    return isDeleted ? new Refusal(401, 'account_deleted', 'This account has been deleted.') : signedOut();
 };
 
 export const holdsToken = refreshToken =>
@@ -43,7 +54,7 @@ export const startSignIn = async (app, user) => {
  * A token is good until its successor has been used. The successor is derived from it, so a repeat after
  * a lost reply gets the same one, in whatever order the two requests arrive.
  */
-export const refreshSignIn = async (app, refreshToken) => {
+export const refreshSignIn = async (app, { refreshToken, accessToken }) => {
     const successor = createHmac('sha256', app.settings.APP_SECRET)
         .update(`refresh:${refreshToken}`)
         .digest('base64url');
@@ -57,7 +68,7 @@ export const refreshSignIn = async (app, refreshToken) => {
         .where(and(holdsToken(refreshToken), gt(signIns.expiresAt, app.now().toISOString())))
         .returning();
     if (!signIn) {
-        throw signedOut();
+        throw await refusalOfRefresh(app, accessToken);
     }
     return { accessToken: accessTokenFor(app, signIn), refreshToken: successor };
 };

@@ -32,14 +32,15 @@ export const createSignedInHttp = ({ publicHttp, tokens: firstTokens, onTokens, 
 
     const exchangeTokens = async () => {
         try {
-            const answer = await publicHttp.post('/auth/refresh', { refreshToken: tokens.refreshToken });
+            const { refreshToken, accessToken } = tokens;
+            const answer = await publicHttp.post('/auth/refresh', { refreshToken, accessToken });
             const fresh = { ...answer, obtainedAt: Date.now() };
             // Stored first: using the new token is what retires the old one.
             await onTokens(fresh);
             tokens = fresh;
         } catch (error) {
             if (error.status === 401) {
-                onSignedOut();
+                onSignedOut(error);
             }
             throw error;
         } finally {

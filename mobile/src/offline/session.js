@@ -29,6 +29,19 @@ export const openSession = async ({ services, storage, retryDelay }) => {
         await storage.remove(BEING_WIPED);
     };
 
+    const leaveAndWipe = async account => {
+        // A disk too full for the note can still be cleared.
+        const noting = storage.write(BEING_WIPED, { id: account.user.id }).catch(() => {});
+        await Promise.all([noting, leave(account, { wasEnded: false })]);
+        await wipe(account.user);
+    };
+
+    // While her account exists her folder stays, so that her outbox is sent when she next signs in.
+    const endSignIn = (account, { code }) =>
+        code === 'account_deleted'
+            ? leaveAndWipe(account)
+            : leave(account, { wasEnded: true }).then(forgetSignIn);
+
     // A sign-out can be cut short by a failing disk, or by the app being killed.
     const finishAnyWipe = async () => {
         const user = await storage.read(BEING_WIPED);
@@ -43,9 +56,7 @@ export const openSession = async ({ services, storage, retryDelay }) => {
             publicHttp,
             tokens,
             onTokens: fresh => isCurrent() && tokenStore.write({ ...fresh, userId: user.id }),
-            // Her folder stays, so that her outbox is sent when she next signs in.
-            onSignedOut: () =>
-                isCurrent() && leave(state.get().account, { wasEnded: true }).then(forgetSignIn),
+            onSignedOut: refusal => isCurrent() && endSignIn(state.get().account, refusal),
         });
         state.set({
             account: await openAccount({ user, http, folder: folderOf(user), services, retryDelay }),
@@ -85,10 +96,7 @@ export const openSession = async ({ services, storage, retryDelay }) => {
             const { refreshToken } = account.http.getTokens();
             // Without signal the server is not told, and the token, which nobody holds any more, expires.
             publicHttp.post('/auth/logout', { refreshToken }).catch(() => {});
-            // A disk too full for the note can still be cleared.
-            const noting = storage.write(BEING_WIPED, { id: account.user.id }).catch(() => {});
-            await Promise.all([noting, leave(account, { wasEnded: false })]);
-            await wipe(account.user);
+            await leaveAndWipe(account);
         },
 
         close: () => state.get().account?.close(),

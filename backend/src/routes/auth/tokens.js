@@ -8,8 +8,16 @@ const body = z.object({ refreshToken: z.string().max(200) });
 const tokens = body.extend({ accessToken: z.string() });
 
 const tokenRoutes = async app => {
-    app.post('/refresh', { config, schema: { body, response: { 200: tokens } } }, request =>
-        refreshSignIn(app, request.body.refreshToken),
+    app.post(
+        '/refresh',
+        {
+            config,
+            schema: {
+                body: body.extend({ accessToken: z.string().max(1000).optional() }),
+                response: { 200: tokens },
+            },
+        },
+        request => refreshSignIn(app, request.body),
     );
 
     app.post('/logout', { config, schema: { body, response: noContent } }, async (request, reply) => {
