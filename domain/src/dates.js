@@ -9,7 +9,7 @@ export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 
 export const toDayNumber = day => Date.parse(day) / DAY_MS;
 
-export const fromDayNumber = number => new Date(number * DAY_MS).toISOString().slice(0, 10);
+const fromDayNumber = number => new Date(number * DAY_MS).toISOString().slice(0, 10);
 
 export const addDays = (day, count) => fromDayNumber(toDayNumber(day) + count);
 

@@ -4,7 +4,7 @@ export const Glyph = ({ name, size = 20 }) => (
     <Ionicons name={name} size={size} color="inherit" aria-hidden />
 );
 
-export const RoundButton = ({ label, icon, onClick }) => (
+const RoundButton = ({ label, icon, onClick }) => (
     <button className="round" aria-label={label} onClick={onClick}>
         <Glyph name={icon} />
     </button>

@@ -21,7 +21,7 @@ export const createSnapshotLoader = http => {
 
     const loadParts = clientId => async parts => {
         const snapshot = await http.get(recordsPath(clientId, 'snapshot'), { parts: parts.join(',') });
-        return parts.map(part => snapshot[part] ?? []);
+        return parts.map(part => snapshot[part]);
     };
 
     return (clientId, resource) => {
