@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { MailedCodeField, PasswordField } from '../../components/account/credentialFields';
 import ResendCode from '../../components/account/ResendCode';
-import Button from '../../components/Button';
 import FormField from '../../components/form/FormField';
+import SubmitButton from '../../components/form/SubmitButton';
 import Notice from '../../components/Notice';
 import useSchemaForm from '../../src/hooks/useSchemaForm';
 import { useAuth } from '../../src/queries/auth';
@@ -24,9 +24,7 @@ const ResetPasswordScreen = ({ route }) => {
         <AuthFrame
             title={t('accounts.reset.title')}
             lead={t('accounts.reset.lead', { email })}
-            footer={
-                <Button label={t('accounts.reset.action')} busy={form.isSubmitting} onPress={form.submit} />
-            }
+            footer={<SubmitButton form={form} label={t('accounts.reset.action')} />}
         >
             <FormField
                 autoFocus

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { MailedCodeField } from '../../components/account/credentialFields';
 import ResendCode from '../../components/account/ResendCode';
-import Button from '../../components/Button';
 import FormField from '../../components/form/FormField';
+import SubmitButton from '../../components/form/SubmitButton';
 import Notice from '../../components/Notice';
 import useSchemaForm from '../../src/hooks/useSchemaForm';
 import { useAuth } from '../../src/queries/auth';
@@ -24,9 +24,7 @@ const SignInCodeScreen = ({ route }) => {
         <AuthFrame
             title={t('accounts.code.title')}
             lead={t('accounts.code.lead', { email })}
-            footer={
-                <Button label={t('accounts.signIn.action')} busy={form.isSubmitting} onPress={form.submit} />
-            }
+            footer={<SubmitButton form={form} label={t('accounts.signIn.action')} />}
         >
             <FormField autoFocus form={form} name="code" as={MailedCodeField} onComplete={form.submit} />
             <Notice message={form.problem} />

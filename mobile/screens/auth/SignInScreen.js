@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { EmailField, PasswordField } from '../../components/account/credentialFields';
 import Button from '../../components/Button';
 import FormField from '../../components/form/FormField';
+import SubmitButton from '../../components/form/SubmitButton';
 import { Column, Inline } from '../../components/layout';
 import Mark from '../../components/Mark';
 import Notice from '../../components/Notice';
@@ -94,7 +95,7 @@ const SignInScreen = ({ navigation }) => {
                     />
                 </View>
                 <Notice message={form.problem} />
-                <Button label={t('accounts.signIn.action')} busy={form.isSubmitting} onPress={form.submit} />
+                <SubmitButton form={form} label={t('accounts.signIn.action')} />
                 <MailButton
                     variant="tinted"
                     icon="mail-outline"

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { EmailField, PasswordField } from '../../components/account/credentialFields';
 import { ProfileChoice } from '../../components/account/profileFields';
-import Button from '../../components/Button';
 import FormField from '../../components/form/FormField';
+import SubmitButton from '../../components/form/SubmitButton';
 import Notice from '../../components/Notice';
 import useSchemaForm from '../../src/hooks/useSchemaForm';
 import { useAuth } from '../../src/queries/auth';
@@ -25,11 +25,7 @@ const SignUpScreen = ({ route }) => {
             footer={
                 <>
                     <Notice message={form.problem} />
-                    <Button
-                        label={t('accounts.signUp.action')}
-                        busy={form.isSubmitting}
-                        onPress={form.submit}
-                    />
+                    <SubmitButton form={form} label={t('accounts.signUp.action')} />
                 </>
             }
         >

@@ -3,8 +3,8 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { InviteCodeField } from '../../components/account/credentialFields';
-import Button from '../../components/Button';
 import FormField from '../../components/form/FormField';
+import SubmitButton from '../../components/form/SubmitButton';
 import Notice from '../../components/Notice';
 import Sheet from '../../components/Sheet';
 import { showDone } from '../../src/banners';
@@ -29,9 +29,7 @@ const JoinCoachSheet = ({ onClose }) => {
             ref={sheet}
             title={t('accounts.join.title')}
             hasChanges={form.isDirty}
-            footer={
-                <Button label={t('accounts.join.action')} busy={form.isSubmitting} onPress={form.submit} />
-            }
+            footer={<SubmitButton form={form} label={t('accounts.join.action')} />}
             onClose={onClose}
         >
             <FormField

@@ -3,8 +3,8 @@ import { MEAL_SLOTS } from '@damson/domain/schemas/nutrition';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import Button from '../../../components/Button';
 import SegmentsField from '../../../components/form/SegmentsField';
+import SubmitButton from '../../../components/form/SubmitButton';
 import IconButton from '../../../components/IconButton';
 import { Column } from '../../../components/layout';
 import Notice from '../../../components/Notice';
@@ -41,7 +41,7 @@ const MealEntryScreen = ({ route }) => {
     const footer = (
         <>
             <Notice message={form.problem} />
-            <Button label={t('nutrition.entry.save')} busy={form.isSubmitting} onPress={form.submit} />
+            <SubmitButton form={form} label={t('nutrition.entry.save')} />
         </>
     );
 

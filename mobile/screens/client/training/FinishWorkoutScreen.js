@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import Button from '../../../components/Button';
 import EmptyState from '../../../components/EmptyState';
+import SubmitButton from '../../../components/form/SubmitButton';
 import { Column } from '../../../components/layout';
 import Notice from '../../../components/Notice';
 import { ScrollBody } from '../../../components/screen/bodies';
@@ -38,12 +39,7 @@ const FinishForm = ({ workout, change }) => {
     const footer = (
         <>
             <Notice message={form.problem} />
-            <Button
-                icon="checkmark"
-                label={t('training.finish.save')}
-                busy={form.isSubmitting}
-                onPress={form.submit}
-            />
+            <SubmitButton form={form} icon="checkmark" label={t('training.finish.save')} />
         </>
     );
 

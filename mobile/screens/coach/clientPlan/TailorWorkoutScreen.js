@@ -2,10 +2,10 @@ import { repeatsOf } from '@damson/domain/schedule';
 import { tailoringInput } from '@damson/domain/schemas/schedule';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Button from '../../../components/Button';
 import EmptyState from '../../../components/EmptyState';
 import FormField from '../../../components/form/FormField';
 import SegmentsField from '../../../components/form/SegmentsField';
+import SubmitButton from '../../../components/form/SubmitButton';
 import Loadable from '../../../components/Loadable';
 import Notice from '../../../components/Notice';
 import { ScrollBody } from '../../../components/screen/bodies';
@@ -47,12 +47,7 @@ const TailoringForm = ({ workout, repeatCount, today }) => {
     const footer = (
         <>
             <Notice message={form.problem} />
-            <Button
-                label={t('common.save')}
-                disabled={!form.isDirty}
-                busy={form.isSubmitting}
-                onPress={form.submit}
-            />
+            <SubmitButton form={form} disabled={!form.isDirty} />
         </>
     );
 

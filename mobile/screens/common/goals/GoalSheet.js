@@ -2,12 +2,12 @@ import { GOAL_METRICS, GOAL_RANGES } from '@damson/domain/schemas/goals';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import Button from '../../../components/Button';
 import Chip from '../../../components/Chip';
 import FieldFrame from '../../../components/form/FieldFrame';
 import FormField from '../../../components/form/FormField';
 import NumberField from '../../../components/form/NumberField';
 import { DateField } from '../../../components/form/pickerFields';
+import SubmitButton from '../../../components/form/SubmitButton';
 import { Inline } from '../../../components/layout';
 import Notice from '../../../components/Notice';
 import Sheet from '../../../components/Sheet';
@@ -62,7 +62,7 @@ const GoalSheet = ({ clientId, goal, after, isUpdating, onClose }) => {
             footer={
                 <>
                     <Notice message={form.problem} />
-                    <Button label={t('common.save')} busy={form.isSubmitting} onPress={form.submit} />
+                    <SubmitButton form={form} />
                 </>
             }
         >

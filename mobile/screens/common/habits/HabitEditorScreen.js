@@ -1,13 +1,13 @@
 import { HABIT_KINDS } from '@damson/domain/schemas/habits';
 import { useTranslation } from 'react-i18next';
 
-import Button from '../../../components/Button';
 import Chip from '../../../components/Chip';
 import FieldFrame from '../../../components/form/FieldFrame';
 import FormField from '../../../components/form/FormField';
 import NumberField from '../../../components/form/NumberField';
 import { TimeField } from '../../../components/form/pickerFields';
 import SegmentsField from '../../../components/form/SegmentsField';
+import SubmitButton from '../../../components/form/SubmitButton';
 import { Column, Inline } from '../../../components/layout';
 import Notice from '../../../components/Notice';
 import { ScrollBody } from '../../../components/screen/bodies';
@@ -54,7 +54,7 @@ const HabitEditorScreen = ({ route }) => {
     const footer = (
         <>
             <Notice message={form.problem} />
-            <Button label={t('habits.editor.save')} busy={form.isSubmitting} onPress={form.submit} />
+            <SubmitButton form={form} label={t('habits.editor.save')} />
         </>
     );
 

@@ -8,6 +8,7 @@ import { z } from 'zod';
 import Button from '../../../components/Button';
 import FormField from '../../../components/form/FormField';
 import { DateField } from '../../../components/form/pickerFields';
+import SubmitButton from '../../../components/form/SubmitButton';
 import Notice from '../../../components/Notice';
 import Sheet from '../../../components/Sheet';
 import { showUndo } from '../../../src/banners';
@@ -65,7 +66,7 @@ const AddReadingsSheet = ({ clientId, site: firstSite, onClose }) => {
             footer={
                 <>
                     <Notice message={form.problem} />
-                    <Button label={t('common.save')} busy={form.isSubmitting} onPress={form.submit} />
+                    <SubmitButton form={form} />
                 </>
             }
         >

@@ -10,6 +10,7 @@ import Button from '../../../components/Button';
 import FormField from '../../../components/form/FormField';
 import NumberField from '../../../components/form/NumberField';
 import { DateField } from '../../../components/form/pickerFields';
+import SubmitButton from '../../../components/form/SubmitButton';
 import { Inline } from '../../../components/layout';
 import Notice from '../../../components/Notice';
 import Sheet from '../../../components/Sheet';
@@ -72,12 +73,7 @@ const EditReadingSheet = ({ clientId, reading, onClose }) => {
                             label={t('common.delete')}
                             onPress={() => sheet.current.close(removeReading)}
                         />
-                        <Button
-                            grow
-                            label={t('common.save')}
-                            busy={form.isSubmitting}
-                            onPress={form.submit}
-                        />
+                        <SubmitButton form={form} grow />
                     </Inline>
                 </>
             }

@@ -2,7 +2,7 @@ import { energyOf } from '@damson/domain/nutritionTargets';
 import { targetForm } from '@damson/domain/schemas/nutrition';
 import { useTranslation } from 'react-i18next';
 
-import Button from '../../../components/Button';
+import SubmitButton from '../../../components/form/SubmitButton';
 import { Column } from '../../../components/layout';
 import Notice from '../../../components/Notice';
 import { ScrollBody } from '../../../components/screen/bodies';
@@ -41,7 +41,7 @@ const NutritionTargetScreen = ({ route }) => {
     const footer = (
         <>
             <Notice message={form.problem} />
-            <Button label={t('nutrition.target.save')} busy={form.isSubmitting} onPress={form.submit} />
+            <SubmitButton form={form} label={t('nutrition.target.save')} />
         </>
     );
 

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { MailedCodeField } from '../../../components/account/credentialFields';
 import ResendCode from '../../../components/account/ResendCode';
-import Button from '../../../components/Button';
 import FormField from '../../../components/form/FormField';
+import SubmitButton from '../../../components/form/SubmitButton';
 import Notice from '../../../components/Notice';
 import Sheet from '../../../components/Sheet';
 import Text from '../../../components/Text';
@@ -39,9 +39,7 @@ const ConfirmEmailSheet = ({ onClose }) => {
         <Sheet
             ref={sheet}
             title={t('accounts.confirm.title')}
-            footer={
-                <Button label={t('accounts.confirm.action')} busy={form.isSubmitting} onPress={form.submit} />
-            }
+            footer={<SubmitButton form={form} label={t('accounts.confirm.action')} />}
             onClose={onClose}
         >
             <Text tone="soft">{t('accounts.confirm.sending', { email })}</Text>

@@ -3,8 +3,8 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PasswordField } from '../../../components/account/credentialFields';
-import Button from '../../../components/Button';
 import FormField from '../../../components/form/FormField';
+import SubmitButton from '../../../components/form/SubmitButton';
 import Notice from '../../../components/Notice';
 import Sheet from '../../../components/Sheet';
 import Text from '../../../components/Text';
@@ -32,7 +32,7 @@ const PasswordSheet = ({ onClose }) => {
             ref={sheet}
             title={t(hadPassword ? 'settings.password.change' : 'settings.password.set')}
             hasChanges={form.isDirty}
-            footer={<Button label={t('common.save')} busy={form.isSubmitting} onPress={form.submit} />}
+            footer={<SubmitButton form={form} />}
             onClose={onClose}
         >
             <Text tone="soft">{t('settings.password.lead')}</Text>

@@ -9,9 +9,9 @@ import {
     NameField,
     ProfileChoice,
 } from '../../../components/account/profileFields';
-import Button from '../../../components/Button';
 import FieldFrame from '../../../components/form/FieldFrame';
 import FormField from '../../../components/form/FormField';
+import SubmitButton from '../../../components/form/SubmitButton';
 import Notice from '../../../components/Notice';
 import { ScrollBody } from '../../../components/screen/bodies';
 import Screen from '../../../components/screen/Screen';
@@ -57,7 +57,7 @@ const ProfileScreen = () => {
             footer={
                 <>
                     <Notice message={form.problem} />
-                    <Button label={t('common.save')} busy={form.isSubmitting} onPress={form.submit} />
+                    <SubmitButton form={form} />
                 </>
             }
         >

@@ -4,11 +4,11 @@ import { minutesOf } from '@damson/domain/workoutLogs';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import Button from '../../../components/Button';
 import Chip from '../../../components/Chip';
 import FormField from '../../../components/form/FormField';
 import NumberField from '../../../components/form/NumberField';
 import { DateField, TimeField } from '../../../components/form/pickerFields';
+import SubmitButton from '../../../components/form/SubmitButton';
 import { Inline } from '../../../components/layout';
 import Notice from '../../../components/Notice';
 import Sheet from '../../../components/Sheet';
@@ -62,7 +62,7 @@ const LogDetailsSheet = ({ title, log, onSave, onSaved, onClose }) => {
     const footer = (
         <>
             <Notice message={form.problem} />
-            <Button label={t('common.save')} busy={form.isSubmitting} onPress={form.submit} />
+            <SubmitButton form={form} />
         </>
     );
 

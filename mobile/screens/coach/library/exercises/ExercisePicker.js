@@ -3,6 +3,7 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import Button from '../../../../components/Button';
+import SubmitButton from '../../../../components/form/SubmitButton';
 import { Inline } from '../../../../components/layout';
 import Notice from '../../../../components/Notice';
 import Sheet from '../../../../components/Sheet';
@@ -61,12 +62,7 @@ const ExercisePicker = ({ title, room, exceptId, onPick, onClose }) => {
                         label={t('common.cancel')}
                         onPress={() => setCreatingId(null)}
                     />
-                    <Button
-                        grow
-                        label={t('library.picker.create')}
-                        busy={form.isSubmitting}
-                        onPress={form.submit}
-                    />
+                    <SubmitButton form={form} grow label={t('library.picker.create')} />
                 </Inline>
             </>
         );

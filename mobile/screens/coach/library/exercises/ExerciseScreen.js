@@ -1,8 +1,8 @@
 import { exerciseInput } from '@damson/domain/schemas/exercises';
 import { useTranslation } from 'react-i18next';
 
-import Button from '../../../../components/Button';
 import FormField from '../../../../components/form/FormField';
+import SubmitButton from '../../../../components/form/SubmitButton';
 import Notice from '../../../../components/Notice';
 import { ScrollBody } from '../../../../components/screen/bodies';
 import Screen from '../../../../components/screen/Screen';
@@ -50,7 +50,7 @@ const ExerciseScreen = ({ route }) => {
         video.fraction === null ? (
             <>
                 <Notice message={form.problem} />
-                <Button label={t('common.save')} busy={form.isSubmitting} onPress={form.submit} />
+                <SubmitButton form={form} />
             </>
         ) : (
             <UploadProgress fraction={video.fraction} onCancel={video.cancel} />

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import Button from '../../../../components/Button';
 import FormField from '../../../../components/form/FormField';
 import NumberField from '../../../../components/form/NumberField';
+import SubmitButton from '../../../../components/form/SubmitButton';
 import { Inline } from '../../../../components/layout';
 import Segments from '../../../../components/Segments';
 import Sheet from '../../../../components/Sheet';
@@ -57,7 +58,7 @@ const ItemSheet = ({ item, exercise, onChange, onSwap, onRemove, onClose }) => {
             ref={sheet}
             title={exercise.name}
             hasChanges={form.isDirty}
-            footer={<Button label={t('library.item.apply')} onPress={form.submit} />}
+            footer={<SubmitButton form={form} label={t('library.item.apply')} />}
             onClose={onClose}
         >
             <FormField

@@ -3,10 +3,10 @@ import { typedPlacement, WEEKS } from '@damson/domain/schemas/plans';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import Button from '../../../../components/Button';
 import Chip from '../../../../components/Chip';
 import FieldFrame from '../../../../components/form/FieldFrame';
 import FormField from '../../../../components/form/FormField';
+import SubmitButton from '../../../../components/form/SubmitButton';
 import { Inline } from '../../../../components/layout';
 import Sheet from '../../../../components/Sheet';
 import useSchemaForm from '../../../../src/hooks/useSchemaForm';
@@ -50,7 +50,7 @@ const PlaceSheet = ({ mode, plan, workout, onPlace, onClose }) => {
         <Sheet
             ref={sheet}
             title={t(`library.workout.${mode}.title`, { title: workout.title })}
-            footer={<Button label={t(`library.workout.${mode}.confirm`)} onPress={form.submit} />}
+            footer={<SubmitButton form={form} label={t(`library.workout.${mode}.confirm`)} />}
             onClose={onClose}
         >
             <FormField

@@ -5,9 +5,9 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import Button from '../../../../components/Button';
 import Chip from '../../../../components/Chip';
 import FormField from '../../../../components/form/FormField';
+import SubmitButton from '../../../../components/form/SubmitButton';
 import { Inline } from '../../../../components/layout';
 import Notice from '../../../../components/Notice';
 import Sheet from '../../../../components/Sheet';
@@ -37,7 +37,7 @@ const RepeatSheet = ({ plan, week, onRepeat, onClose }) => {
         <Sheet
             ref={sheet}
             title={t('library.repeat.title', { week })}
-            footer={<Button label={t('library.repeat.confirm')} onPress={form.submit} />}
+            footer={<SubmitButton form={form} label={t('library.repeat.confirm')} />}
             onClose={onClose}
         >
             <Text tone="soft">{t('library.repeat.explanation')}</Text>
