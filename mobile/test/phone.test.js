@@ -2,8 +2,11 @@ import '../src/i18n';
 
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo, DeviceEventEmitter, Keyboard, Platform } from 'react-native';
+import { Path } from 'react-native-svg';
 
 import BannerHost from '../components/BannerHost';
+import { layOutChart } from '../components/chart/chartLayout';
+import Plot from '../components/chart/Plot';
 import TextField from '../components/form/TextField';
 import Notice from '../components/Notice';
 import Sheet from '../components/Sheet';
@@ -61,4 +64,19 @@ test('banners rise above the keyboard, and above the footer that rides on it', a
     );
 
     expect(screen.root).toHaveStyle({ paddingBottom: 300 });
+});
+
+test('the chart library’s animation settings reach no path', async () => {
+    const size = { width: 300, height: 200 };
+    const points = [
+        { date: '2027-01-04', value: 71 },
+        { date: '2027-01-11', value: 70 },
+    ];
+    await show(<Plot points={points} layout={layOutChart({ points, scale: 1, ...size })} />);
+
+    fireEvent(screen.root.children[0], 'layout', { nativeEvent: { layout: size } });
+
+    const { props } = screen.UNSAFE_getAllByType(Path).find(shape => shape.props.strokeWidth === 3);
+    const given = Object.keys(props).filter(name => props[name] != null);
+    expect(given.filter(name => /animat|placeholder/i.test(name))).toEqual([]);
 });

@@ -10,6 +10,13 @@ import { thinned, timeOf } from './chartLayout';
 const MOST_TREND_POINTS = 200;
 const MOST_MARKED_POINTS = 40;
 
+// The library always passes these three settings on to its path. Null keeps its defaults out of them, and in a
+// browser, `is` tells React that the path has props beyond SVG's own.
+const STILL = { animate: null, animationDuration: null };
+const STILL_PATH = { renderPlaceholder: null, is: 'chart-line' };
+
+const STROKE = { strokeWidth: 3, strokeLinecap: 'round', strokeLinejoin: 'round' };
+
 // The library hands its scales to each child, and a shape would pass them on to the platform.
 const Layer = ({ children }) => <G>{children}</G>;
 
@@ -44,7 +51,8 @@ const Plot = ({ points, trend, goal, layout }) => {
             yMax={y.domain()[1]}
             contentInset={inset}
             curve={trend ? curveBasis : curveMonotoneX}
-            svg={{ stroke: colors.primary, strokeWidth: 3, strokeLinecap: 'round', strokeLinejoin: 'round' }}
+            svg={{ ...STILL_PATH, ...STROKE, stroke: colors.primary }}
+            {...STILL}
         >
             <Layer belowChart>
                 <Path d={valueTicks.map(tick => across(tick.value)).join('')} stroke={colors.line} />
