@@ -6,7 +6,9 @@ import { fileURLToPath } from 'node:url';
 const [platform, ...options] = process.argv.slice(2);
 
 const here = name => fileURLToPath(new URL(name, import.meta.url));
-const start = (command, args) => spawn(command, args, { cwd: here('../../mobile'), stdio: 'inherit' });
+// mobile/react-native.config.js links the dev entry's own library only with this.
+const env = { ...process.env, DAMSON_DEV_ENTRY: 'yes' };
+const start = (command, args) => spawn(command, args, { cwd: here('../../mobile'), env, stdio: 'inherit' });
 const reactNative = (...args) =>
     start(process.execPath, [here('../../node_modules/react-native/cli.js'), ...args]);
 

@@ -1,5 +1,10 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { execFileSync } from 'node:child_process';
+import path from 'node:path';
 
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+
+import { devDependencies } from '../package.json';
 import { planWithWorkoutsOn, WALK } from './support/agenda';
 import { renderApp, settle } from './support/renderApp';
 
@@ -51,4 +56,23 @@ test.each(['Today', 'Settings'])('in the release, every button of %s does someth
         await settle();
         expect([name, ...screen.queryAllByText(FAILURE).map(wordsOn)]).toEqual([name]);
     }
+});
+
+/** Which of the development libraries React Native's own tool would link, each with its kinds of build. */
+const devLibrariesLinked = DAMSON_DEV_ENTRY => {
+    const options = { cwd: path.join(__dirname, '..'), env: { ...process.env, DAMSON_DEV_ENTRY } };
+    const { dependencies } = JSON.parse(
+        execFileSync(process.execPath, ['../node_modules/react-native/cli.js', 'config'], options),
+    );
+    return Object.keys(devDependencies).flatMap(name => {
+        const link = dependencies[name]?.platforms[Platform.OS];
+        return link ? [`${name}: ${link.configurations ?? link.buildTypes}`.toLowerCase()] : [];
+    });
+};
+
+test('the dev entry’s notification library is linked into its debug build, and into no release', () => {
+    const debugOnly = ['react-native-notify-kit: debug'];
+
+    expect(devLibrariesLinked('yes')).toEqual(debugOnly);
+    expect(devLibrariesLinked('')).toEqual(Platform.select({ ios: debugOnly, android: [] }));
 });
