@@ -4,7 +4,7 @@ import App from './App';
 import { name } from './app.json';
 import deviceServices from './device/deviceServices';
 
-const services = { ...deviceServices, apiUrl: process.env.DAMSON_API_URL };
+const services = { ...deviceServices, apiUrl: process.env.DAMSON_API_URL.replace(/\/+$/, '') };
 
 const Damson = () => <App services={services} />;
 
