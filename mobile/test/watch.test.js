@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
 import { onlineManager } from '@tanstack/react-query';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import moment from 'moment';
 
 import { fakeWatch } from './support/fakeWatch';
 import { HELEN, JOANNA } from './support/people';
 import { renderApp, settle } from './support/renderApp';
+import { press, type } from './support/user';
 
 const mockDisk = { refuses: null };
 
@@ -112,13 +113,13 @@ test('an event stays unconfirmed while the disk refuses its effect', async () =>
     await allConfirmed(watch);
 });
 
-test('another account’s events and broken ones are dropped, and those of a newer watch app wait', async () => {
+test('broken events are dropped, and another account’s and those of a newer watch app wait', async () => {
     const watch = fakeWatch();
-    const newer = event('swim', { version: 2 });
-    watch.send({ ...training('finish', 10), userId: JOANNA.id }, 'nonsense', newer);
+    const kept = [{ ...training('finish', 10), userId: JOANNA.id }, event('swim', { version: 2 })];
+    watch.send('nonsense', ...kept);
     const { api } = await open(watch);
 
-    await waitFor(() => expect([...watch.waiting.values()]).toEqual([JSON.stringify(newer)]));
+    await waitFor(() => expect([...watch.waiting.values()].map(JSON.parse)).toEqual(kept));
     await settle();
     expect(api.records['workout-logs']).toEqual([]);
 });
@@ -149,15 +150,41 @@ test('the highest count of steps outlasts a restart without signal, and later on
     await waitFor(() => expect(imports.at(-1).records[0].steps).toBe(7500));
 });
 
-test('while nobody is signed in the watch is blank, and its events wait for her', async () => {
+const signOut = async ({ confirm }) => {
+    await press('Settings');
+    await press('Sign out');
+    await screen.findByLabelText('Password');
+    return confirm.mock.lastCall[0];
+};
+
+test('signing out blanks the watch, and a workout that was still on it is saved when she is back', async () => {
     const watch = fakeWatch();
-    watch.send(training('set', 10));
-    await open(watch, { signedIn: false });
+    const { api, services } = await open(watch);
+
+    expect(await signOut(services)).toMatchObject({ destructive: false });
     expect(watch.face).toMatchObject({ userId: null, workouts: [] });
 
-    fireEvent.changeText(await screen.findByLabelText('Email'), HELEN.email);
-    fireEvent.changeText(screen.getByLabelText('Password'), 'a long password');
-    fireEvent.press(screen.getByRole('button', { name: 'Sign in' }));
+    watch.send(training('finish', 10));
+    await type('Email', HELEN.email);
+    await type('Password', 'a long password');
+    await press('Sign in');
 
-    expect(await screen.findByText('1 of 3 sets logged')).toBeOnTheScreen();
+    await waitFor(() => expect(api.records['workout-logs']).toMatchObject([{ sets: [{ reps: 10 }] }]));
+});
+
+test.each([
+    ['an event that the phone has not taken', () => event('swim', { version: 2 })],
+    ['steps that the server has not had', () => event('steps', { steps: 6500 })],
+])('signing out warns of %s, and clears only her own', async (_, hers) => {
+    const watch = fakeWatch();
+    const others = { ...training('finish', 10), userId: JOANNA.id };
+    watch.send(hers(), others);
+    const { services } = await open(watch, { prepare: api => api.fail(/imports/, 0) });
+    await waitFor(() => expect(watch.face?.userId).toBe(HELEN.id));
+
+    expect(await signOut(services)).toMatchObject({
+        message: 'Some of what you did on your watch has not been saved, and will be lost.',
+        destructive: true,
+    });
+    await waitFor(() => expect([...watch.waiting.values()].map(JSON.parse)).toEqual([others]));
 });

@@ -2,7 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import { showProblem } from '../banners';
 import { useOpenWorkout } from '../queries/openWorkout';
+import { usePlanDrafts } from '../queries/planDrafts';
 import { useAccountActions } from '../queries/profile';
+import { useHasUnsavedFromWatch } from '../queries/watch';
 import { useUnsentWrites } from '../queries/writes';
 import { useConfirm } from './useConfirm';
 
@@ -13,11 +15,15 @@ const useSignOut = () => {
     const { signOut } = useAccountActions();
     const count = useUnsentWrites().length;
     const { workout } = useOpenWorkout();
+    const planCount = usePlanDrafts().length;
+    const hasUnsavedFromWatch = useHasUnsavedFromWatch();
 
     return async () => {
         const losses = [
             count > 0 && t('settings.signOut.unsent', { count }),
             workout && t('settings.signOut.openWorkout'),
+            planCount > 0 && t('settings.signOut.planDrafts', { count: planCount }),
+            (await hasUnsavedFromWatch()) && t('settings.signOut.watch'),
         ].filter(Boolean);
         const destructive = losses.length > 0;
         const isSure = await confirm({

@@ -24,7 +24,7 @@ export const openSession = async ({ services, storage, retryDelay }) => {
     const forgetSignIn = () => Promise.all([tokenStore.clear(), storage.remove(CURRENT_USER)]);
 
     const wipe = async user => {
-        dropWatchEvents(watch);
+        dropWatchEvents(watch, user.id);
         await Promise.all([forgetSignIn(), folderOf(user).clear(), clearPrivateImages(services, user)]);
         await storage.remove(BEING_WIPED);
     };

@@ -6,13 +6,21 @@ import { oneAtATime } from './oneAtATime';
 
 // A phone with no watch refuses these calls. Nothing is lost by it: an event stays until it is confirmed, and
 // the face is sent again whenever the app comes to the front.
-const readTexts = watch => watch.read().catch(() => ({}));
-const confirm = (watch, keys) => keys.length > 0 && watch.confirm(keys).catch(() => {});
+const readTexts = watch => watch?.read().catch(() => ({})) ?? {};
+const confirm = (watch, events) =>
+    events.length > 0 && watch.confirm(events.map(({ key }) => key)).catch(() => {});
 export const showOnWatch = (watch, text) => watch.show(text).catch(() => {});
 
 export const blankWatch = watch => watch && showOnWatch(watch, JSON.stringify(BLANK_FACE));
 
-export const dropWatchEvents = async watch => watch && confirm(watch, Object.keys(await readTexts(watch)));
+/** Her unconfirmed events, with those that cannot be read and so name nobody. Another account's wait for it. */
+export const waitingWatchEvents = async (watch, userId) =>
+    Object.entries(await readTexts(watch))
+        .map(([key, text]) => ({ ...watchEvent.safeParse(text).data, key, text }))
+        .filter(event => [userId, undefined].includes(event.userId));
+
+export const dropWatchEvents = async (watch, userId) =>
+    confirm(watch, await waitingWatchEvents(watch, userId));
 
 /**
  * Gives `collect()`, which hands her waiting events to `take`, and confirms each for which that
@@ -22,23 +30,17 @@ export const createWatchInbox = ({ watch, userId, isSignedIn, take }) => {
     const inTurn = oneAtATime();
 
     const collect = async () => {
-        const waiting = Object.entries(await readTexts(watch))
-            .filter(([, text]) => !newerWatchEvent.safeParse(text).success)
-            .map(([key, text]) => ({ ...watchEvent.safeParse(text).data, key }));
-        const isHers = event => event.userId === userId;
+        const waiting = await waitingWatchEvents(watch, userId);
 
-        // What cannot be read, or is another account's, is dropped.
-        const settled = waiting.filter(event => !isHers(event));
-        for (const event of inTakingOrder(waiting.filter(isHers))) {
+        // What no later version could read either is dropped.
+        const settled = waiting.filter(({ type, text }) => !type && !newerWatchEvent.safeParse(text).success);
+        for (const event of inTakingOrder(waiting.filter(({ type }) => type))) {
             if (isSignedIn() && (await take(event))) {
                 settled.push(event);
             }
         }
         if (isSignedIn()) {
-            await confirm(
-                watch,
-                settled.map(event => event.key),
-            );
+            await confirm(watch, settled);
         }
     };
 

@@ -6,9 +6,11 @@ import { useEffect, useMemo, useRef } from 'react';
 import { sendImports } from '../api/imports';
 import { useAccount } from '../context/AccountContext';
 import { useMe } from '../context/MeContext';
+import { useServices } from '../context/ServicesContext';
 import useDraft from '../hooks/useDraft';
 import useToday from '../hooks/useToday';
 import { recordsKey } from '../offline/resources';
+import { waitingWatchEvents } from '../offline/watchInbox';
 import { useClientExercises } from './exercises';
 import { useHabitActions, useHabits } from './habits';
 import { OPEN_WORKOUT } from './openWorkout';
@@ -77,6 +79,16 @@ export const useTakeWatchEvent = () => {
         await drafts.save(LEDGER, ledger);
         return true;
     };
+};
+
+/** Gives a way to ask whether the phone holds anything from her watch that is not yet a record or a write. */
+export const useHasUnsavedFromWatch = () => {
+    const { user, drafts } = useAccount();
+    const { watch } = useServices();
+
+    return async () =>
+        [...(await waitingWatchEvents(watch, user.id)), ...unsentSteps(drafts.get()[LEDGER] ?? [])].length >
+        0;
 };
 
 /** Sends the watch's steps. As a query, it tries again when signal returns or the app comes to the front. */
