@@ -6,6 +6,7 @@ import { AccountProvider } from '../src/context/AccountContext';
 import { MeProvider, useMe } from '../src/context/MeContext';
 import { useSession } from '../src/context/SessionContext';
 import useObservable from '../src/hooks/useObservable';
+import { useInterruptedScreens } from '../src/hooks/useWayBack';
 import { useTheme } from '../src/theme';
 import AuthNavigator from './AuthNavigator';
 import ClientNavigator from './ClientNavigator';
@@ -28,10 +29,12 @@ const navigationTheme = ({ isDark, colors }) => ({
 const RootNavigator = () => {
     const theme = useTheme();
     const account = useObservable(useSession(), session => session.account);
+    const interrupted = useInterruptedScreens(account?.drafts);
 
     return (
         <NavigationContainer
             key={account?.user.id}
+            initialState={interrupted}
             theme={navigationTheme(theme)}
             documentTitle={{ enabled: false }}
         >

@@ -10,7 +10,9 @@ const show = banner => {
     showMessage(banner);
 };
 
-export const showProblem = error => show({ message: explain(error), type: 'danger', duration: 6000 });
+export const showWarning = message => show({ message, type: 'danger', duration: 6000 });
+
+export const showProblem = error => showWarning(explain(error));
 
 export const showDone = message => show({ message, type: 'success', duration: 2500 });
 

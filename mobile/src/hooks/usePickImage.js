@@ -3,14 +3,16 @@ import { useTranslation } from 'react-i18next';
 
 import { useServices } from '../context/ServicesContext';
 import { useConfirm } from './useConfirm';
+import { useWayBack } from './useWayBack';
 
 /**
- * `pick('camera' | 'library')` gives a picked image or null, and never rejects. Whatever goes wrong is
- * said in a dialog, which shows above a sheet too, and offers the library.
+ * `pick('camera' | 'library', params?)` gives a picked image or null, and never rejects. Whatever goes wrong
+ * is said in a dialog, which shows above a sheet too, and offers the library. `params` are for `useWayBack`.
  */
 const usePickImage = () => {
     const { mediaPicker } = useServices();
     const confirm = useConfirm();
+    const whileAway = useWayBack();
     const { t } = useTranslation();
 
     const offerLibrary = async reason => {
@@ -34,7 +36,7 @@ const usePickImage = () => {
         }
     };
 
-    return pick;
+    return (source, params) => whileAway(() => pick(source), params);
 };
 
 export default usePickImage;

@@ -29,7 +29,7 @@ const MealEntryScreen = ({ route }) => {
     const recent = useRecentMeals(clientId).items;
     const { day } = useNutrition(clientId, date);
     // As it was on opening: moving or deleting it takes it out of this day before the screen has gone.
-    const [meal] = useState(() => day.meals.find(({ id }) => id === mealId));
+    const [meal] = useState(() => day.meals.find(({ id }) => id === mealId) ?? route.params.meal);
 
     const entry = useMealForm({ meal, date, slot, idea: MEAL_IDEAS.find(({ name }) => name === ideaName) });
     const { form } = entry;

@@ -8,6 +8,7 @@ import { showDone, showProblem, showUndo } from '../../../src/banners';
 import { useConfirm } from '../../../src/hooks/useConfirm';
 import useLeaveGuard from '../../../src/hooks/useLeaveGuard';
 import useSchemaForm from '../../../src/hooks/useSchemaForm';
+import { useTypedBefore } from '../../../src/hooks/useWayBack';
 import { formatDate } from '../../../src/i18n/dates';
 import { newId } from '../../../src/ids';
 import { useMealActions } from '../../../src/queries/nutrition';
@@ -67,6 +68,7 @@ const useMealForm = ({ meal, ...start }) => {
     });
     const hasChanges = form.isDirty || photo.isChanged;
     const leave = useLeaveGuard(hasChanges);
+    useTypedBefore(form);
 
     /** The time follows the slot and the day, until she sets it herself. */
     const offerTime = earlierMeal => {
@@ -95,6 +97,9 @@ const useMealForm = ({ meal, ...start }) => {
         setServings([]);
     };
 
+    // What she typed has the foods' figures in it, so on the way back they are not listed again.
+    const choosePhoto = source => photo.choose(source, { meal, ideaName: null, typed: form.getValues() });
+
     // A photo goes with its meal and cannot be brought back, so that deletion asks in place of an Undo.
     const deleteMeal = async () => {
         const question = {
@@ -113,7 +118,7 @@ const useMealForm = ({ meal, ...start }) => {
 
     return {
         form,
-        photo,
+        photo: { ...photo, choose: choosePhoto },
         servings,
         changeServings,
         copy,

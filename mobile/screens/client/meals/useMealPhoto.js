@@ -23,7 +23,7 @@ const useMealPhoto = meal => {
         path,
         picked,
         isChanged: Boolean(picked) || path !== savedPath,
-        choose: source => pick(source).then(image => image && setPhoto({ picked: image })),
+        choose: (source, params) => pick(source, params).then(image => image && setPhoto({ picked: image })),
         remove: () => setPhoto({}),
     };
 };

@@ -9,6 +9,7 @@ import Screen from '../../../../components/screen/Screen';
 import { showDone } from '../../../../src/banners';
 import useLeaveGuard from '../../../../src/hooks/useLeaveGuard';
 import useSchemaForm from '../../../../src/hooks/useSchemaForm';
+import { useTypedBefore, useWayBack } from '../../../../src/hooks/useWayBack';
 import { useExerciseWriter, useLibraryExercises } from '../../../../src/queries/exercises';
 import { usePickedVideo } from '../../../../src/queries/pickedVideo';
 import EasierField from './EasierField';
@@ -24,6 +25,7 @@ const ExerciseScreen = ({ route }) => {
     const exercise = useLibraryExercises().byId.get(exerciseId);
     const writer = useExerciseWriter();
     const video = usePickedVideo();
+    const whileAway = useWayBack();
 
     const save = async values => {
         await writer.save({ ...values, id: exerciseId });
@@ -45,6 +47,8 @@ const ExerciseScreen = ({ route }) => {
         onSubmit: video.picked ? saveWithVideo : save,
     });
     const leave = useLeaveGuard(form.isDirty || video.picked !== null);
+    const pick = () => whileAway(video.pick, { typed: form.getValues() });
+    useTypedBefore(form);
 
     const footer =
         video.fraction === null ? (
@@ -64,7 +68,7 @@ const ExerciseScreen = ({ route }) => {
                     name="videoPath"
                     as={VideoField}
                     exercise={exercise}
-                    video={video}
+                    video={{ ...video, pick }}
                     disabled={form.isSubmitting}
                 />
                 <ExerciseFields form={form} />

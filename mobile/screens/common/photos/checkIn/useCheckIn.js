@@ -1,4 +1,5 @@
 import { ghostFor, UNALIGNED } from '@damson/domain/photos';
+import { useRoute } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,6 +9,7 @@ import { useServices } from '../../../../src/context/ServicesContext';
 import { useConfirm } from '../../../../src/hooks/useConfirm';
 import useLeaveGuard from '../../../../src/hooks/useLeaveGuard';
 import usePickImage from '../../../../src/hooks/usePickImage';
+import useToday from '../../../../src/hooks/useToday';
 import { formatDate } from '../../../../src/i18n/dates';
 import { useCheckIns, usePhotoActions } from '../../../../src/queries/photos';
 import { viewInSentence } from '../wording';
@@ -19,7 +21,9 @@ const useCheckIn = (views, date) => {
     const confirm = useConfirm();
     const pick = usePickImage();
     const actions = usePhotoActions();
-    const checkIns = useCheckIns(useMe().id).items;
+    const clientId = useMe().id;
+    const today = useToday(clientId);
+    const checkIns = useCheckIns(clientId).items;
     const taken = checkIns.find(checkIn => checkIn.date === date);
 
     const [step, setStep] = useState(() =>
@@ -29,7 +33,7 @@ const useCheckIn = (views, date) => {
         ),
     );
     const [shot, setShot] = useState(null);
-    const [chosenOnlyMe, setOnlyMe] = useState(null);
+    const [chosenOnlyMe, setOnlyMe] = useState(useRoute().params?.onlyMe || null);
     const savedCount = useRef(0);
     const isSaving = useRef(false);
     const leave = useLeaveGuard(shot !== null);
@@ -51,7 +55,8 @@ const useCheckIn = (views, date) => {
     );
 
     const take = async source => {
-        const chosen = await pick(source);
+        // If the app ends meanwhile, she may not be back until another day.
+        const chosen = await pick(source, { date: date < today ? date : null, onlyMe: chosenOnlyMe });
         if (chosen) {
             setShot({ picked: chosen, source, alignment: UNALIGNED });
         }
