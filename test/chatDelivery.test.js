@@ -119,6 +119,20 @@ test('a message that the server keeps failing to store ends as failed, and the n
     expect(await stored()).toEqual(['Next']);
 });
 
+test('a message fails only once it has been refused three times', async () => {
+    const { helen } = await phonesOnTwoNodes();
+    let refusals = 0;
+    helen.network.cutsAt = text => {
+        refusals += Number(text.includes('Write a message'));
+        return false;
+    };
+
+    await helen.write(' ');
+
+    await eventually(() => expect(helen.unsent()).toMatchObject([{ refusal: { status: 400 } }]));
+    expect(refusals).toBe(3);
+});
+
 test('a message that she missed still shows, unaided, when the fetch that should bring it fails', async () => {
     const { helen, joanna } = await phonesOnTwoNodes();
     await helen.write('Before');

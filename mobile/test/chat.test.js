@@ -145,7 +145,7 @@ test('a message that waits for the socket holds up no other write', async () => 
     );
 });
 
-test('a refused message shows why, and Retry sends it under the same id', async () => {
+test('a message refused three times shows why, and Retry sends it under the same id', async () => {
     const { store } = await renderChat();
     socketServer.on('message:send', () => ({
         error: { status: 404, code: 'not_found', message: 'Not now.' },
@@ -160,7 +160,7 @@ test('a refused message shows why, and Retry sends it under the same id', async 
 
     expect(await screen.findByText(/· Sent$/)).toBeOnTheScreen();
     const sends = socketServer.received.filter(({ event }) => event === 'message:send');
-    expect(sends.map(({ payload }) => payload.id)).toEqual([sends[0].payload.id, sends[0].payload.id]);
+    expect(sends.map(({ payload }) => payload.id)).toEqual(Array(4).fill(sends[0].payload.id));
 });
 
 test('an over-long message stays in the composer with the reason', async () => {

@@ -93,6 +93,16 @@ describe('sending', () => {
         expect(stored()).toContain('a');
     });
 
+    test('a record that a flight has dated ahead of her today goes by itself once its day has come', async () => {
+        const reachItsDay = api.fail(/measurements/, 400, { body: { code: 'in_future' } });
+        await outbox().add(write('a'));
+        await waitFor(() => expect(outbox().get()).toMatchObject([{ refusal: { code: 'in_future' } }]));
+
+        reachItsDay();
+
+        await waitFor(() => expect(stored()).toEqual(['a']));
+    });
+
     test.each([0, 429, 503])('nothing is set aside while everything gets %i', async status => {
         const recover = api.fail(/./, status);
         await outbox().add(write('a'));

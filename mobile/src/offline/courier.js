@@ -3,6 +3,7 @@ import { isBeneath, keyOf } from './writes';
 
 const LANES = ['records', 'files', 'messages'];
 const MAX_FAULTS = 5;
+const MAX_MESSAGE_REFUSALS = 3;
 
 // A message may wait long for the socket, and a conversation keeps its order, photos included.
 const laneOf = write => {
@@ -14,18 +15,21 @@ const laneOf = write => {
 
 const backoff = failures => Math.min(1000 * 2 ** (failures - 1), 30_000) * (0.75 + Math.random() / 2);
 
+// A flight or a fast clock can date a record ahead of the server's today.
+const isPassing = refusal => refusal.code === 'in_future' || !new ApiError(refusal).isRefusal;
+
 // Not a message: she has been told that it was not sent, and may have said it another way since.
 const mayYetSucceed = write =>
-    Boolean(write.refusal) && !new ApiError(write.refusal).isRefusal && laneOf(write) !== 'messages';
+    Boolean(write.refusal) && isPassing(write.refusal) && laneOf(write) !== 'messages';
 
 /**
  * Sends the outbox in order, files and messages in their own lanes. `deliver(write, signal)` sends one.
- * A write that is refused, or keeps failing while the server is up, is set aside. One that only failed gets
- * another try every two minutes or so, so that it goes by itself once the server has been mended.
+ * A write that is refused (a message, repeatedly), or keeps failing while the server is up, is set aside.
+ * If the cause may pass, it gets another try every two minutes or so, and so goes by itself.
  */
 export const startCourier = ({ outbox, deliver, isServerUp, retryDelay = backoff }) => {
     const lanes = LANES.map(name => ({ name, sending: null, timer: null, failures: 0 }));
-    const faults = new WeakMap();
+    const failedTries = new WeakMap();
     const dueAnotherTry = new WeakSet();
     const stopper = new AbortController();
     let anotherTryTimer;
@@ -39,15 +43,16 @@ export const startCourier = ({ outbox, deliver, isServerUp, retryDelay = backoff
         advance();
     };
 
+    const countFailedTry = write => failedTries.set(write, (failedTries.get(write) ?? 0) + 1).get(write);
+
     const isHopeless = async (write, error) => {
         if (error.isRefusal) {
-            return true;
+            return laneOf(write) !== 'messages' || countFailedTry(write) >= MAX_MESSAGE_REFUSALS;
         }
         if ([401, 429].includes(error.status) || !(await isServerUp())) {
             return false;
         }
-        faults.set(write, (faults.get(write) ?? 0) + 1);
-        return dueAnotherTry.has(write) || faults.get(write) >= MAX_FAULTS;
+        return dueAnotherTry.has(write) || countFailedTry(write) >= MAX_FAULTS;
     };
 
     const setAside = async (write, { status, code, message, fields }) => {
