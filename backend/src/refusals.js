@@ -1,3 +1,5 @@
+import { notInFuture } from '@damson/domain/schemas/fields';
+
 /** An answer of "no" that the person can be shown. Any other error is a fault, and stays in the log. */
 export class Refusal extends Error {
     constructor(statusCode, code, message, fields) {
@@ -20,9 +22,18 @@ export const invalidFrom = zodError =>
         ),
     );
 
+/** It has a code of its own because time mends it: a flight can date an unsent record ahead of her today. */
+export const inFuture = field => new Refusal(400, 'in_future', notInFuture(), { [field]: notInFuture() });
+
 export const signedOut = () => new Refusal(401, 'signed_out', 'Sign in again to carry on.');
 
 export const forbidden = message => new Refusal(403, 'forbidden', message);
 
 /** Also the answer for what belongs to someone else, so that its existence is not given away. */
 export const notFound = () => new Refusal(404, 'not_found', 'This is no longer available.');
+
+export const tooLate = () =>
+    new Refusal(408, 'too_late', 'That took too long, and was not saved. Try again.');
+
+export const rateLimited = max =>
+    new Refusal(429, 'rate_limited', `The limit is ${max} requests a minute. Try again in a moment.`);

@@ -1,16 +1,10 @@
-import { features, household, watchRoutes } from './support/goodRequests.js';
+import { features, household, sendAs, watchRoutes } from './support/goodRequests.js';
 import { testServer } from './support/testServer.js';
 
 const routes = watchRoutes();
 const server = testServer();
 
 const UUID = /[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/;
-
-const send = (caller, { route, params, query, body }) => {
-    const [method, pattern] = route.split(' ');
-    const path = pattern.replace(/:(\w+)/g, (_, name) => params[name]);
-    return caller.request(method, `${path}?${new URLSearchParams(query)}`, body);
-};
 
 /** Copies of `mine`, each with one id swapped for the one in the same place in `theirs`. */
 const withOneIdOf = (theirs, mine, skipped) => {
@@ -50,27 +44,29 @@ test.each(features)('the routes of %s answer only to their owners', async (file,
 
     for (const [index, request] of owners.requests.entries()) {
         const { route } = request;
-        expect((await send(server.stranger, request)).status, `${route} as a stranger`).toBe(401);
+        expect((await sendAs(server.stranger, request)).status, `${route} as a stranger`).toBe(401);
 
         for (const outsider of [others.client, others.coach]) {
             const isClosedToHer =
                 route.includes(':') || (route.includes(' /coach/') && outsider.role === 'client');
             if (isClosedToHer) {
-                expect((await send(outsider, request)).status, `${route} as another ${outsider.role}`).toBe(
+                expect((await sendAs(outsider, request)).status, `${route} as another ${outsider.role}`).toBe(
                     404,
                 );
             } else if (route.startsWith('GET')) {
-                const answer = JSON.stringify((await send(outsider, request)).body);
+                const answer = JSON.stringify((await sendAs(outsider, request)).body);
                 expect(answer, route).not.toMatch(new RegExp(`${owners.client.id}|${owners.coach.id}`));
             }
         }
 
         for (const borrowing of borrowings(request, others.requests[index])) {
-            expect((await send(borrowing.as, borrowing)).status, `${route} with someone else's id`).toBe(404);
+            expect((await sendAs(borrowing.as, borrowing)).status, `${route} with someone else's id`).toBe(
+                404,
+            );
         }
     }
 
     for (const request of owners.requests) {
-        expect((await send(request.as, request)).status, `${request.route} as its owner`).toBeLessThan(300);
+        expect((await sendAs(request.as, request)).status, `${request.route} as its owner`).toBeLessThan(300);
     }
 });

@@ -8,6 +8,7 @@ import { mailedLink } from '../../dev/server/letters.js';
 import { exercises } from '../src/db/schema/library.js';
 import { uploads } from '../src/db/schema/media.js';
 import { eraseDeletedAccounts } from '../src/jobs/eraseDeletedAccounts.js';
+import { forgetExpired } from '../src/jobs/forgetExpired.js';
 import { testServer } from './support/testServer.js';
 
 const server = testServer();
@@ -52,8 +53,6 @@ test('deletion ends her tokens and links at once, and the job then leaves nothin
         Promise.all(links.map(async ({ url }) => (await fetch(url, { method: 'HEAD' })).status));
     await server.stranger.post('/auth/magic', { email });
     const token = new URL(mailedLink(server.mails, email)).searchParams.get('token');
-    // The job also tidies up after everyone, which must not count as a change to Amara.
-    await eraseDeletedAccounts(server.app);
     const [hers, amaras] = [await tracesOf(helen), await tracesOf(amara)];
     const amarasBefore = await linesWith(amaras);
     expect(await linesWith(hers)).toContainEqual(expect.stringMatching(/full\.jpg$/));
@@ -92,7 +91,7 @@ test('an address that never became an account is forgotten', async () => {
     expect(await linesWith(/passer-by/)).not.toEqual([]);
 
     server.setClock(server.app.now().getTime() + 15 * 60_000);
-    await eraseDeletedAccounts(server.app);
+    await forgetExpired(server.app);
 
     expect(await linesWith(/passer-by/)).toEqual([]);
 });

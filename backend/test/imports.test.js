@@ -176,7 +176,13 @@ test('1,000 records go in at once, and one more is refused by naming the limit',
     }));
 
     await expect(send(client, [...records, WEIGHT])).rejects.toThrow(/400.*at most 1,000 records/);
-    expect(await send(client, records)).toEqual({ added: 1000, updated: 0, skipped: 0, rejected: [] });
+    expect(await send(client, records)).toEqual({
+        added: 1000,
+        updated: 0,
+        skipped: 0,
+        rejected: [],
+        link: null,
+    });
     expect(await list(client, 'daily-stats')).toHaveLength(250);
 });
 
@@ -186,7 +192,7 @@ test('she has one link to a provider, which remembers its last sync', async () =
         client.put(`${client.path}/device-links/${randomUUID()}`, { provider: 'Phone', ...fields });
     expect(await link()).toMatchObject({ status: 'connected', lastSyncAt: null });
 
-    await send(client, []);
+    expect((await send(client, [])).link).toMatchObject({ lastSyncAt: `${TODAY}T12:00:00.000Z` });
     const { id } = await link({ status: 'expired' });
 
     expect(await list(client, 'device-links')).toMatchObject([

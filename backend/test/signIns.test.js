@@ -1,5 +1,7 @@
 import { PASSWORD } from '../../dev/logins.js';
 import { caller } from '../../dev/server/people.js';
+import { signIns } from '../src/db/schema/accounts.js';
+import { forgetExpired } from '../src/jobs/forgetExpired.js';
 import { testServer, TODAY } from './support/testServer.js';
 
 const server = testServer();
@@ -24,6 +26,19 @@ test('a refresh token works until its successor has been used', async () => {
     expect(repeat.body.refreshToken).toBe(lostReply.body.refreshToken);
     expect((await refresh(repeat.body)).status).toBe(200);
     expect((await refresh(tokens)).status).toBe(401);
+});
+
+test('a sign-in that goes unused for 180 days is refused and forgotten', async () => {
+    const [idle, active] = [await server.newClient(), await server.newClient()];
+    server.setClock('2027-07-09T12:00:00Z');
+    await active.get('/me');
+    server.setClock('2027-07-10T12:00:00Z');
+    expect((await refresh(idle.tokens)).status).toBe(401);
+
+    await forgetExpired(server.app);
+
+    const signedIn = (await server.app.db.select().from(signIns)).map(({ userId }) => userId);
+    expect([idle, active].map(({ id }) => signedIn.includes(id))).toEqual([false, true]);
 });
 
 test('signing out ends both tokens at once', async () => {

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { addDays } from '@damson/domain/dates';
 
+import { eraseDeletedAccounts } from '../src/jobs/eraseDeletedAccounts.js';
 import { assign, complete, newPlan, workoutsOf } from './support/schedule.js';
 import { testServer, TODAY } from './support/testServer.js';
 import { itemsOf, logOn, newExercise, saveLog, setsOf } from './support/training.js';
@@ -80,6 +81,36 @@ test('a log is kept when its workout was removed and its coach replaced while sh
     expect(log.sets).toHaveLength(1);
     expect((await itemsOf(client, 'exercises')).map(({ id }) => id)).toContain(log.sets[0].exerciseId);
     expect((await attempt(logOn(TODAY, setsOf(press, 10, 8)))).status).toBe(404);
+});
+
+test.each([
+    ['she was removed from the roster', former => former.delete(`/coach/clients/${client.id}`)],
+    [
+        'her coach’s account was erased',
+        former => former.delete('/me').then(() => eraseDeletedAccounts(server.app)),
+    ],
+])('an unsent log keeps its exercises’ names after they left her plan and %s', async (name, endLink) => {
+    const former = await server.newCoach();
+    await client.post('/me/coach', await former.get('/coach/invite'));
+    await assign(former, client, await newPlan(former), TODAY);
+    const [{ id: scheduledWorkoutId, items }] = await workoutsOf(client);
+    const easiest = await newExercise(former, 'Sit to stand');
+    const easier = await newExercise(former, 'Sofa squat', { easierId: easiest.id });
+    const offerInstead = easierId =>
+        former.put(`/coach/exercises/${items[0].exerciseId}`, { name: 'Box squat', type: 'reps', easierId });
+    const planned = await offerInstead(easier.id);
+
+    await offerInstead(null);
+    await assign(former, client, await newPlan(former), TODAY);
+    await former.delete(`/coach/exercises/${planned.id}`);
+    await endLink(former);
+
+    const done = [planned, easier, easiest];
+    const sets = done.flatMap(exercise => setsOf(exercise, 10, 8));
+    expect(await saveLog(client, logOn(TODAY, sets, { scheduledWorkoutId }))).toMatchObject({ sets });
+    expect(await itemsOf(client, 'exercises')).toEqual(
+        expect.arrayContaining(done.map(({ id, name }) => expect.objectContaining({ id, name }))),
+    );
 });
 
 test('a replay changes nothing, and a correction keeps what it leaves out', async () => {

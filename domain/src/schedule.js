@@ -29,6 +29,10 @@ export const placeWorkouts = (plan, assignment) =>
         workout => workout.date,
     );
 
+export const exerciseIdsIn = workouts => [
+    ...new Set(workouts.flatMap(({ items }) => items.map(item => item.exerciseId))),
+];
+
 export const isStarted = ({ state }) => state === 'in_progress' || state === 'completed';
 
 /** Whether it waits for her plan to be resumed. A workout carries its assignment's `pausedOn`. */

@@ -1,43 +1,31 @@
 import { lastDayOf } from '@damson/domain/assignments';
+import { exerciseIdsIn } from '@damson/domain/schedule';
 import { eq, inArray } from 'drizzle-orm';
-import { prepared } from './prepared.js';
-import { users } from './schema/accounts.js';
+
+import { keepExercises } from './keptExercises.js';
 import { assignments, scheduledWorkouts } from './schema/schedule.js';
 
-const lockClient = prepared((db, { clientId }) =>
-    db.select({ id: users.id }).from(users).where(eq(users.id, clientId)).for('no key update'),
-);
+export const workoutsOf = (db, assignment, fields) =>
+    db.select(fields).from(scheduledWorkouts).where(eq(scheduledWorkouts.assignmentId, assignment.id));
 
-/** A transaction in which no one else changes her schedule. */
-export const withScheduleOf = (db, clientId, work) =>
-    db.transaction(async tx => {
-        await lockClient(tx, { clientId });
-        return work(tx);
-    });
-
-/** Locked, so that a log cannot complete one between being read and being changed. */
-export const lockWorkoutsOf = (tx, assignmentId) =>
-    tx.select().from(scheduledWorkouts).where(eq(scheduledWorkouts.assignmentId, assignmentId)).for('update');
-
-/** Stores whole rows in place of those with the same ids, in two queries however many there are. */
-export const replaceWorkouts = async (tx, { id: assignmentId, clientId }, { removed = [], stored }) => {
+/** Stores whole rows in place of those with the same ids, in three queries however many there are. */
+export const replaceWorkouts = async (db, { id: assignmentId, clientId }, { removed = [], stored }) => {
     const ids = [...removed, ...stored].flatMap(workout => workout.id ?? []);
-    await tx.delete(scheduledWorkouts).where(inArray(scheduledWorkouts.id, ids));
+    await db.delete(scheduledWorkouts).where(inArray(scheduledWorkouts.id, ids));
     if (stored.length > 0) {
-        await tx
+        await db
             .insert(scheduledWorkouts)
             .values(stored.map(workout => ({ ...workout, assignmentId, clientId })));
+        await keepExercises(db, clientId, exerciseIdsIn(stored));
     }
 };
 
+export const updateAssignment = (db, { id }, changes) =>
+    db.update(assignments).set(changes).where(eq(assignments.id, id));
+
 /** Saves changes to an assignment, with the last day that follows from them and from its workouts. */
-export const saveWithLastDay = async (tx, assignment, changes) => {
-    const dates = await tx
-        .select({ date: scheduledWorkouts.date })
-        .from(scheduledWorkouts)
-        .where(eq(scheduledWorkouts.assignmentId, assignment.id));
-    await tx
-        .update(assignments)
-        .set({ ...changes, endDate: lastDayOf({ ...assignment, ...changes }, dates) })
-        .where(eq(assignments.id, assignment.id));
+export const saveWithLastDay = async (db, assignment, changes) => {
+    const dates = await workoutsOf(db, assignment, { date: scheduledWorkouts.date });
+    const endDate = lastDayOf({ ...assignment, ...changes }, dates);
+    await updateAssignment(db, assignment, { ...changes, endDate });
 };

@@ -2,7 +2,8 @@ import { statusOn } from '@damson/domain/assignments';
 import { addDays } from '@damson/domain/dates';
 import { stateOn } from '@damson/domain/schedule';
 import { and, desc, eq, getTableColumns, gte, inArray, ne, or, sql } from 'drizzle-orm';
-import { listRecords, recordOf } from './clientRecords.js';
+
+import { listRecords, recordOf } from './records.js';
 import { opaque, prepared } from './prepared.js';
 import { assignments, scheduledWorkouts } from './schema/schedule.js';
 import { workoutLogs } from './schema/training.js';
@@ -74,9 +75,10 @@ const recentAssignmentIds = (db, clientId, since) => {
     return db.select({ id: assignments.id }).from(assignments).where(and(hers, isRecent));
 };
 
-/** `page`, `recent` and `one` each take a request, and give records as they stand on her day. */
-const readerOf = (db, source, { by, assignmentId, asOf }) => {
+/** `page`, `recent` and `one` each take `(db, request)`, and give records as they stand on her day. */
+const readerOf = (sourceIn, { by, assignmentId, asOf }) => {
     const recent = prepared((db, { clientId, since }) => {
+        const source = sourceIn(db);
         const ids = recentAssignmentIds(db, opaque(clientId, 'uuid'), opaque(since, 'date'));
         // As an array the ids are worked out first, so that an index is used however long her history is.
         return db
@@ -85,39 +87,35 @@ const readerOf = (db, source, { by, assignmentId, asOf }) => {
             .where(sql`${source[assignmentId]} = any(array${ids})`)
             .orderBy(desc(source[by]));
     });
-    const one = prepared((db, { clientId, id }) =>
-        db
-            .select()
-            .from(source)
-            .where(recordOf(source, clientId, id)),
-    );
+    const one = prepared((db, record) => {
+        const source = sourceIn(db);
+        return db.select().from(source).where(recordOf(source, record));
+    });
 
     return {
-        page: async ({ client, query, today }) => {
-            const { items, next } = await listRecords(db, source, client.id, query, { by });
+        page: async (db, { client, query, today }) => {
+            const { items, next } = await listRecords(db, sourceIn(db), client.id, query, { by });
             return { items: items.map(row => asOf(row, today)), next };
         },
-        recent: async ({ client, today }) => {
+        recent: async (db, { client, today }) => {
             const rows = await recent(db, { clientId: client.id, since: addDays(today, -RECENT_DAYS) });
             return rows.map(row => asOf(row, today));
         },
-        one: async ({ client, params, today }) => {
-            const [row] = await one(db, { clientId: client.id, id: params.id });
+        one: async (db, { params, today }) => {
+            const [row] = await one(db, params);
             return row && asOf(row, today);
         },
     };
 };
 
-export const assignmentReader = db =>
-    readerOf(db, countedAssignments(db), {
-        by: 'startDate',
-        assignmentId: 'id',
-        asOf: (row, today) => ({ ...row, status: statusOn(row, today) }),
-    });
+export const readAssignments = readerOf(countedAssignments, {
+    by: 'startDate',
+    assignmentId: 'id',
+    asOf: (row, today) => ({ ...row, status: statusOn(row, today) }),
+});
 
-export const workoutReader = db =>
-    readerOf(db, describedWorkouts(db), {
-        by: 'date',
-        assignmentId: 'assignmentId',
-        asOf: (row, today) => ({ ...row, state: stateOn(row, today), log: row.log && logFrom(row.log) }),
-    });
+export const readWorkouts = readerOf(describedWorkouts, {
+    by: 'date',
+    assignmentId: 'assignmentId',
+    asOf: (row, today) => ({ ...row, state: stateOn(row, today), log: row.log && logFrom(row.log) }),
+});

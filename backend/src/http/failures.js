@@ -1,6 +1,7 @@
 import { Refusal } from '../refusals.js';
 
-const refusalFor = error => {
+/** What the caller is told of any error. */
+export const refusalFor = error => {
     if (error instanceof Refusal) {
         return error;
     }

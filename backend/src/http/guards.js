@@ -1,8 +1,12 @@
-import { notInFuture } from '@damson/domain/schemas/fields';
+import { forbidden, inFuture, tooLate } from '../refusals.js';
 
-import { forbidden, invalid } from '../refusals.js';
+export const notAbandoned = async ({ socket }) => {
+    if (socket.readableEnded || socket.destroyed) {
+        throw tooLate();
+    }
+};
 
-// For routes under /clients/:clientId, where the caller is already known to be her or her coach.
+// The rest are for routes under /clients/:clientId, where the caller is already known to be her or her coach.
 
 export const onlyClient = async ({ user, client }) => {
     if (user.id !== client.id) {
@@ -18,6 +22,6 @@ export const onlyCoach = async ({ user, client }) => {
 
 export const noFutureDate = async ({ body, params, today }) => {
     if ((params.date ?? body.date) > today) {
-        throw invalid({ date: notInFuture() });
+        throw inFuture('date');
     }
 };

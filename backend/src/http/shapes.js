@@ -21,3 +21,18 @@ export const datedQuery = pageQuery.extend({ from: day.optional(), to: day.optio
 export const pageOf = record => z.object({ items: z.array(record), next: z.string().nullable() });
 
 export const noContent = { 204: z.null() };
+
+/** The handler of a list that is never long enough to need pages. */
+export const asOnePage = load => async request => ({ items: await load(request), next: null });
+
+// The schemas of routes under /clients/:clientId.
+
+export const listing = (record, querystring = z.object({})) => ({
+    params: clientParams,
+    querystring,
+    response: { 200: pageOf(record) },
+});
+
+export const saving = (body, record) => ({ params: recordParams, body, response: { 200: record } });
+
+export const deleting = { params: recordParams, response: noContent };

@@ -1,16 +1,15 @@
 import { groupBy } from '@damson/domain/lists';
-import { and, eq } from 'drizzle-orm';
 
 import { recordsAmong, saveRecords } from '../db/bulk.js';
-import { withScheduleOf } from '../db/schedule.js';
-import { dailyStats, deviceLinks, importLedger } from '../db/schema/devices.js';
+import { dailyStats, importLedger } from '../db/schema/devices.js';
+import { noteSync } from '../services/deviceLinks.js';
 import { fingerprintOf, KINDS } from './kinds.js';
 import { readRecord } from './readRecord.js';
 
 const idsOf = entries => entries.map(({ row }) => row.id);
 
 /** A day keeps each source's newest steps and newest sleep, which may come in separate records. */
-const storeStats = async (tx, entries) => {
+const storeStats = async (db, entries) => {
     const days = groupBy(
         entries.map(({ row }) => row),
         ({ date, source }) => date + source,
@@ -20,33 +19,32 @@ const storeStats = async (tx, entries) => {
         const newest = field => reports.findLast(report => report[field] !== null)?.[field] ?? null;
         return { clientId, date, source, steps: newest('steps'), sleepMin: newest('sleepMin') };
     });
-    await saveRecords(tx, dailyStats, rows, { by: ['clientId', 'date', 'source'], keepsKnown: true });
+    await saveRecords(db, dailyStats, rows, { by: ['clientId', 'date', 'source'], keepsKnown: true });
     return entries;
 };
 
 /** A record that came in before is replaced only while it is still there, exactly as it came. */
-const storeUnlessHers = async (tx, entries, { clientId, kind, ledger }) => {
+const storeUnlessHers = async (db, entries, { clientId, kind, ledger }) => {
     const { table } = KINDS[kind];
     const returning = idsOf(entries).filter(id => ledger.has(id));
-    const present = await tx
+    const present = await db
         .select()
         .from(table)
-        .where(recordsAmong(table, clientId, returning))
-        .for('update');
+        .where(recordsAmong(table, clientId, returning));
     const untouched = new Set(
         present.filter(row => fingerprintOf(kind, row) === ledger.get(row.id)).map(row => row.id),
     );
     const stored = entries.filter(({ row }) => !ledger.has(row.id) || untouched.has(row.id));
     await saveRecords(
-        tx,
+        db,
         table,
         stored.map(({ row }) => row),
     );
     return stored;
 };
 
-const storeChanges = async (tx, clientId, entries) => {
-    const known = await tx
+const storeChanges = async (db, clientId, entries) => {
+    const known = await db
         .select()
         .from(importLedger)
         .where(recordsAmong(importLedger, clientId, idsOf(entries)));
@@ -56,10 +54,10 @@ const storeChanges = async (tx, clientId, entries) => {
     const stored = [];
     for (const [kind, ofKind] of groupBy(changed, entry => entry.kind)) {
         const store = KINDS[kind].table ? storeUnlessHers : storeStats;
-        stored.push(...(await store(tx, ofKind, { clientId, kind, ledger })));
+        stored.push(...(await store(db, ofKind, { clientId, kind, ledger })));
     }
     await saveRecords(
-        tx,
+        db,
         importLedger,
         stored.map(({ row, fingerprint }) => ({ id: row.id, clientId, fingerprint })),
     );
@@ -83,12 +81,7 @@ export const importRecords = async (app, { id: clientId, timeZone }, { provider,
         }
     });
 
-    return withScheduleOf(app.db, clientId, async tx => {
-        const { added, updated } = await storeChanges(tx, clientId, [...entries.values()]);
-        await tx
-            .update(deviceLinks)
-            .set({ lastSyncAt: now.toISOString() })
-            .where(and(eq(deviceLinks.clientId, clientId), eq(deviceLinks.provider, provider)));
-        return { added, updated, skipped: records.length - added - updated - rejected.length, rejected };
-    });
+    const { added, updated } = await storeChanges(app.db, clientId, [...entries.values()]);
+    const skipped = records.length - added - updated - rejected.length;
+    return { added, updated, skipped, rejected, link: await noteSync(app, clientId, provider) };
 };

@@ -4,10 +4,8 @@ import { users } from '../db/schema/accounts.js';
 import { messages } from '../db/schema/chat.js';
 import { exercises, keptExercises } from '../db/schema/library.js';
 import { discardUpload, discardUploadsOf } from '../media/uploads.js';
-import { forgetOldAttempts } from '../services/attempts.js';
-import { forgetExpiredCodes } from '../services/mailedCodes.js';
 
-const isInNobodysHistory = sql`not exists (
+const isKeptByNobody = sql`not exists (
     select from ${keptExercises} where ${keptExercises.exerciseId} = ${exercises.id}
 )`;
 
@@ -22,26 +20,21 @@ const erase = async (app, id) => {
     }
     await discardUploadsOf(app, id);
 
-    // Of a coach's exercises, only what her clients' history needs stays, and only for as long as it does.
+    // Of a coach's exercises, only what her clients have kept stays, and only for as long as they do.
     await app.db.transaction(async tx => {
         await tx
             .update(exercises)
             .set({ cues: '', videoPath: null, archived: true })
             .where(eq(exercises.coachId, id));
         await tx.delete(users).where(eq(users.id, id));
-        await tx.delete(exercises).where(and(isNull(exercises.coachId), isInNobodysHistory));
+        await tx.delete(exercises).where(and(isNull(exercises.coachId), isKeptByNobody));
     });
 };
 
 export const eraseDeletedAccounts = async app => {
-    // These hold addresses too, also of people who never made an account.
-    await forgetExpiredCodes(app);
-    await forgetOldAttempts(app);
+    const deleted = await app.db.select({ id: users.id }).from(users).where(isNotNull(users.deletedAt));
 
-    for (const { id } of await app.db
-        .select({ id: users.id })
-        .from(users)
-        .where(isNotNull(users.deletedAt))) {
+    for (const { id } of deleted) {
         await erase(app, id).catch(err => app.log.error({ err }, 'A deleted account was not erased'));
     }
 };

@@ -1,10 +1,11 @@
 import { Logger, run } from 'graphile-worker';
 
 import { eraseDeletedAccounts } from './eraseDeletedAccounts.js';
+import { forgetExpired } from './forgetExpired.js';
 import { sweepUploads } from './sweepUploads.js';
 
 // Each job finds its work in the database, so one that is cut off is finished by its next run.
-const JOBS = { eraseDeletedAccounts, sweepUploads };
+const JOBS = { eraseDeletedAccounts, forgetExpired, sweepUploads };
 
 /** However many nodes call this, each job runs once every ten minutes. Gives `{ stop }`. */
 export const startJobs = app =>

@@ -24,8 +24,11 @@ export const isUnattached = and(
 
 export const selectUpload = (db, id) => db.select().from(uploads).where(eq(uploads.id, id));
 
-/** Inside a transaction, it also keeps the upload from being discarded until the record is stored. */
+/** Checks the file that a record points at, if any, and keeps it from being discarded until that is stored. */
 export const requireOwnUpload = async ({ db }, { ownerId, path, purpose }) => {
+    if (!path) {
+        return;
+    }
     const [upload] = await selectUpload(db, mediaIdOf(path)).for('share');
     if (upload && upload.ownerId !== ownerId) {
         throw notFound();
@@ -48,15 +51,16 @@ const removeIfUnattached = (app, id) =>
         }
     });
 
-/**
- * Removes the upload unless a record still points at it. Call it once the change is committed. That change
- * stands whatever happens here, so a failure is left for the sweep to make good.
- */
-export const discardUpload = async (app, path) => {
-    if (path) {
-        await removeIfUnattached(app, mediaIdOf(path)).catch(err =>
-            app.log.error({ err }, 'An upload was not removed'),
-        );
+/** Removes the upload unless a record points at it. A failure is left for the sweep to make good. */
+export const discardUpload = (app, path) =>
+    removeIfUnattached(app, mediaIdOf(path)).catch(err =>
+        app.log.error({ err }, 'An upload was not removed'),
+    );
+
+/** For a write to a record that pointed at `earlierPath`, and now points at `path` or at nothing. */
+export const releaseUpload = ({ afterCommit }, earlierPath, path) => {
+    if (earlierPath && earlierPath !== path) {
+        afterCommit(app => discardUpload(app, earlierPath));
     }
 };
 

@@ -1,15 +1,11 @@
 import fastifyPlugin from 'fastify-plugin';
 
-import { Refusal } from '../refusals.js';
+import { notAbandoned } from '../http/guards.js';
 
 // A request that the phone gave up on can still arrive when the signal returns, with the hang-up close
-// behind. By then she may have changed or deleted the record, and the old write would undo that.
+// behind. By then she may have done something else, which it would undo.
 const abandoned = async app => {
-    app.addHook('preHandler', async ({ socket }) => {
-        if (socket.readableEnded || socket.destroyed) {
-            throw new Refusal(408, 'abandoned', 'The connection was closed before the request was handled.');
-        }
-    });
+    app.addHook('preHandler', notAbandoned);
 };
 
 export default fastifyPlugin(abandoned, { name: 'abandoned' });

@@ -1,5 +1,6 @@
+import { refusalFor } from '../http/failures.js';
 import { parseInput } from '../http/parseInput.js';
-import { Refusal, signedOut } from '../refusals.js';
+import { rateLimited, signedOut } from '../refusals.js';
 import { readAccessToken } from '../services/signIns.js';
 import { roomOfSignIn, roomsOfUsers } from './rooms.js';
 
@@ -20,17 +21,17 @@ export const serveEvents = (app, io, events, link) => {
         }
         const { isExceeded, max } = await countRequest({ claims, routeOptions: {} });
         if (isExceeded) {
-            throw new Refusal(429, 'rate_limited', `The limit is ${max} requests a minute.`);
+            throw rateLimited(max);
         }
         return { user: await app.authenticate(claims), signInId: claims.signInId };
     };
 
     const describe = err => {
-        if (err instanceof Refusal) {
-            return { status: err.statusCode, ...err.toJSON() };
+        const refusal = refusalFor(err);
+        if (refusal.statusCode >= 500) {
+            app.log.error({ err }, 'Socket event failed');
         }
-        app.log.error({ err }, 'Socket event failed');
-        return { status: 500, code: 'server_fault', message: 'Something went wrong on our side.' };
+        return { status: refusal.statusCode, ...refusal.toJSON() };
     };
 
     const answer = async (socket, { input, handle }, payload) => {

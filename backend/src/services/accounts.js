@@ -2,19 +2,19 @@ import { and, eq, ne } from 'drizzle-orm';
 
 import { inTransaction } from '../db/inTransaction.js';
 import { signIns, users } from '../db/schema/accounts.js';
+import { lockUser, updateUser } from '../db/users.js';
 import { invalid, Refusal, signedOut } from '../refusals.js';
 import { addStarterLibrary } from '../starters/addStarterLibrary.js';
-import { cutLink, linkedClients } from './coachLinks.js';
+import { cutLink, lockLinkedClients } from './coachLinks.js';
 import { mailWelcomeCode } from './mailedCodes.js';
 import { hashPassword, isHerPassword } from './passwords.js';
-import { lockUser, updateUser } from './profiles.js';
 import { endSignIns, startSignIn } from './signIns.js';
 
 export const signUp = async (app, { email, password, role }) => {
     const passwordHash = await hashPassword(password);
 
-    const signIn = await inTransaction(app, async within => {
-        const [user] = await within.db
+    const signIn = await inTransaction(app, async app => {
+        const [user] = await app.db
             .insert(users)
             .values({ email, role, passwordHash, createdAt: app.now().toISOString() })
             .onConflictDoNothing()
@@ -24,9 +24,9 @@ export const signUp = async (app, { email, password, role }) => {
             throw new Refusal(409, 'email_taken', message, { email: message });
         }
         if (role === 'coach') {
-            await addStarterLibrary(within, user.id);
+            await addStarterLibrary(app, user.id);
         }
-        return startSignIn(within, user);
+        return startSignIn(app, user);
     });
 
     await mailWelcomeCode(app, email);
@@ -40,13 +40,13 @@ export const signInWithPassword = async (app, { email, password }) => {
     if (!(await isHerPassword(app, known ?? { email }, password))) {
         throw mismatch();
     }
-    return inTransaction(app, async within => {
+    return inTransaction(app, async app => {
         // A reset may have ended this password while it was being checked.
-        const user = await lockUser(within, known.id);
+        const user = await lockUser(app.db, known.id);
         if (user.passwordHash !== known.passwordHash) {
             throw mismatch();
         }
-        return startSignIn(within, user);
+        return startSignIn(app, user);
     });
 };
 
@@ -57,10 +57,10 @@ export const signInWithPassword = async (app, { email, password }) => {
  */
 const reclaim = async (app, user) => {
     await endSignIns(app, eq(signIns.userId, user.id));
-    for (const client of await linkedClients(app, user)) {
+    for (const client of await lockLinkedClients(app, user)) {
         await cutLink(app, client);
     }
-    return updateUser(app, user.id, {
+    return updateUser(app.db, user.id, {
         emailConfirmed: true,
         passwordHash: null,
         displayName: null,
@@ -80,14 +80,14 @@ const ownerOf = async (app, email) => {
 
 /** For someone who has just spent a code or link that was mailed to `email`. */
 export const signInAsOwnerOf = (app, email) =>
-    inTransaction(app, async within => startSignIn(within, await ownerOf(within, email)));
+    inTransaction(app, async app => startSignIn(app, await ownerOf(app, email)));
 
 export const resetPassword = async (app, { email, password }) => {
     const passwordHash = await hashPassword(password);
-    return inTransaction(app, async within => {
-        const { id } = await ownerOf(within, email);
-        await endSignIns(within, eq(signIns.userId, id));
-        return startSignIn(within, await updateUser(within, id, { passwordHash }));
+    return inTransaction(app, async app => {
+        const { id } = await ownerOf(app, email);
+        await endSignIns(app, eq(signIns.userId, id));
+        return startSignIn(app, await updateUser(app.db, id, { passwordHash }));
     });
 };
 
@@ -97,13 +97,13 @@ export const changePassword = async (app, user, signInId, { currentPassword = ''
         throw invalid({ currentPassword: 'That is not your current password.' });
     }
     const passwordHash = await hashPassword(password);
-    await inTransaction(app, async within => {
-        await updateUser(within, user.id, { passwordHash });
+    await inTransaction(app, async app => {
+        await updateUser(app.db, user.id, { passwordHash });
         // A reset may have ended this sign-in while the password was being hashed.
-        if ((await within.db.$count(signIns, eq(signIns.id, signInId))) === 0) {
+        if ((await app.db.$count(signIns, eq(signIns.id, signInId))) === 0) {
             throw signedOut();
         }
-        await endSignIns(within, and(eq(signIns.userId, user.id), ne(signIns.id, signInId)));
+        await endSignIns(app, and(eq(signIns.userId, user.id), ne(signIns.id, signInId)));
     });
     return { ...user, passwordHash };
 };

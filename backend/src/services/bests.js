@@ -10,12 +10,12 @@ import {
 } from '@damson/domain/workoutBadges';
 import { and, eq, sql } from 'drizzle-orm';
 
+import { bestsInExercises, risingResults } from '../db/bestReaders.js';
 import { inserterOf } from '../db/bulk.js';
 import { prepared } from '../db/prepared.js';
 import { badges } from '../db/schema/badges.js';
 import { exercises } from '../db/schema/library.js';
 import { exerciseResults, personalBests, workoutLogs } from '../db/schema/training.js';
-import { bestsInExercises, risingResults } from '../db/training.js';
 
 const [insertResults, insertBests, insertBadges] = [exerciseResults, personalBests, badges].map(inserterOf);
 
@@ -26,8 +26,8 @@ const exerciseNames = prepared((db, { ids }) =>
         .where(sql`${exercises.id} = any(${ids})`),
 );
 
-const deleteAll = (tx, table, ids) =>
-    ids.length > 0 && tx.delete(table).where(sql`${table.id} = any(${sql.param(ids)}::uuid[])`);
+const deleteAll = (db, table, ids) =>
+    ids.length > 0 && db.delete(table).where(sql`${table.id} = any(${sql.param(ids)}::uuid[])`);
 
 const fingerprint = best =>
     [best.logId, best.exerciseId, best.metric, best.value, best.previousValue, best.achievedAt].join();
@@ -37,26 +37,26 @@ const without = (bests, others) => {
     return bests.filter(best => !known.has(fingerprint(best)));
 };
 
-const replaceBadges = async (tx, clientId, { stale, added, bests }) => {
+const replaceBadges = async (db, clientId, { stale, added, bests }) => {
     const earning = [...stale, ...added].filter(best => best.previousValue !== null);
     if (earning.length === 0) {
         return;
     }
     const ids = new Set(earning.map(bestBadgeId));
-    const named = await exerciseNames(tx, { ids: earning.map(best => best.exerciseId) });
+    const named = await exerciseNames(db, { ids: earning.map(best => best.exerciseId) });
     const changed = bests.filter(best => ids.has(bestBadgeId(best)));
 
-    await deleteAll(tx, badges, [...ids]);
+    await deleteAll(db, badges, [...ids]);
     await insertBadges(
-        tx,
+        db,
         bestBadges(clientId, changed, id => named.find(row => row.id === id).name),
     );
 };
 
 /** Nothing before `since` can have changed, so a new workout costs the same however long her history. */
-const reworkBests = async (tx, clientId, exerciseIds, since) => {
-    const stored = await bestsInExercises(tx, { clientId, exerciseIds, since });
-    const results = await risingResults(tx, { clientId, exerciseIds, since });
+const reworkBests = async (db, clientId, exerciseIds, since) => {
+    const stored = await bestsInExercises(db, { clientId, exerciseIds, since });
+    const results = await risingResults(db, { clientId, exerciseIds, since });
 
     const later = stored.filter(best => best.achievedAt >= since);
     const bests = bestsFrom(results, without(stored, later));
@@ -64,18 +64,18 @@ const reworkBests = async (tx, clientId, exerciseIds, since) => {
     const toRow = best => ({ ...best, clientId, id: derivedId(best.logId, best.exerciseId, best.metric) });
 
     await deleteAll(
-        tx,
+        db,
         personalBests,
         stale.map(best => best.id),
     );
-    await insertBests(tx, added.map(toRow));
-    await replaceBadges(tx, clientId, { stale, added, bests });
+    await insertBests(db, added.map(toRow));
+    await replaceBadges(db, clientId, { stale, added, bests });
     return { trainedBefore: later.length < stored.length };
 };
 
-const reworkFirstWorkout = async (tx, clientId) => {
+const reworkFirstWorkout = async (db, clientId) => {
     const { id, title, startedAt } = workoutLogs;
-    const first = await tx
+    const first = await db
         .select({ id, title, startedAt })
         .from(workoutLogs)
         .where(
@@ -87,9 +87,9 @@ const reworkFirstWorkout = async (tx, clientId) => {
         .orderBy(startedAt, id)
         .limit(1);
 
-    await deleteAll(tx, badges, [firstWorkoutBadgeId(clientId)]);
+    await deleteAll(db, badges, [firstWorkoutBadgeId(clientId)]);
     await insertBadges(
-        tx,
+        db,
         first.map(log => firstWorkoutBadge(clientId, log)),
     );
 };
@@ -104,24 +104,24 @@ const exercisesThatDiffer = (was, is) => {
  * Brings her results, bests and badges into line with one log, which was `before` (if it existed) and is
  * now `after` (unless it is about to be deleted). The caller holds her lock.
  */
-export const followLog = async (tx, clientId, { before, after }) => {
+export const followLog = async (db, clientId, { before, after }) => {
     const versions = [before, after].filter(log => log?.sets.length > 0);
     if (versions.length === 0) {
         return;
     }
     if (before) {
-        await tx.delete(exerciseResults).where(eq(exerciseResults.logId, before.id));
+        await db.delete(exerciseResults).where(eq(exerciseResults.logId, before.id));
     }
     const [was, is] = [before, after].map(log => (log ? resultsOf(log) : []));
     await insertResults(
-        tx,
+        db,
         is.map(result => ({ ...result, clientId })),
     );
 
     const exerciseIds = exercisesThatDiffer(was, is);
     const [since] = versions.map(log => log.startedAt).sort();
-    const { trainedBefore } = await reworkBests(tx, clientId, exerciseIds, since);
+    const { trainedBefore } = await reworkBests(db, clientId, exerciseIds, since);
     if (!trainedBefore) {
-        await reworkFirstWorkout(tx, clientId);
+        await reworkFirstWorkout(db, clientId);
     }
 };

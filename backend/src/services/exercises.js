@@ -1,38 +1,42 @@
-import { and, eq, inArray, notExists } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
 
-import { users } from '../db/schema/accounts.js';
-import { exercises, keptExercises } from '../db/schema/library.js';
-import { exerciseResults } from '../db/schema/training.js';
-import { discardUpload, requireOwnUpload } from '../media/uploads.js';
+import { findRecord, saveRecord } from '../db/records.js';
+import { keepEasierOf, keepExercises, libraryAndKept, unkeptAmong } from '../db/keptExercises.js';
+import { exercises } from '../db/schema/library.js';
+import { clientsOf } from '../db/users.js';
+import { releaseUpload, requireOwnUpload } from '../media/uploads.js';
 import { invalid, notFound } from '../refusals.js';
 
 export const libraryOf = ({ db }, coachId) =>
     db.select().from(exercises).where(eq(exercises.coachId, coachId)).orderBy(exercises.name, exercises.id);
 
-/**
- * For exercises that are about to be used. From then on they can only be archived, even once taken out of
- * the plan again: a phone without signal may still be logging them.
- */
+/** Her coach's whole library, and what she has kept of earlier coaches', without their videos. */
+export const exercisesOf = async ({ db }, client) =>
+    (await libraryAndKept(db, client)).map(exercise =>
+        client.coachId && exercise.coachId === client.coachId ? exercise : { ...exercise, videoPath: null },
+    );
+
+/** For exercises that are about to be used. From then on they can only be archived. */
 export const requireOwnExercises = async ({ db }, coachId, ids) => {
-    const wanted = [...new Set(ids)];
-    const areHers = and(eq(exercises.coachId, coachId), inArray(exercises.id, wanted));
+    const areHers = and(eq(exercises.coachId, coachId), inArray(exercises.id, ids));
 
     await db.update(exercises).set({ deletable: false }).where(and(areHers, exercises.deletable));
-    if ((await db.$count(exercises, areHers)) < wanted.length) {
+    if ((await db.$count(exercises, areHers)) < ids.length) {
         throw notFound();
     }
 };
 
-const lockExercise = async (tx, coachId, id) => {
-    const [exercise] = await tx.select().from(exercises).where(eq(exercises.id, id)).for('no key update');
-    if (exercise && exercise.coachId !== coachId) {
-        throw notFound();
+/** Each must be one that the client has kept, or else her coach's, which she then keeps. */
+export const putExercisesToUse = async (app, client, ids) => {
+    const fresh = await unkeptAmong(app.db, client.id, ids);
+    if (fresh.length > 0) {
+        await requireOwnExercises(app, client.coachId, fresh);
+        await keepExercises(app.db, client.id, fresh);
     }
-    return exercise;
 };
 
 const tellClients = async ({ db, events }, coachId) => {
-    for (const client of await db.select({ id: users.id }).from(users).where(eq(users.coachId, coachId))) {
+    for (const client of await clientsOf(db, { coachId })) {
         // The coach made the change, and need not hear of it once per client.
         events.emit('recordsChanged', { clientId: client.id, coachId: null, resource: 'exercises' });
     }
@@ -40,67 +44,32 @@ const tellClients = async ({ db, events }, coachId) => {
 
 export const saveExercise = async (app, exercise) => {
     const { id, coachId, easierId, videoPath } = exercise;
-
-    const { before, saved } = await app.db.transaction(async tx => {
-        const earlier = await lockExercise(tx, coachId, id);
-        if (easierId === id) {
-            throw invalid({ easierId: 'An exercise cannot be its own easier alternative.' });
-        }
-        if (easierId) {
-            await requireOwnExercises({ db: tx }, coachId, [easierId]);
-        }
-        if (videoPath) {
-            await requireOwnUpload({ db: tx }, { ownerId: coachId, path: videoPath, purpose: 'exercise' });
-        }
-        const [stored] = await tx
-            .insert(exercises)
-            .values({ ...exercise, deletable: true })
-            .onConflictDoUpdate({
-                target: exercises.id,
-                set: exercise,
-                setWhere: eq(exercises.coachId, coachId),
-            })
-            .returning();
-        if (!stored) {
-            throw notFound();
-        }
-        return { before: earlier, saved: stored };
-    });
-
-    if (before?.videoPath !== saved.videoPath) {
-        await discardUpload(app, before?.videoPath);
+    const earlier = await findRecord(app.db, exercises, exercise);
+    if (easierId === id) {
+        throw invalid({ easierId: 'An exercise cannot be its own easier alternative.' });
     }
+    if (easierId) {
+        await requireOwnExercises(app, coachId, [easierId]);
+    }
+    await requireOwnUpload(app, { ownerId: coachId, path: videoPath, purpose: 'exercise' });
+
+    const saved = await saveRecord(app.db, exercises, exercise, { deletable: true });
+    await keepEasierOf(app.db, saved);
+    releaseUpload(app, earlier?.videoPath, saved.videoPath);
     await tellClients(app, coachId);
     return saved;
 };
 
-const isInNoHistory = (db, { id, coachId }) =>
-    and(
-        notExists(db.select().from(keptExercises).where(eq(keptExercises.exerciseId, id))),
-        notExists(
-            db
-                .select({ logId: exerciseResults.logId })
-                .from(exerciseResults)
-                .innerJoin(users, eq(users.id, exerciseResults.clientId))
-                .where(and(eq(users.coachId, coachId), eq(exerciseResults.exerciseId, id))),
-        ),
-    );
-
 /** Deletes an exercise with its video, or archives it if it has been used. */
-export const removeExercise = async (app, coachId, id) => {
-    const deleted = await app.db.transaction(async tx => {
-        const exercise = await lockExercise(tx, coachId, id);
-        const isThisOne = eq(exercises.id, id);
-        const [gone] = exercise?.deletable
-            ? await tx
-                  .delete(exercises)
-                  .where(and(isThisOne, isInNoHistory(tx, exercise)))
-                  .returning()
-            : [];
-        await tx.update(exercises).set({ archived: true }).where(isThisOne);
-        return gone;
-    });
+export const removeExercise = async (app, exercise) => {
+    const isThisOne = eq(exercises.id, exercise.id);
+    if (!(await findRecord(app.db, exercises, exercise))) {
+        return;
+    }
+    // One statement, since a client may be logging it for the first time.
+    const [deleted] = await app.db.delete(exercises).where(and(isThisOne, exercises.deletable)).returning();
+    await app.db.update(exercises).set({ archived: true }).where(isThisOne);
 
-    await discardUpload(app, deleted?.videoPath);
-    await tellClients(app, coachId);
+    releaseUpload(app, deleted?.videoPath);
+    await tellClients(app, exercise.coachId);
 };

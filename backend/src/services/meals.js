@@ -1,31 +1,28 @@
-import { sql } from 'drizzle-orm';
+import { MAX_RECENT_MEALS } from '@damson/domain/meals';
+import { and, desc, eq, gte } from 'drizzle-orm';
 
-import { recordOf, saveRecord } from '../db/clientRecords.js';
+import { deleteRecord, findRecord, saveRecord } from '../db/records.js';
+import { prepared } from '../db/prepared.js';
 import { meals } from '../db/schema/nutrition.js';
-import { discardUpload, requireOwnUpload } from '../media/uploads.js';
+import { releaseUpload, requireOwnUpload } from '../media/uploads.js';
 
-/** Stores a meal, and discards the photo that it no longer has. */
+export const recentMeals = prepared((db, { clientId, from }) =>
+    db
+        .select()
+        .from(meals)
+        .where(and(eq(meals.clientId, clientId), gte(meals.date, from)))
+        .orderBy(desc(meals.date), desc(meals.id))
+        .limit(MAX_RECENT_MEALS),
+);
+
 export const saveMeal = async (app, meal) => {
-    const { id, clientId, photoPath } = meal;
-    if (photoPath === undefined) {
-        return saveRecord(app.db, meals, meal);
-    }
-
-    const { saved, earlier } = await app.db.transaction(async tx => {
-        // A meal that is not stored yet has no row to lock.
-        await tx.execute(sql`select pg_advisory_xact_lock(hashtextextended(${`meals/${id}`}, 0))`);
-        if (photoPath) {
-            await requireOwnUpload({ db: tx }, { ownerId: clientId, path: photoPath, purpose: 'meal' });
-        }
-        const [stored] = await tx
-            .select()
-            .from(meals)
-            .where(recordOf(meals, clientId, id));
-        return { saved: await saveRecord(tx, meals, meal), earlier: stored };
-    });
-
-    if (earlier?.photoPath !== photoPath) {
-        await discardUpload(app, earlier?.photoPath);
-    }
+    await requireOwnUpload(app, { ownerId: meal.clientId, path: meal.photoPath, purpose: 'meal' });
+    const earlier = await findRecord(app.db, meals, meal);
+    const saved = await saveRecord(app.db, meals, meal);
+    releaseUpload(app, earlier?.photoPath, saved.photoPath);
     return saved;
+};
+
+export const deleteMeal = async (app, meal) => {
+    releaseUpload(app, (await deleteRecord(app.db, meals, meal))?.photoPath);
 };

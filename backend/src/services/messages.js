@@ -17,16 +17,14 @@ const nextSentAt = ({ db, now }, thread) => {
 
 /** Gives `{ message, isReplay }`. A second send of an id gives the first message, unchanged. */
 export const storeMessage = (app, sender, { id, threadId, coachId, body = '', imagePath }) =>
-    inTransaction(app, async within => {
-        const thread = await requireThread(within, sender, threadId, { lock: true });
+    inTransaction(app, async app => {
+        const thread = await requireThread(app, sender, threadId, { lock: true });
         if (coachId && coachId !== thread.coachId) {
             throw chatEnded();
         }
-        if (imagePath) {
-            await requireOwnUpload(within, { ownerId: sender.id, path: imagePath, purpose: 'chat' });
-        }
+        await requireOwnUpload(app, { ownerId: sender.id, path: imagePath, purpose: 'chat' });
 
-        const [message] = await within.db
+        const [message] = await app.db
             .insert(messages)
             .values({
                 id,
@@ -35,7 +33,7 @@ export const storeMessage = (app, sender, { id, threadId, coachId, body = '', im
                 senderId: sender.id,
                 body,
                 imagePath,
-                sentAt: nextSentAt(within, thread),
+                sentAt: nextSentAt(app, thread),
             })
             .onConflictDoNothing({ target: messages.id })
             .returning();
@@ -43,7 +41,7 @@ export const storeMessage = (app, sender, { id, threadId, coachId, body = '', im
             return { message, isReplay: false };
         }
 
-        const [earlier] = await within.db
+        const [earlier] = await app.db
             .select()
             .from(messages)
             .where(and(eq(messages.id, id), eq(messages.senderId, sender.id), inThread(thread)));

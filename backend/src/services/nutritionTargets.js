@@ -1,24 +1,37 @@
 import { NUTRIENTS } from '@damson/domain/schemas/nutrition';
+import { and, desc, eq, gte, lt } from 'drizzle-orm';
 
-import { recordOf, saveRecord } from '../db/clientRecords.js';
+import { findRecord, saveRecord } from '../db/records.js';
+import { prepared } from '../db/prepared.js';
 import { nutritionTargets } from '../db/schema/nutrition.js';
 
-/** New figures apply from today unless dated. Sent under an old id, they leave its earlier days a copy. */
-export const saveTarget = (app, target, today) =>
-    app.db.transaction(async tx => {
-        const [earlier] = await tx
+const MAX_RECENT_TARGETS = 100;
+
+/** With the one that applied before them. */
+export const recentTargets = prepared((db, { clientId, from }) => {
+    const { startDate, createdAt } = nutritionTargets;
+    const starting = compare =>
+        db
             .select()
             .from(nutritionTargets)
-            .where(recordOf(nutritionTargets, target.clientId, target.id))
-            .for('update');
-        const hasSameFigures = NUTRIENTS.every(nutrient => earlier?.[nutrient] === target[nutrient]);
-        const startDate = target.startDate ?? (hasSameFigures ? earlier.startDate : today);
-        if (hasSameFigures && startDate === earlier.startDate) {
-            return earlier;
-        }
+            .where(and(eq(nutritionTargets.clientId, clientId), compare(startDate, from)));
+    return starting(lt)
+        .orderBy(desc(startDate), desc(createdAt))
+        .limit(1)
+        .unionAll(starting(gte).orderBy(startDate).limit(MAX_RECENT_TARGETS));
+});
 
-        if (earlier && earlier.startDate <= today && earlier.startDate < startDate) {
-            await tx.insert(nutritionTargets).values({ ...earlier, id: undefined });
-        }
-        return saveRecord(tx, nutritionTargets, { ...target, startDate, createdAt: app.now().toISOString() });
-    });
+/** New figures apply from today unless dated. Sent under an old id, they leave its earlier days a copy. */
+export const saveTarget = async ({ db, now }, target, today) => {
+    const earlier = await findRecord(db, nutritionTargets, target);
+    const hasSameFigures = NUTRIENTS.every(nutrient => earlier?.[nutrient] === target[nutrient]);
+    const startDate = target.startDate ?? (hasSameFigures ? earlier.startDate : today);
+    if (hasSameFigures && startDate === earlier.startDate) {
+        return earlier;
+    }
+
+    if (earlier && earlier.startDate <= today && earlier.startDate < startDate) {
+        await db.insert(nutritionTargets).values({ ...earlier, id: undefined });
+    }
+    return saveRecord(db, nutritionTargets, { ...target, startDate, createdAt: now().toISOString() });
+};

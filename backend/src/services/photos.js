@@ -1,49 +1,59 @@
-import { and, eq, or, sql } from 'drizzle-orm';
+import { PHOTO_VIEWS } from '@damson/domain/photos';
+import { and, asc, desc, eq, ne, not, or } from 'drizzle-orm';
 
-import { recordOf, saveRecord } from '../db/clientRecords.js';
+import { changeRecord, deleteRecord, findRecord, listRecords, saveRecord } from '../db/records.js';
+import { prepared } from '../db/prepared.js';
 import { photos } from '../db/schema/photos.js';
-import { discardUpload, requireOwnUpload } from '../media/uploads.js';
-import { notFound } from '../refusals.js';
+import { releaseUpload, requireOwnUpload } from '../media/uploads.js';
 
-/** Stores a photo in place of any other of its date and view. `earlier` is what it changed or replaced. */
-export const savePhoto = async (app, photo) => {
-    const { id, clientId, date, view, path } = photo;
+const RECENT_CHECK_INS = 4;
 
-    const outcome = await app.db.transaction(async tx => {
-        // Two phones may fill the same empty place at once, and an empty place has no row to lock.
-        await tx.execute(sql`select pg_advisory_xact_lock(hashtextextended(${`photos/${clientId}`}, 0))`);
-        await requireOwnUpload({ db: tx }, { ownerId: clientId, path, purpose: 'progress' });
+const visibleTo = viewerId => or(eq(photos.clientId, viewerId), not(photos.onlyMe));
 
-        const isInItsPlace = and(eq(photos.date, date), eq(photos.view, view));
-        const earlier = await tx
+/** Her first check-in and her latest few: what the ghost and Compare open on. */
+export const firstAndLatestPhotos = prepared((db, { clientId, viewerId }) => {
+    const take = (direction, checkIns) =>
+        db
             .select()
             .from(photos)
-            .where(and(eq(photos.clientId, clientId), or(eq(photos.id, id), isInItsPlace)));
-        const replaced = earlier.find(other => other.id !== id);
-        if (replaced) {
-            await tx.delete(photos).where(eq(photos.id, replaced.id));
-        }
-        // A retake of a hidden photo stays hidden unless she says otherwise.
-        return { saved: await saveRecord(tx, photos, photo, { onlyMe: replaced?.onlyMe }), earlier };
-    });
+            .where(and(eq(photos.clientId, clientId), visibleTo(viewerId)))
+            .orderBy(direction(photos.date))
+            .limit(checkIns * PHOTO_VIEWS.length);
+    return take(asc, 1).union(take(desc, RECENT_CHECK_INS));
+});
 
-    for (const other of outcome.earlier.filter(other => other.path !== path)) {
-        await discardUpload(app, other.path);
-    }
-    return outcome;
+export const listPhotos = ({ db }, clientId, query, viewerId) =>
+    listRecords(db, photos, clientId, query, { where: visibleTo(viewerId) });
+
+// Each write gives any `saved` photo, and as `touched` every version that it made, changed or removed.
+
+/** Stores a photo in place of any other of its date and view. */
+export const savePhoto = async (app, photo) => {
+    const { id, clientId, date, view, path } = photo;
+    await requireOwnUpload(app, { ownerId: clientId, path, purpose: 'progress' });
+
+    const earlier = await findRecord(app.db, photos, photo);
+    const isInItsPlace = and(eq(photos.clientId, clientId), eq(photos.date, date), eq(photos.view, view));
+    const [replaced] = await app.db
+        .delete(photos)
+        .where(and(isInItsPlace, ne(photos.id, id)))
+        .returning();
+    // A retake of a hidden photo stays hidden unless she says otherwise.
+    const saved = await saveRecord(app.db, photos, photo, { onlyMe: replaced?.onlyMe });
+
+    const touched = [earlier, replaced, saved].filter(Boolean);
+    touched.forEach(version => releaseUpload(app, version.path, path));
+    return { saved, touched };
 };
 
-export const changePhoto = ({ db }, clientId, id, changes) =>
-    db.transaction(async tx => {
-        const isThisPhoto = recordOf(photos, clientId, id);
-        const earlier = await tx.select().from(photos).where(isThisPhoto).for('update');
-        if (earlier.length === 0) {
-            throw notFound();
-        }
-        const [saved] = await tx
-            .update(photos)
-            .set({ ...changes, id })
-            .where(isThisPhoto)
-            .returning();
-        return { saved, earlier };
-    });
+export const changePhoto = async ({ db }, changes) => {
+    const earlier = await findRecord(db, photos, changes);
+    const saved = await changeRecord(db, photos, changes);
+    return { saved, touched: [earlier, saved] };
+};
+
+export const deletePhoto = async (app, photo) => {
+    const deleted = await deleteRecord(app.db, photos, photo);
+    releaseUpload(app, deleted?.path);
+    return { touched: deleted ? [deleted] : [] };
+};

@@ -1,70 +1,75 @@
-import { statusOn } from '@damson/domain/assignments';
+import { followPlan, statusOn } from '@damson/domain/assignments';
 import { dayIn } from '@damson/domain/dates';
-import { groupBy } from '@damson/domain/lists';
+import { exerciseIdsIn } from '@damson/domain/schedule';
 import { and, desc, eq, ne } from 'drizzle-orm';
 
+import { deleteRecord, saveRecord } from '../db/records.js';
+import { replaceWorkouts, saveWithLastDay, workoutsOf } from '../db/schedule.js';
 import { users } from '../db/schema/accounts.js';
 import { plans } from '../db/schema/library.js';
 import { assignments } from '../db/schema/schedule.js';
-import { notFound } from '../refusals.js';
-import { updateUpcomingWorkouts } from './assignments.js';
 import { requireOwnExercises } from './exercises.js';
 
-/** A Map from each plan's id to the unfinished assignments of it among her clients. */
-const assignmentsByPlan = async ({ db, now }, coachId) => {
-    const rows = await db
+/** `{ assignment, today }` for each of her clients who is on a plan, or on the one with `id`. */
+const followersOf = async ({ db, now }, { coachId, id }, { lock = false } = {}) => {
+    const isLive = and(ne(assignments.status, 'done'), id && eq(assignments.planId, id));
+    const query = db
         .select({ assignment: assignments, timeZone: users.timeZone })
-        .from(assignments)
-        .innerJoin(users, eq(users.id, assignments.clientId))
-        .where(and(eq(users.coachId, coachId), ne(assignments.status, 'done')));
-    const unfinished = rows
-        .filter(({ assignment, timeZone }) => statusOn(assignment, dayIn(timeZone, now())) !== 'done')
-        .map(row => row.assignment);
-    return groupBy(unfinished, assignment => assignment.planId);
+        .from(users)
+        .innerJoin(assignments, eq(assignments.clientId, users.id))
+        .where(and(eq(users.coachId, coachId), isLive));
+
+    return (await (lock ? query.for('no key update') : query))
+        .map(({ assignment, timeZone }) => ({ assignment, today: dayIn(timeZone, now()) }))
+        .filter(({ assignment, today }) => statusOn(assignment, today) !== 'done');
 };
 
-const withClientCount = (plan, byPlan) => ({ ...plan, clientCount: byPlan.get(plan.id)?.length ?? 0 });
+const withClientCount = (plan, followers) => ({
+    ...plan,
+    clientCount: followers.filter(({ assignment }) => assignment.planId === plan.id).length,
+});
+
+const tell = ({ events }, followers, { coachId }) =>
+    followers.forEach(({ assignment: { clientId } }) =>
+        events.emit('recordsChanged', { clientId, coachId, resource: 'assignments' }),
+    );
 
 export const plansOf = async (app, coachId) => {
-    const [rows, byPlan] = await Promise.all([
+    const [rows, followers] = await Promise.all([
         app.db
             .select()
             .from(plans)
             .where(eq(plans.coachId, coachId))
             .orderBy(desc(plans.createdAt), plans.title),
-        assignmentsByPlan(app, coachId),
+        followersOf(app, { coachId }),
     ]);
-    return rows.map(plan => withClientCount(plan, byPlan));
+    return rows.map(plan => withClientCount(plan, followers));
 };
 
-export const savePlan = async (app, { updateUpcoming, ...plan }) => {
-    const exerciseIds = plan.workouts.flatMap(workout => workout.items.map(item => item.exerciseId));
+const bringUpToPlan = async (db, plan, { assignment, today }) => {
+    const { added, changed, removed } = followPlan(plan, assignment, await workoutsOf(db, assignment), today);
+    await replaceWorkouts(db, assignment, { removed, stored: [...changed, ...added] });
+    await saveWithLastDay(db, assignment, { title: plan.title, weeks: plan.weeks });
+};
 
-    await app.db.transaction(async tx => {
-        await requireOwnExercises({ db: tx }, plan.coachId, exerciseIds);
-        const { rowCount } = await tx
-            .insert(plans)
-            .values(plan)
-            .onConflictDoUpdate({ target: plans.id, set: plan, setWhere: eq(plans.coachId, plan.coachId) });
-        if (rowCount === 0) {
-            throw notFound();
-        }
-    });
+/** With `updateUpcoming`, its edits reach all the clients who are on it, or none of them. */
+export const savePlan = async (app, { updateUpcoming, ...input }) => {
+    await requireOwnExercises(app, input.coachId, exerciseIdsIn(input.workouts));
+    const plan = await saveRecord(app.db, plans, input);
+    const followers = await followersOf(app, plan, { lock: updateUpcoming });
+
     if (updateUpcoming) {
-        await updateUpcomingWorkouts(app, plan);
+        for (const follower of followers) {
+            await bringUpToPlan(app.db, plan, follower);
+        }
+        tell(app, followers, plan);
     }
-    return withClientCount(plan, await assignmentsByPlan(app, plan.coachId));
+    return withClientCount(plan, followers);
 };
 
 /** Clients who are on the plan keep their workouts, which are copies. */
-export const deletePlan = async (app, coachId, id) => {
-    const followed = (await assignmentsByPlan(app, coachId)).get(id) ?? [];
-
-    await app.db.delete(plans).where(and(eq(plans.id, id), eq(plans.coachId, coachId)));
-    if ((await app.db.$count(plans, eq(plans.id, id))) > 0) {
-        throw notFound();
-    }
-    for (const { clientId } of followed) {
-        app.events.emit('recordsChanged', { clientId, coachId, resource: 'assignments' });
-    }
+export const deletePlan = async (app, plan) => {
+    const followers = await followersOf(app, plan);
+    await deleteRecord(app.db, plans, plan);
+    tell(app, followers, plan);
 };

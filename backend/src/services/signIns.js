@@ -1,15 +1,16 @@
-import { createHash, createHmac, randomBytes } from 'node:crypto';
+import { createHmac, hash, randomBytes } from 'node:crypto';
 
-import { ACCESS_TOKEN_MS } from '@damson/domain/signIns';
-import { and, eq, gt, inArray, isNotNull, or } from 'drizzle-orm';
+import { ACCESS_TOKEN_MS } from '@damson/domain/timeLimits';
+import { and, eq, gt, inArray, isNotNull, lte, or } from 'drizzle-orm';
 
 import { signIns, users } from '../db/schema/accounts.js';
+import { living } from '../db/users.js';
 import { Refusal, signedOut } from '../refusals.js';
-import { living, ownProfileOf } from './profiles.js';
+import { ownProfileOf } from './profiles.js';
 
 const REFRESH_MS = 180 * 86_400_000;
 
-const hash = token => createHash('sha256').update(token).digest('base64url');
+const hashOf = token => hash('sha256', token, 'base64url');
 
 const expiry = now => new Date(now().getTime() + REFRESH_MS).toISOString();
 
@@ -38,14 +39,14 @@ const refusalOfRefresh = async (app, accessToken) => {
 };
 
 export const holdsToken = refreshToken =>
-    or(eq(signIns.tokenHash, hash(refreshToken)), eq(signIns.previousTokenHash, hash(refreshToken)));
+    or(eq(signIns.tokenHash, hashOf(refreshToken)), eq(signIns.previousTokenHash, hashOf(refreshToken)));
 
 /** The answer to every way of signing in. */
 export const startSignIn = async (app, user) => {
     const refreshToken = randomBytes(32).toString('base64url');
     const [signIn] = await app.db
         .insert(signIns)
-        .values({ userId: user.id, tokenHash: hash(refreshToken), expiresAt: expiry(app.now) })
+        .values({ userId: user.id, tokenHash: hashOf(refreshToken), expiresAt: expiry(app.now) })
         .returning();
     return { accessToken: accessTokenFor(app, signIn), refreshToken, user: await ownProfileOf(app, user) };
 };
@@ -61,8 +62,8 @@ export const refreshSignIn = async (app, { refreshToken, accessToken }) => {
     const [signIn] = await app.db
         .update(signIns)
         .set({
-            tokenHash: hash(successor),
-            previousTokenHash: hash(refreshToken),
+            tokenHash: hashOf(successor),
+            previousTokenHash: hashOf(refreshToken),
             expiresAt: expiry(app.now),
         })
         .where(and(holdsToken(refreshToken), gt(signIns.expiresAt, app.now().toISOString())))
@@ -83,3 +84,5 @@ export const endSignIns = async ({ db, events }, where) => {
         .where(and(inArray(users.id, userIds), isNotNull(users.pushToken)));
     events.emit('signInsEnded', { signInIds: ended.map(signIn => signIn.id) });
 };
+
+export const forgetExpiredSignIns = app => endSignIns(app, lte(signIns.expiresAt, app.now().toISOString()));

@@ -1,68 +1,53 @@
 import { dayIn } from '@damson/domain/dates';
-import { notInFuture } from '@damson/domain/schemas/fields';
 import { exerciseIdsOf } from '@damson/domain/workoutLogs';
 import { and, eq, notExists, sql } from 'drizzle-orm';
 
-import { recordOf, saveRecord } from '../db/clientRecords.js';
-import { withScheduleOf } from '../db/schedule.js';
+import { changeRecord, deleteRecord, findRecord, recordOf, saveRecord } from '../db/records.js';
+import { listLogs } from '../db/logReaders.js';
 import { prepared } from '../db/prepared.js';
 import { scheduledWorkouts } from '../db/schema/schedule.js';
 import { workoutLogs } from '../db/schema/training.js';
-import { areHerExercises } from '../db/training.js';
-import { invalid, notFound } from '../refusals.js';
+import { inFuture, notFound } from '../refusals.js';
 import { followLog } from './bests.js';
+import { exercisesOf, putExercisesToUse } from './exercises.js';
 
-const logWithId = prepared((db, { id }) => db.select().from(workoutLogs).where(eq(workoutLogs.id, id)));
+/** A search for someone else's log or exercise is refused. */
+export const listWorkoutLogs = async (app, client, query) => {
+    const { id, exerciseId } = query;
+    const page = await listLogs(app.db, client.id, query);
+    if (page.items.length > 0) {
+        return page;
+    }
+    if (exerciseId && !(await exercisesOf(app, client)).some(exercise => exercise.id === exerciseId)) {
+        throw notFound();
+    }
+    if (id) {
+        await findRecord(app.db, workoutLogs, { id, clientId: client.id });
+    }
+    return page;
+};
 
-const markCompleted = prepared((db, { clientId, id }) =>
+const workoutOf = ({ scheduledWorkoutId: id, clientId }) => ({ id, clientId });
+
+const markCompleted = prepared((db, workout) =>
     db
         .update(scheduledWorkouts)
         .set({ state: 'completed' })
-        .where(recordOf(scheduledWorkouts, clientId, id))
+        .where(recordOf(scheduledWorkouts, workout))
         .returning({ title: scheduledWorkouts.title, planned: scheduledWorkouts.items }),
 );
 
-const findLog = async (tx, clientId, id) => {
-    const [log] = await logWithId(tx, { id });
-    if (log && log.clientId !== clientId) {
-        throw notFound();
-    }
-    return log;
-};
-
-const requireHerExercises = async (db, client, ids) => {
-    if (!(await areHerExercises(db, client, ids))) {
-        throw notFound();
-    }
-};
-
-/** Refuses a search for someone else's log or exercise. */
-export const requireOwnFilters = async ({ db }, client, { id, exerciseId }) => {
-    await requireHerExercises(db, client, exerciseId ? [exerciseId] : []);
-    if (id) {
-        await findLog(db, client.id, id);
-    }
-};
-
 /** Gives what a new log takes from its workout: nothing, if that was removed while she trained. */
-const completeWorkout = async (tx, clientId, id) => {
-    const [workout] = await markCompleted(tx, { clientId, id });
-    if (!workout && (await tx.$count(scheduledWorkouts, eq(scheduledWorkouts.id, id))) > 0) {
-        throw notFound();
-    }
-    return workout;
-};
+const completeWorkout = async (db, workout) =>
+    (await markCompleted(db, workout))[0] ?? findRecord(db, scheduledWorkouts, workout);
 
-const reopenUnlessLogged = (tx, { clientId, scheduledWorkoutId: id }) =>
-    tx
+const reopenUnlessLogged = (db, workout) => {
+    const logs = db.select().from(workoutLogs).where(eq(workoutLogs.scheduledWorkoutId, workout.id));
+    return db
         .update(scheduledWorkouts)
         .set({ state: 'scheduled' })
-        .where(
-            and(
-                recordOf(scheduledWorkouts, clientId, id),
-                notExists(tx.select().from(workoutLogs).where(eq(workoutLogs.scheduledWorkoutId, id))),
-            ),
-        );
+        .where(and(recordOf(scheduledWorkouts, workout), notExists(logs)));
+};
 
 /** What is already stored passes, since her today goes back when she flies west. */
 const refuseFuture = (app, { timeZone }, log, before) => {
@@ -74,72 +59,46 @@ const refuseFuture = (app, { timeZone }, log, before) => {
     };
     const field = Object.keys(days).find(name => days[name] > today && log[name] !== before?.[name]);
     if (field) {
-        throw invalid({ [field]: notInFuture() });
+        throw inFuture(field);
     }
 };
 
-/**
- * Creates or corrects a log, with its workout's state and her bests and badges. `log` is a parsed
- * `workoutLogInput` with its `id`, and with `provider` and `externalId` when it was imported.
- */
-export const saveWorkoutLog = (app, client, log) =>
-    withScheduleOf(app.db, client.id, async tx => {
-        const before = await findLog(tx, client.id, log.id);
-        refuseFuture(app, client, log, before);
-        const checked = before ? exerciseIdsOf(before) : [];
-        await requireHerExercises(
-            tx,
-            client,
-            exerciseIdsOf(log).filter(id => !checked.includes(id)),
-        );
+/** Creates or corrects a log, with its workout's state and her bests and badges. */
+export const saveWorkoutLog = async (app, client, log) => {
+    const { db } = app;
+    const before = await findRecord(db, workoutLogs, log);
+    refuseFuture(app, client, log, before);
+    await putExercisesToUse(app, client, exerciseIdsOf(log));
 
-        const fromWorkout = log.scheduledWorkoutId
-            ? await completeWorkout(tx, client.id, log.scheduledWorkoutId)
-            : {};
-        // The day stays as it was when she corrects a log from another time zone.
-        const usualDate =
-            before?.startedAt === log.startedAt ? before.date : dayIn(client.timeZone, log.startedAt);
-        const saysMore = ['pain', 'note'].some(field => log[field] && log[field] !== before?.[field]);
-        const after = await saveRecord(
-            tx,
-            workoutLogs,
-            {
-                ...log,
-                clientId: client.id,
-                date: log.date ?? usualDate,
-                ...(saysMore && { painSeenAt: null }),
-            },
-            fromWorkout,
-        );
+    const fromWorkout = log.scheduledWorkoutId ? await completeWorkout(db, workoutOf(log)) : {};
+    // The day stays as it was when she corrects a log from another time zone.
+    const usualDate =
+        before?.startedAt === log.startedAt ? before.date : dayIn(client.timeZone, log.startedAt);
+    const saysMore = ['pain', 'note'].some(field => log[field] && log[field] !== before?.[field]);
+    const record = { ...log, date: log.date ?? usualDate, ...(saysMore && { painSeenAt: null }) };
+    const after = await saveRecord(db, workoutLogs, record, fromWorkout);
 
-        if (before?.scheduledWorkoutId && before.scheduledWorkoutId !== after.scheduledWorkoutId) {
-            await reopenUnlessLogged(tx, before);
-        }
-        await followLog(tx, client.id, { before, after });
-        return after;
-    });
-
-export const deleteWorkoutLog = (app, clientId, id) =>
-    withScheduleOf(app.db, clientId, async tx => {
-        const before = await findLog(tx, clientId, id);
-        if (!before) {
-            return;
-        }
-        await followLog(tx, clientId, { before });
-        await tx.delete(workoutLogs).where(eq(workoutLogs.id, id));
-        if (before.scheduledWorkoutId) {
-            await reopenUnlessLogged(tx, before);
-        }
-    });
-
-export const markPainSeen = async (app, clientId, id) => {
-    const [log] = await app.db
-        .update(workoutLogs)
-        .set({ painSeenAt: sql`coalesce(${workoutLogs.painSeenAt}, ${app.now().toISOString()})` })
-        .where(recordOf(workoutLogs, clientId, id))
-        .returning();
-    if (!log) {
-        throw notFound();
+    if (before?.scheduledWorkoutId && before.scheduledWorkoutId !== after.scheduledWorkoutId) {
+        await reopenUnlessLogged(db, workoutOf(before));
     }
-    return log;
+    await followLog(db, client.id, { before, after });
+    return after;
 };
+
+export const deleteWorkoutLog = async ({ db }, log) => {
+    const before = await findRecord(db, workoutLogs, log);
+    if (!before) {
+        return;
+    }
+    await followLog(db, log.clientId, { before });
+    await deleteRecord(db, workoutLogs, log);
+    if (before.scheduledWorkoutId) {
+        await reopenUnlessLogged(db, workoutOf(before));
+    }
+};
+
+export const markPainSeen = ({ db, now }, log) =>
+    changeRecord(db, workoutLogs, {
+        ...log,
+        painSeenAt: sql`coalesce(${workoutLogs.painSeenAt}, ${now().toISOString()})`,
+    });

@@ -19,6 +19,12 @@ export const household = async (server, describeRequests) => {
     return { coach, client, all, requests };
 };
 
+export const sendAs = (caller, { route, params, query, body }) => {
+    const [method, pattern] = route.split(' ');
+    const path = pattern.replace(/:(\w+)/g, (_, name) => params[name]);
+    return caller.request(method, `${path}?${new URLSearchParams(query)}`, body);
+};
+
 /** A Map from 'GET /me' to that route's options, which fills as the server is built. */
 export const watchRoutes = () => {
     const routes = new Map();

@@ -70,4 +70,5 @@ export const importReport = z.object({
             fields: z.record(z.string(), z.string()),
         }),
     ),
+    link: deviceLinkRecord.nullable(),
 });

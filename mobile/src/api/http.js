@@ -1,4 +1,4 @@
-import { ACCESS_TOKEN_MS } from '@damson/domain/signIns';
+import { ACCESS_TOKEN_MS, REQUEST_TIMEOUT_MS } from '@damson/domain/timeLimits';
 import axios from 'axios';
 
 import ApiError from './ApiError';
@@ -18,7 +18,7 @@ const bodyOf = ({ status, data }) =>
 
 /** Each verb gives the reply's body, or throws an ApiError. */
 export const createPublicHttp = apiUrl => {
-    const client = axios.create({ baseURL: apiUrl, timeout: 15_000 });
+    const client = axios.create({ baseURL: apiUrl, timeout: REQUEST_TIMEOUT_MS });
 
     return verbsOver(config =>
         client.request(config).then(bodyOf, error => Promise.reject(ApiError.from(error))),

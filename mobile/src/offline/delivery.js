@@ -1,17 +1,8 @@
-// Longer than the server waits for its database, so that a later edit does not overtake a slow write.
-const PATIENCE_MS = 60_000;
-
 /** How one write reaches the server. It is done only when the cache holds the server's answer. */
 export const createDelivery = ({ http, outbox, cache, images, uploader, senders }) => {
     const sendRecord = async (write, signal) => {
         const record = await (senders[write.resource]?.(write) ??
-            http.request({
-                method: write.action,
-                url: write.path,
-                data: write.fields,
-                signal,
-                timeout: PATIENCE_MS,
-            }));
+            http.request({ method: write.action, url: write.path, data: write.fields, signal }));
         await cache.absorb(write, record);
     };
 

@@ -23,7 +23,7 @@ export const exercises = pgTable(
     table => [index().on(table.coachId), index().on(table.videoPath), index().on(table.easierId)],
 );
 
-/** The exercises of her earlier coaches that a client's history uses. */
+/** The exercises that a client has been given or has logged. They stay hers when she leaves their coach. */
 export const keptExercises = pgTable(
     'kept_exercises',
     {

@@ -1,50 +1,45 @@
 import { assignmentChange, assignmentInput, assignmentRecord } from '@damson/domain/schemas/schedule';
-import { deleteRecord } from '../../db/clientRecords.js';
-import { withScheduleOf } from '../../db/schedule.js';
-import { assignmentReader } from '../../db/scheduleReaders.js';
+
+import { deleteRecord } from '../../db/records.js';
+import { readAssignments } from '../../db/scheduleReaders.js';
 import { assignments } from '../../db/schema/schedule.js';
 import { onlyCoach } from '../../http/guards.js';
-import { clientParams, datedQuery, noContent, pageOf, recordParams } from '../../http/shapes.js';
+import { inTurn } from '../../http/inTurn.js';
+import { datedQuery, deleting, listing, saving } from '../../http/shapes.js';
 import { saveAssignment, setAssignmentStatus } from '../../services/assignments.js';
 
-const writing = body => ({
-    preValidation: onlyCoach,
-    schema: { params: recordParams, body, response: { 200: assignmentRecord } },
-});
+const answerAfter = write =>
+    inTurn(async (app, request) => {
+        await write(app, request, { ...request.body, ...request.params });
+        return readAssignments.one(app.db, request);
+    });
 
 const assignmentRoutes = async app => {
-    const read = assignmentReader(app.db);
-    app.snapshotParts.set('assignments', { record: assignmentRecord, load: read.recent });
+    app.snapshotParts.set('assignments', {
+        record: assignmentRecord,
+        load: request => readAssignments.recent(app.db, request),
+    });
 
-    app.get(
-        '/assignments',
-        {
-            schema: {
-                params: clientParams,
-                querystring: datedQuery,
-                response: { 200: pageOf(assignmentRecord) },
-            },
-        },
-        read.page,
+    app.get('/assignments', { schema: listing(assignmentRecord, datedQuery) }, request =>
+        readAssignments.page(app.db, request),
     );
 
-    const answerAfter = write => async request => {
-        await write(app, request, { ...request.body, id: request.params.id });
-        return read.one(request);
-    };
+    app.put(
+        '/assignments/:id',
+        { schema: saving(assignmentInput, assignmentRecord), preValidation: onlyCoach },
+        answerAfter(saveAssignment),
+    );
 
-    app.put('/assignments/:id', writing(assignmentInput), answerAfter(saveAssignment));
-    app.patch('/assignments/:id', writing(assignmentChange), answerAfter(setAssignmentStatus));
+    app.patch(
+        '/assignments/:id',
+        { schema: saving(assignmentChange, assignmentRecord), preValidation: onlyCoach },
+        answerAfter(setAssignmentStatus),
+    );
 
     app.delete(
         '/assignments/:id',
-        { preValidation: onlyCoach, schema: { params: recordParams, response: noContent } },
-        async ({ client, params }, reply) => {
-            await withScheduleOf(app.db, client.id, tx =>
-                deleteRecord(tx, assignments, client.id, params.id),
-            );
-            return reply.code(204).send();
-        },
+        { schema: deleting, preValidation: onlyCoach },
+        inTurn(({ db }, { params }) => deleteRecord(db, assignments, params)),
     );
 };
 

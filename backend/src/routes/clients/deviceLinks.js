@@ -1,55 +1,29 @@
 import { deviceLinkInput, deviceLinkRecord } from '@damson/domain/schemas/devices';
-import { and, eq, ne } from 'drizzle-orm';
 
-import { deleteRecord, saveRecord } from '../../db/clientRecords.js';
-import { withScheduleOf } from '../../db/schedule.js';
-import { prepared } from '../../db/prepared.js';
+import { deleteRecord } from '../../db/records.js';
 import { deviceLinks } from '../../db/schema/devices.js';
 import { onlyClient } from '../../http/guards.js';
-import { clientParams, noContent, pageOf, recordParams } from '../../http/shapes.js';
-
-/** She has one link to a provider, so a new one takes over from any other. */
-const saveLink = (db, link) =>
-    withScheduleOf(db, link.clientId, async tx => {
-        const { id, clientId, provider } = deviceLinks;
-        const [earlier] = await tx
-            .delete(deviceLinks)
-            .where(and(eq(clientId, link.clientId), eq(provider, link.provider), ne(id, link.id)))
-            .returning({ lastSyncAt: deviceLinks.lastSyncAt });
-        return saveRecord(tx, deviceLinks, link, earlier);
-    });
-
-const herLinks = prepared((db, { clientId }) =>
-    db.select().from(deviceLinks).where(eq(deviceLinks.clientId, clientId)).orderBy(deviceLinks.provider),
-);
+import { inTurn } from '../../http/inTurn.js';
+import { asOnePage, deleting, listing, saving } from '../../http/shapes.js';
+import { deviceLinksOf, saveDeviceLink } from '../../services/deviceLinks.js';
 
 const deviceLinkRoutes = async app => {
-    const load = ({ client }) => herLinks(app.db, { clientId: client.id });
+    const load = ({ params }) => deviceLinksOf(app.db, params);
 
     app.snapshotParts.set('device-links', { record: deviceLinkRecord, load });
 
-    app.get(
-        '/device-links',
-        { schema: { params: clientParams, response: { 200: pageOf(deviceLinkRecord) } } },
-        async request => ({ items: await load(request), next: null }),
-    );
+    app.get('/device-links', { schema: listing(deviceLinkRecord) }, asOnePage(load));
 
     app.put(
         '/device-links/:id',
-        {
-            preValidation: onlyClient,
-            schema: { params: recordParams, body: deviceLinkInput, response: { 200: deviceLinkRecord } },
-        },
-        ({ client, params, body }) => saveLink(app.db, { ...body, id: params.id, clientId: client.id }),
+        { schema: saving(deviceLinkInput, deviceLinkRecord), preValidation: onlyClient },
+        inTurn((app, { params, body }) => saveDeviceLink(app, { ...body, ...params })),
     );
 
     app.delete(
         '/device-links/:id',
-        { preValidation: onlyClient, schema: { params: recordParams, response: noContent } },
-        async ({ client, params }, reply) => {
-            await deleteRecord(app.db, deviceLinks, client.id, params.id);
-            return reply.code(204).send();
-        },
+        { schema: deleting, preValidation: onlyClient },
+        inTurn(({ db }, { params }) => deleteRecord(db, deviceLinks, params)),
     );
 };
 

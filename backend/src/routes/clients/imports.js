@@ -1,6 +1,7 @@
 import { importInput, importReport } from '@damson/domain/schemas/devices';
 
 import { onlyClient } from '../../http/guards.js';
+import { inTurn } from '../../http/inTurn.js';
 import { clientParams } from '../../http/shapes.js';
 import { importRecords } from '../../imports/importRecords.js';
 
@@ -11,7 +12,7 @@ const importRoutes = async app => {
             preValidation: onlyClient,
             schema: { params: clientParams, body: importInput, response: { 200: importReport } },
         },
-        ({ client, body, today }) => importRecords(app, client, body, today),
+        inTurn((app, { client, body, today }) => importRecords(app, client, body, today)),
     );
 };
 

@@ -1,7 +1,9 @@
 import { scheduledWorkoutChange, scheduledWorkoutRecord } from '@damson/domain/schemas/schedule';
-import { workoutReader } from '../../db/scheduleReaders.js';
+
+import { readWorkouts } from '../../db/scheduleReaders.js';
 import { onlyClient, onlyCoach } from '../../http/guards.js';
-import { clientParams, datedQuery, noContent, pageOf, recordParams } from '../../http/shapes.js';
+import { inTurn } from '../../http/inTurn.js';
+import { datedQuery, listing, noContent, recordParams } from '../../http/shapes.js';
 import { notFound } from '../../refusals.js';
 import { changeWorkout } from '../../services/scheduledWorkouts.js';
 
@@ -19,19 +21,13 @@ const guardEachField = async request => {
 };
 
 const scheduledWorkoutRoutes = async app => {
-    const read = workoutReader(app.db);
-    app.snapshotParts.set('scheduled-workouts', { record: scheduledWorkoutRecord, load: read.recent });
+    app.snapshotParts.set('scheduled-workouts', {
+        record: scheduledWorkoutRecord,
+        load: request => readWorkouts.recent(app.db, request),
+    });
 
-    app.get(
-        '/scheduled-workouts',
-        {
-            schema: {
-                params: clientParams,
-                querystring: datedQuery,
-                response: { 200: pageOf(scheduledWorkoutRecord) },
-            },
-        },
-        read.page,
+    app.get('/scheduled-workouts', { schema: listing(scheduledWorkoutRecord, datedQuery) }, request =>
+        readWorkouts.page(app.db, request),
     );
 
     app.patch(
@@ -44,15 +40,15 @@ const scheduledWorkoutRoutes = async app => {
                 response: { 200: scheduledWorkoutRecord, ...noContent },
             },
         },
-        async (request, reply) => {
-            await changeWorkout(app, request, { ...request.body, id: request.params.id });
-            const workout = await read.one(request);
+        inTurn(async (app, request) => {
+            await changeWorkout(app, request, { ...request.body, ...request.params });
+            const workout = await readWorkouts.one(app.db, request);
             if (!workout && request.user.role === 'coach') {
                 throw notFound();
             }
             // Her coach may have removed it while this change waited for signal. That leaves her nothing to fix.
-            return workout ?? reply.code(204).send();
-        },
+            return workout;
+        }),
     );
 };
 

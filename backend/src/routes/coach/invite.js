@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { inviteCodeOf, renewInviteCode } from '../../services/coachLinks.js';
+import { inviteCodeOf, renewInviteCode } from '../../services/inviteCodes.js';
 
 const schema = { response: { 200: z.object({ code: z.string() }) } };
 

@@ -1,5 +1,6 @@
 import { joinCoachInput, ownProfile } from '@damson/domain/schemas/accounts';
 
+import { inTurn } from '../../http/inTurn.js';
 import { endCoachLink, joinCoach } from '../../services/coachLinks.js';
 import { ownProfileOf } from '../../services/profiles.js';
 
@@ -10,8 +11,10 @@ const coachLinkRoutes = async app => {
         ownProfileOf(app, await joinCoach(app, user, body.code)),
     );
 
-    app.delete('/coach', { schema: { response } }, async ({ user }) =>
-        ownProfileOf(app, await endCoachLink(app, user)),
+    app.delete(
+        '/coach',
+        { schema: { response } },
+        inTurn(async (app, { user }) => ownProfileOf(app, await endCoachLink(app, user))),
     );
 };
 

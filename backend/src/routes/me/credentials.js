@@ -1,9 +1,10 @@
 import { codeInput, ownProfile, passwordChangeInput } from '@damson/domain/schemas/accounts';
 
+import { updateUser } from '../../db/users.js';
 import { noContent } from '../../http/shapes.js';
 import { changePassword } from '../../services/accounts.js';
 import { mailCode, spendCode } from '../../services/mailedCodes.js';
-import { ownProfileOf, updateUser } from '../../services/profiles.js';
+import { ownProfileOf } from '../../services/profiles.js';
 
 const response = { 200: ownProfile };
 
@@ -17,7 +18,7 @@ const credentialRoutes = async app => {
         if (!user.emailConfirmed) {
             await spendCode(app, { email: user.email, code: body.code }, 'confirm');
         }
-        return ownProfileOf(app, await updateUser(app, user.id, { emailConfirmed: true }));
+        return ownProfileOf(app, await updateUser(app.db, user.id, { emailConfirmed: true }));
     });
 
     app.post(

@@ -1,6 +1,7 @@
 import { dayIn } from '@damson/domain/dates';
 
 import { archiveOf } from '../../export/archive.js';
+import { inTurn } from '../../http/inTurn.js';
 import { noContent } from '../../http/shapes.js';
 import { closeAccount } from '../../services/deletion.js';
 
@@ -18,10 +19,11 @@ const ownDataRoutes = async app => {
                 .send(archiveOf(app, user)),
     );
 
-    app.delete('', { schema: { response: noContent } }, async ({ user }, reply) => {
-        await closeAccount(app, user.id);
-        return reply.code(204).send();
-    });
+    app.delete(
+        '',
+        { schema: { response: noContent } },
+        inTurn((app, { user }) => closeAccount(app, user)),
+    );
 };
 
 export default ownDataRoutes;

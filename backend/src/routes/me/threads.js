@@ -1,13 +1,14 @@
 import { threadRecord } from '@damson/domain/schemas/messages';
 
-import { pageOf } from '../../http/shapes.js';
+import { asOnePage, pageOf } from '../../http/shapes.js';
 import { listThreads } from '../../services/threads.js';
 
 const threadRoutes = async app => {
-    app.get('/threads', { schema: { response: { 200: pageOf(threadRecord) } } }, async ({ user }) => ({
-        items: await listThreads(app, user),
-        next: null,
-    }));
+    app.get(
+        '/threads',
+        { schema: { response: { 200: pageOf(threadRecord) } } },
+        asOnePage(({ user }) => listThreads(app, user)),
+    );
 };
 
 export default threadRoutes;

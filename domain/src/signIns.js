@@ -1,1 +1,0 @@
-export const ACCESS_TOKEN_MS = 15 * 60_000;
