@@ -58,6 +58,18 @@ test('opening the app syncs, each time, and Today shows steps and sleep with the
     expect(health.connect).not.toHaveBeenCalled();
 });
 
+test('a sync that brings nothing new shows its time, and fetches nothing', async () => {
+    const link = { id: 'link', provider: 'Ring', status: 'connected', lastSyncAt: new Date().toISOString() };
+    const { api } = await withRing({
+        prepare: fake => fake.on(IMPORTS, () => ({ added: 0, updated: 0, rejected: [], link })),
+    });
+    await openDevices();
+
+    await screen.findByText(/^Last synced today at/);
+    const routes = api.requests.map(({ route }) => route);
+    expect(routes.slice(routes.indexOf(IMPORTS)).join()).not.toContain('snapshot');
+});
+
 test('a failed sync says so, and Sync now reads the same days again', async () => {
     let recover;
     const { health } = await withRing({

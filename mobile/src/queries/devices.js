@@ -71,8 +71,14 @@ export const useSyncOptions = () => {
         const today = moment().format('YYYY-MM-DD');
         const from = firstDayToSync({ ...last, lastSyncAt }, today);
         const records = await health.read(provider, { from });
-        const refused = await sendImports(http, { clientId: user.id, provider, records });
-        await cache.refresh(user.id, 'imports');
+        const { refused, unchanged, link } = await sendImports(http, {
+            clientId: user.id,
+            provider,
+            records,
+        });
+        await (unchanged && link
+            ? cache.absorb({ clientId: user.id, resource, recordId: link.id }, link)
+            : cache.refresh(user.id, 'imports'));
         return { syncedOn: today, refusedCount: refused.length, refused: refused.slice(0, REFUSALS_KEPT) };
     };
 
