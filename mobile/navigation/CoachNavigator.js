@@ -1,6 +1,7 @@
 import ClientListScreen from '../screens/coach/clients/ClientListScreen';
 import LibraryScreen from '../screens/coach/library/LibraryScreen';
 import ThreadListScreen from '../screens/coach/ThreadListScreen';
+import { ClientsProvider } from '../src/queries/roster';
 import { useUnreadCounts } from '../src/queries/threads';
 import { coachRoutes } from './routes';
 import ScreenStack from './ScreenStack';
@@ -23,6 +24,10 @@ const CoachTabs = () => (
 
 const routes = { Tabs: CoachTabs, ...coachRoutes };
 
-const CoachNavigator = () => <ScreenStack routes={routes} />;
+const CoachNavigator = () => (
+    <ClientsProvider>
+        <ScreenStack routes={routes} />
+    </ClientsProvider>
+);
 
 export default CoachNavigator;

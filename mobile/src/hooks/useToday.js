@@ -1,8 +1,8 @@
 import { dayIn } from '@damson/domain/dates';
-import moment from 'moment-timezone';
 import { useSyncExternalStore } from 'react';
 
 import { useMe } from '../context/MeContext';
+import { localDay } from '../i18n/dates';
 import { onWaking } from '../offline/connectivity';
 import { useClient } from '../queries/roster';
 
@@ -21,7 +21,7 @@ const useToday = clientId => {
     const timeZone = useClient(clientId)?.timeZone;
 
     return useSyncExternalStore(watchClock, () =>
-        isMe || !timeZone ? moment().format('YYYY-MM-DD') : dayIn(timeZone, Date.now()),
+        isMe || !timeZone ? localDay(Date.now()) : dayIn(timeZone, Date.now()),
     );
 };
 

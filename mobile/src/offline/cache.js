@@ -15,11 +15,17 @@ const defaultOptions = {
     mutations: { networkMode: 'always', gcTime: 0 },
 };
 
+// Other records keep their places, since react-query copies any that move, and copies render again.
 const withRecord = (data, id, record) => ({
     ...data,
     pages: data.pages.map((page, index) => {
-        const others = page.items.filter(item => item.id !== id);
-        return { ...page, items: record && index === 0 ? [record, ...others] : others };
+        const byId = new Map(page.items.map(item => [item.id, item]));
+        if (record && index === 0) {
+            byId.set(id, record);
+        } else {
+            byId.delete(id);
+        }
+        return { ...page, items: [...byId.values()] };
     }),
 });
 

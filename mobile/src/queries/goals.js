@@ -3,7 +3,8 @@ import { freshStart, hasNewTarget, isTowardGoal, reviewGoal } from '@damson/doma
 import { currentValueOf } from '@damson/domain/goalValues';
 import { sortBy } from '@damson/domain/lists';
 import { GOAL_METRICS } from '@damson/domain/schemas/goals';
-import { useCallback, useMemo } from 'react';
+import { useMemo } from 'react';
+import { weakMapMemoize } from 'reselect';
 
 import useToday from '../hooks/useToday';
 import { newId } from '../ids';
@@ -18,6 +19,22 @@ const DAYS_WITHOUT_SIGNAL = 14;
 // The snapshot may lack the records behind an older achievement, so only the server takes that back.
 const CORRECTABLE_DAYS = 7;
 
+const goalsAsOf = weakMapMemoize((goals, readings, logs, stats, hasRecords, today) => {
+    const period = {
+        today,
+        since: addDays(today, -DAYS_WITHOUT_SIGNAL),
+        trustsBefore: addDays(today, -CORRECTABLE_DAYS),
+    };
+    return sortBy(
+        goals.map(goal =>
+            hasRecords || goal.pending ? reviewGoal(goal, { readings, logs, stats }, period) : goal,
+        ),
+        goal => GOAL_METRICS.indexOf(goal.metric),
+        goal => Math.abs(goal.targetValue - goal.startValue),
+        goal => goal.id,
+    );
+});
+
 /** Her goals as they stand with her unsent records. `currentOf(metric)` is for one that is not yet set. */
 export const useGoals = clientId => {
     const today = useToday(clientId);
@@ -28,28 +45,13 @@ export const useGoals = clientId => {
     ];
     const [readings, logs, stats] = sources.map(source => source.items);
     const hasRecords = sources.every(source => !source.isLoading && !source.error);
+    const goals = useSnapshot({ clientId, resource: 'goals' });
 
-    const select = useCallback(
-        goals => {
-            const period = {
-                today,
-                since: addDays(today, -DAYS_WITHOUT_SIGNAL),
-                trustsBefore: addDays(today, -CORRECTABLE_DAYS),
-            };
-            return sortBy(
-                goals.map(goal =>
-                    hasRecords || goal.pending ? reviewGoal(goal, { readings, logs, stats }, period) : goal,
-                ),
-                goal => GOAL_METRICS.indexOf(goal.metric),
-                goal => Math.abs(goal.targetValue - goal.startValue),
-                goal => goal.id,
-            );
-        },
-        [hasRecords, readings, logs, stats, today],
-    );
-    const goals = useSnapshot({ clientId, resource: 'goals', select });
-
-    return { ...goals, currentOf: metric => currentValueOf(metric, { readings, logs, stats }, today) };
+    return {
+        ...goals,
+        items: goalsAsOf(goals.items, readings, logs, stats, hasRecords, today),
+        currentOf: metric => currentValueOf(metric, { readings, logs, stats }, today),
+    };
 };
 
 /** Gives `(site, change) => boolean`: whether a change earns the colour of success. */

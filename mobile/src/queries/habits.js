@@ -3,6 +3,7 @@ import { groupBy, sortBy } from '@damson/domain/lists';
 import { habitInput } from '@damson/domain/schemas/habits';
 import { countStreaks, streakBadges } from '@damson/domain/streaks';
 import { useCallback, useMemo } from 'react';
+import { weakMapMemoize } from 'reselect';
 
 import { recordsPath } from '../api/records';
 import useToday from '../hooks/useToday';
@@ -17,7 +18,8 @@ const oldestFirst = habits =>
         habit => habit.createdAt ?? habit.pending.order,
     );
 
-const asOf = (today, habit, entries = []) => {
+// Its entries come one by one, so that a tick leaves the other habits as they were.
+const asOf = weakMapMemoize((habit, today, ...entries) => {
     const valueByDay = new Map(entries.map(entry => [entry.date, entry.value]));
     const todayValue = valueByDay.get(today) ?? 0;
     return {
@@ -28,7 +30,12 @@ const asOf = (today, habit, entries = []) => {
         isDueToday: isDueOn(habit, today),
         isDoneToday: isDone(habit, { date: today, value: todayValue }),
     };
-};
+});
+
+const allAsOf = weakMapMemoize((habits, entries, today) => {
+    const entriesOf = groupBy(entries, entry => entry.habitId);
+    return habits.map(habit => asOf(habit, today, ...(entriesOf.get(habit.id) ?? [])));
+});
 
 /** Her habits, retired ones too, each with its streaks, its recent values and how it stands today. */
 export const useHabits = clientId => {
@@ -36,13 +43,8 @@ export const useHabits = clientId => {
     const habits = useSnapshot({ clientId, resource: 'habits', select: oldestFirst });
     const entries = useSnapshot({ clientId, resource: 'habit-entries' });
 
-    const items = useMemo(() => {
-        const entriesOf = groupBy(entries.items, entry => entry.habitId);
-        return habits.items.map(habit => asOf(today, habit, entriesOf.get(habit.id)));
-    }, [habits.items, entries.items, today]);
-
     return {
-        items,
+        items: allAsOf(habits.items, entries.items, today),
         isLoading: habits.isLoading || entries.isLoading,
         error: habits.error ?? entries.error,
         refetch: () => Promise.all([habits.refetch(), entries.refetch()]),

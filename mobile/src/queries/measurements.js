@@ -1,7 +1,7 @@
-import { groupBy } from '@damson/domain/lists';
 import { isImported, newestPerSource, oneADay, recentCountOf } from '@damson/domain/measurements';
 import { SITES } from '@damson/domain/schemas/measurements';
-import { useCallback, useMemo } from 'react';
+import { useMemo } from 'react';
+import { weakMapMemoize } from 'reselect';
 
 import { newId } from '../ids';
 import { useSnapshot, useWholeList } from './records';
@@ -13,37 +13,31 @@ const WEEK_MS = 7 * 86_400_000;
 
 const mayHaveOlder = (recent, site) => recent.items.length >= recentCountOf(site);
 
-const useOnlySite = site =>
-    useCallback(readings => readings.filter(reading => reading.site === site), [site]);
+const onlySite = weakMapMemoize(site => readings => readings.filter(reading => reading.site === site));
+
+const dailyBySite = weakMapMemoize(readings =>
+    Object.fromEntries(SITES.map(site => [site, oneADay(onlySite(site)(readings))])),
+);
+
+// A reading in both lists is no trouble: either arrangement keeps one per day and source.
+const joined = weakMapMemoize((whole, recent, arrange) => arrange([...whole, ...recent]));
 
 /** The latest readings of every site. `daily[site]` holds one a day, oldest first. */
 export const useRecentReadings = clientId => {
     const recent = useSnapshot({ clientId, resource });
-
-    const daily = useMemo(() => {
-        const bySite = groupBy(recent.items, reading => reading.site);
-        return Object.fromEntries(SITES.map(site => [site, oneADay(bySite.get(site) ?? [])]));
-    }, [recent.items]);
-
-    return { ...recent, daily };
+    return { ...recent, daily: dailyBySite(recent.items) };
 };
 
 /** The snapshot's readings show at once, and older ones join them. Until they have, the list `isPartial`. */
 const useSiteHistory = (clientId, site, arrange) => {
-    const select = useOnlySite(site);
+    const select = onlySite(site);
     const recent = useSnapshot({ clientId, resource, select });
     const whole = useWholeList({ clientId, resource, params: { site }, select });
     const hasWhole = !whole.isLoading && !whole.error;
 
-    // A reading in both lists is no trouble: either arrangement keeps one per day and source.
-    const items = useMemo(
-        () => arrange([...whole.items, ...recent.items]),
-        [arrange, whole.items, recent.items],
-    );
-
     return {
         ...(hasWhole ? whole : recent),
-        items,
+        items: joined(whole.items, recent.items, arrange),
         isPartial: Boolean(whole.error) && mayHaveOlder(recent, site),
         refetch: () => Promise.all([recent.refetch(), whole.refetch()]),
     };
@@ -57,7 +51,7 @@ export const useListedReadings = (clientId, site) => useSiteHistory(clientId, si
 
 /** Keeps a copy of a history that has outgrown the snapshot, renewed well before a gap can open between them. */
 export const useKeepOlderReadings = (clientId, site) => {
-    const recent = useSnapshot({ clientId, resource, select: useOnlySite(site) });
+    const recent = useSnapshot({ clientId, resource, select: onlySite(site) });
     useWholeList({
         clientId,
         resource,

@@ -1,5 +1,5 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { weakMapMemoize } from 'reselect';
 
 import { fetchEveryPage, fetchPage } from '../api/records';
 import { useAccount } from '../context/AccountContext';
@@ -11,7 +11,17 @@ import { usePendingWrites } from './writes';
 // A resource's own query module picks one of the three lists below, and gives it `select(records)`, a
 // stable function that filters and sorts. It must do both, since new writes join every list, in no order.
 
+const NOT_LOADED = { pages: [] };
+
 const unchanged = records => records;
+
+// Memoised outside React, here and in the other query modules, so that all who read a list share one result.
+const recordsOf = weakMapMemoize(({ pages }, writes) => {
+    const fetched = new Map(pages.flatMap(page => page.items.map(record => [record.id, record])));
+    return overlay([...fetched.values()], writes);
+});
+
+const selected = weakMapMemoize((records, select) => select(records));
 
 /** For a list with a source of its own. `load(cursor)` gives `{ items, next }`. */
 export const recordListOptions = ({ clientId, resource, scope }, load) => ({
@@ -29,13 +39,8 @@ export const useRecordList = (options, select = unchanged) => {
     const query = useInfiniteQuery({ meta: { persist: clientId === user.id }, ...options });
     const { data, error, refetch, hasNextPage, fetchNextPage } = query;
 
-    const items = useMemo(() => {
-        const fetched = new Map(data?.pages.flatMap(page => page.items.map(record => [record.id, record])));
-        return select(overlay([...fetched.values()], writes));
-    }, [data, writes, select]);
-
     return {
-        items,
+        items: selected(recordsOf(data ?? NOT_LOADED, writes), select),
         isLoading: !data && !error,
         // With something to show, a failed refetch is the status line's business.
         error: data ? null : error,

@@ -1,25 +1,28 @@
 import { useQuery } from '@tanstack/react-query';
+import { createContext, useCallback, useContext } from 'react';
 
-import { useCallback } from 'react';
 import { fetchRoster, removeClient } from '../api/roster';
 import { useAccount } from '../context/AccountContext';
 import { useMe } from '../context/MeContext';
 import { ROSTER_KEY } from '../offline/resources';
 
-export const useRoster = options => {
+const ClientsContext = createContext([]);
+
+export const useRoster = () => {
     const { http } = useAccount();
-    return useQuery({ queryKey: ROSTER_KEY, queryFn: () => fetchRoster(http), ...options });
+    return useQuery({ queryKey: ROSTER_KEY, queryFn: () => fetchRoster(http) });
 };
+
+/** Around a coach's screens. Nearly every part asks for its client, and a context is cheaper than a query each. */
+export const ClientsProvider = ({ children }) => (
+    <ClientsContext value={useRoster().data}>{children}</ClientsContext>
+);
 
 /** A client's profile, for herself or for her coach. Undefined once she has left the roster. */
 export const useClient = clientId => {
     const me = useMe();
-    const { data } = useRoster({
-        enabled: me.id !== clientId,
-        refetchOnMount: false,
-        select: clients => clients.find(client => client.id === clientId),
-    });
-    return me.id === clientId ? me : data;
+    const clients = useContext(ClientsContext);
+    return me.id === clientId ? me : clients?.find(client => client.id === clientId);
 };
 
 /** For after the coach's own changes, of which the server sends her no word. */

@@ -1,7 +1,9 @@
 import { plansOn, statusOn } from '@damson/domain/assignments';
 import { sortBy } from '@damson/domain/lists';
 import { stateOn } from '@damson/domain/schedule';
-import { useCallback, useMemo } from 'react';
+import { useMemo } from 'react';
+import { weakMapMemoize } from 'reselect';
+
 import { useAccount } from '../context/AccountContext';
 import useToday from '../hooks/useToday';
 import { useSnapshot } from './records';
@@ -21,61 +23,53 @@ const withLog = (workout, logs, deletedLogIds) => {
     return { ...workout, log, state: 'completed' };
 };
 
+const workoutsAsOf = weakMapMemoize((workouts, recentLogs, logWrites, today) => {
+    const logs = new Map(recentLogs.map(log => [log.scheduledWorkoutId, log]));
+    const deleted = logWrites.filter(write => write.action === 'delete').map(write => write.recordId);
+    return sortBy(
+        workouts,
+        workout => workout.date,
+        workout => workout.title,
+    )
+        .map(workout => withLog(workout, logs, deleted))
+        .map(workout => ({ ...workout, state: stateOn(workout, today) }));
+});
+
 /** Every workout of her current and recent plans, by date, with its state as of today and any `log`. */
 export const useScheduledWorkouts = clientId => {
     const today = useToday(clientId);
+    const stored = useSnapshot({ clientId, resource });
     const recentLogs = useSnapshot({ clientId, resource: 'workout-logs' }).items;
     const logWrites = usePendingWrites(clientId, 'workout-logs');
 
-    const select = useCallback(
-        workouts => {
-            const logs = new Map(recentLogs.map(log => [log.scheduledWorkoutId, log]));
-            const deleted = logWrites.filter(write => write.action === 'delete').map(write => write.recordId);
-            return sortBy(
-                workouts,
-                workout => workout.date,
-                workout => workout.title,
-            )
-                .map(workout => withLog(workout, logs, deleted))
-                .map(workout => ({ ...workout, state: stateOn(workout, today) }));
-        },
-        [recentLogs, logWrites, today],
-    );
-    return useSnapshot({ clientId, resource, select });
+    return { ...stored, items: workoutsAsOf(stored.items, recentLogs, logWrites, today) };
 };
 
-/** Her current and recent assignments, oldest first, each with its status as of today. */
-const useAssignments = clientId => {
-    const today = useToday(clientId);
-    const select = useCallback(
-        assignments =>
-            sortBy(assignments, assignment => assignment.startDate).map(assignment => ({
-                ...assignment,
-                status: statusOn(assignment, today),
-            })),
-        [today],
-    );
-    return useSnapshot({ clientId, resource: 'assignments', select });
-};
+const plansAsOf = weakMapMemoize((assignments, workouts, today) =>
+    sortBy(assignments, assignment => assignment.startDate).map(assignment => {
+        const status = statusOn(assignment, today);
+        const isOwn = workout => workout.assignmentId === assignment.id;
+        const own = workouts.filter(isOwn);
+        const completedCount = own.filter(workout => workout.state === 'completed').length;
+        // A workout that she moved out of an earlier plan shows among the days of this one.
+        const calendar = workouts.filter(
+            workout => isOwn(workout) || (status !== 'done' && workout.date >= assignment.startDate),
+        );
+        return { ...assignment, status, workouts: own, calendar, completedCount, totalCount: own.length };
+    }),
+);
 
-/** Her `plan` and any `nextPlan`, with counts that include unsent logs. `queries` are for a Loadable. */
+/**
+ * Her current and recent `plans`, oldest first, with counts that include unsent logs, and among them her
+ * `plan` and any `nextPlan`. `queries` are for a Loadable.
+ */
 export const useSchedule = clientId => {
     const today = useToday(clientId);
-    const assignments = useAssignments(clientId);
+    const assignments = useSnapshot({ clientId, resource: 'assignments' });
     const workouts = useScheduledWorkouts(clientId);
 
     const hasWorkouts = !workouts.isLoading && !workouts.error;
-    const plans = (hasWorkouts ? assignments.items : []).map(assignment => {
-        const own = workouts.items.filter(workout => workout.assignmentId === assignment.id);
-        const completedCount = own.filter(workout => workout.state === 'completed').length;
-        // A workout that she moved out of an earlier plan shows among the days of this one.
-        const calendar = workouts.items.filter(
-            workout =>
-                workout.assignmentId === assignment.id ||
-                (assignment.status !== 'done' && workout.date >= assignment.startDate),
-        );
-        return { ...assignment, workouts: own, calendar, completedCount, totalCount: own.length };
-    });
+    const plans = hasWorkouts ? plansAsOf(assignments.items, workouts.items, today) : [];
     const { current, next } = plansOn(plans, today);
 
     return {

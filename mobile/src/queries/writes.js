@@ -1,30 +1,18 @@
 import { useMemo } from 'react';
+import { weakMapMemoize } from 'reselect';
 
 import { recordsPath } from '../api/records';
 import { useAccount } from '../context/AccountContext';
 import useObservable from '../hooks/useObservable';
 
-/** Gives the same array until the matching writes change, so that other screens do not render. */
-const stableFilter = matches => {
-    let last = [];
-    return writes => {
-        const next = writes.filter(matches);
-        if (next.length !== last.length || next.some((write, index) => write !== last[index])) {
-            last = next;
-        }
-        return last;
-    };
-};
+/** The same array for the same writes, so that a write renders only the screens that show it. */
+const listOf = weakMapMemoize((...writes) => writes);
 
 export const useUnsentWrites = () => useObservable(useAccount().outbox);
 
 export const usePendingWrites = (clientId, resource) =>
-    useObservable(
-        useAccount().outbox,
-        useMemo(
-            () => stableFilter(write => write.clientId === clientId && write.resource === resource),
-            [clientId, resource],
-        ),
+    useObservable(useAccount().outbox, writes =>
+        listOf(...writes.filter(write => write.clientId === clientId && write.resource === resource)),
     );
 
 const writerOver = (submit, clientId, resource) => {

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import Button from '../../../components/Button';
@@ -16,7 +17,7 @@ import Flame from '../../common/habits/Flame';
 import HabitDayRow from '../../common/habits/HabitDayRow';
 import useBadgeCheer from '../../common/habits/useBadgeCheer';
 
-const DueHabit = ({ habit, today }) => {
+const DueHabit = memo(function DueHabit({ habit, today }) {
     const styles = useStyles();
     const navigation = useNavigation();
     const { t } = useTranslation();
@@ -40,7 +41,7 @@ const DueHabit = ({ habit, today }) => {
             </Touchable>
         </Inline>
     );
-};
+});
 
 const TodayHabits = () => {
     const navigation = useNavigation();
