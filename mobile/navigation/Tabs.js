@@ -1,4 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
+import { Activity, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -8,6 +10,18 @@ import { faces } from '../src/theme/tokens';
 
 const Tab = createBottomTabNavigator();
 
+/** A tab that she has not opened is rendered in idle time, but runs no effects, and so fetches nothing. */
+const Prepared = ({ children }) => {
+    const isFocused = useIsFocused();
+    const [wasOpened, setWasOpened] = useState(isFocused);
+    if (isFocused && !wasOpened) {
+        setWasOpened(true);
+    }
+    return <Activity mode={wasOpened ? 'visible' : 'hidden'}>{children}</Activity>;
+};
+
+const screenLayout = ({ children }) => <Prepared>{children}</Prepared>;
+
 /** `tabs` are `{ name, icon, component, unread? }`; false ones are left out. */
 const Tabs = ({ tabs }) => {
     const { colors } = useTheme();
@@ -16,6 +30,7 @@ const Tabs = ({ tabs }) => {
     // Five labels cannot grow on a small phone, so they keep their size, as in the systems' own tab bars.
     const screenOptions = {
         headerShown: false,
+        lazy: false,
         tabBarAllowFontScaling: false,
         tabBarInactiveTintColor: colors.soft,
         tabBarLabelPosition: 'below-icon',
@@ -49,7 +64,7 @@ const Tabs = ({ tabs }) => {
     };
 
     return (
-        <Tab.Navigator screenOptions={screenOptions}>
+        <Tab.Navigator screenOptions={screenOptions} screenLayout={screenLayout}>
             {tabs.filter(Boolean).map(tab => (
                 <Tab.Screen
                     key={tab.name}

@@ -1,6 +1,5 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext } from 'react';
+import { useNavigation } from '@react-navigation/native';
 
-const useIsInTabs = () => useContext(BottomTabBarHeightContext) !== undefined;
+const useIsInTabs = () => 'jumpTo' in useNavigation();
 
 export default useIsInTabs;

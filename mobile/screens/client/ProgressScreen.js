@@ -1,3 +1,4 @@
+import { Activity, memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PinnedHeader } from '../../components/screen/bodies';
@@ -13,17 +14,17 @@ import AddPhotosButton from '../common/photos/AddPhotosButton';
 import PhotosPanel from '../common/photos/PhotosPanel';
 
 const SEGMENTS = {
-    measurements: { Panel: MeasurementsPanel, AddButton: AddMeasurementButton },
-    photos: { Panel: PhotosPanel, AddButton: AddPhotosButton },
-    goals: { Panel: GoalsPanel, AddButton: AddGoalButton },
-    badges: { Panel: BadgesPanel },
+    measurements: { Panel: memo(MeasurementsPanel), AddButton: AddMeasurementButton },
+    photos: { Panel: memo(PhotosPanel), AddButton: AddPhotosButton },
+    goals: { Panel: memo(GoalsPanel), AddButton: AddGoalButton },
+    badges: { Panel: memo(BadgesPanel) },
 };
 
-const ProgressScreen = ({ navigation, route }) => {
+const ProgressScreen = () => {
     const { t } = useTranslation();
     const clientId = useMe().id;
-    const segment = route.params?.segment ?? 'measurements';
-    const { Panel, AddButton } = SEGMENTS[segment];
+    const [segment, setSegment] = useState('measurements');
+    const { AddButton } = SEGMENTS[segment];
 
     return (
         <Screen
@@ -38,10 +39,14 @@ const ProgressScreen = ({ navigation, route }) => {
                         label: t(`common.progress.${value}`),
                     }))}
                     value={segment}
-                    onChange={chosen => navigation.setParams({ segment: chosen })}
+                    onChange={setSegment}
                 />
             </PinnedHeader>
-            <Panel clientId={clientId} />
+            {Object.entries(SEGMENTS).map(([name, { Panel }]) => (
+                <Activity key={name} mode={name === segment ? 'visible' : 'hidden'}>
+                    <Panel clientId={clientId} />
+                </Activity>
+            ))}
         </Screen>
     );
 };

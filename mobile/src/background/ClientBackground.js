@@ -1,3 +1,5 @@
+import { useDeferredValue } from 'react';
+
 import OlderReadings from './OlderReadings';
 import useHealthSync from './useHealthSync';
 import useReminderSync from './useReminderSync';
@@ -10,10 +12,8 @@ const Task = ({ useTask }) => {
     return null;
 };
 
-/** What runs while a client is signed in, whichever screen is open. Each task renders on its own. */
-const ClientBackground = () => (
+const ONCE_TODAY_SHOWS = (
     <>
-        <Task useTask={useSnapshotSync} />
         <Task useTask={useWorkoutTimers} />
         <Task useTask={useReminderSync} />
         <Task useTask={useHealthSync} />
@@ -21,5 +21,12 @@ const ClientBackground = () => (
         <OlderReadings />
     </>
 );
+
+/** What runs while a client is signed in, whichever screen is open. Each task renders on its own. */
+const ClientBackground = () => {
+    // At once, so that the whole snapshot comes in the same request as the parts that Today asks for.
+    useSnapshotSync();
+    return useDeferredValue(ONCE_TODAY_SHOWS, null);
+};
 
 export default ClientBackground;

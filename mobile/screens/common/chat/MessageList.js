@@ -101,6 +101,7 @@ const MessageList = ({
                 // With clipping, Android cannot select the text of a message.
                 removeClippedSubviews={false}
                 initialNumToRender={14}
+                windowSize={5}
                 maintainVisibleContentPosition={keepHerPlace}
                 keyboardShouldPersistTaps="handled"
                 keyboardDismissMode="interactive"

@@ -62,7 +62,7 @@ const SiteScreen = ({ route }) => {
             <ListBody
                 joined
                 data={readings.items}
-                initialNumToRender={5}
+                initialNumToRender={3}
                 maxToRenderPerBatch={6}
                 windowSize={7}
                 onRefresh={readings.refetch}

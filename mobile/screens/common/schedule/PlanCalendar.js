@@ -63,7 +63,7 @@ const PlanCalendar = ({ plan, today, children }) => {
                 renderItem={({ item }) => <LaterWeek week={item} today={today} />}
                 initialNumToRender={1}
                 maxToRenderPerBatch={2}
-                windowSize={5}
+                windowSize={3}
                 ListHeaderComponent={header}
                 onRefresh={useRefreshClient(plan.clientId)}
             />
