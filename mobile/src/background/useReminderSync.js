@@ -1,18 +1,17 @@
 import { planReminders, timerAlertOf } from '@damson/domain/reminders';
-import { focusManager } from '@tanstack/react-query';
 import { t } from 'i18next';
 import moment from 'moment-timezone';
 import { useEffect, useRef } from 'react';
 
 import { showProblem } from '../banners';
+import { useAccount } from '../context/AccountContext';
 import { useKeepReminders } from '../context/RemindersContext';
 import useObservable from '../hooks/useObservable';
-import { useOpenWorkout } from '../queries/openWorkout';
+import { inFront } from '../offline/connectivity';
+import { OPEN_WORKOUT } from '../queries/openWorkout';
 import { useNotificationPermission, useReminderAgenda } from '../queries/reminders';
 import usePushToken from './usePushToken';
 import useReminderTaps from './useReminderTaps';
-
-const inFront = { get: () => focusManager.isFocused(), subscribe: focusManager.subscribe };
 
 const inWords = ({ id, at, kind, refId, title }) => ({
     id,
@@ -28,9 +27,8 @@ const useReminderSync = () => {
     const { granted, token } = useNotificationPermission() ?? {};
     const agenda = useReminderAgenda();
     const isInFront = useObservable(inFront);
-    const { workout } = useOpenWorkout();
     // While the app is in front, its own timer tells her.
-    const unwatched = isInFront ? null : workout;
+    const unwatched = useObservable(useAccount().drafts, drafts => (isInFront ? null : drafts[OPEN_WORKOUT]));
     const timerAlerts = useRef([]);
 
     usePushToken(token);

@@ -1,9 +1,9 @@
+import { SNAPSHOT_PARTS } from '@damson/domain/snapshot';
 import { InfiniteQueryObserver } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { useAccount } from '../context/AccountContext';
 import { snapshotOptions } from '../queries/records';
-import { SNAPSHOT_PARTS } from '@damson/domain/snapshot';
 
 /** Keeps every part of her snapshot fresh, so that a tab she has not opened still works without signal. */
 const useSnapshotSync = () => {

@@ -6,7 +6,7 @@ import { useServices } from '../context/ServicesContext';
 import { useSession } from '../context/SessionContext';
 import { onWaking } from '../offline/connectivity';
 import { createWatchInbox, showOnWatch } from '../offline/watchInbox';
-import { useOpenWorkout } from '../queries/openWorkout';
+import { useOpenWorkoutId } from '../queries/openWorkout';
 import { useSendWatchSteps, useTakeWatchEvent, useWatchFace } from '../queries/watch';
 
 /** Keeps the watch's face current, and turns what she does on it into her records. */
@@ -16,7 +16,7 @@ const useWatchSync = () => {
     const account = useAccount();
     const face = useWatchFace();
     const hasRecords = face !== null;
-    const openId = useOpenWorkout().workout?.id;
+    const openId = useOpenWorkoutId();
     const take = useTakeWatchEvent();
     const latestTake = useRef(take);
 

@@ -30,6 +30,8 @@ export const watchConnectivity = apiUrl => {
 
 export const online = { get: () => onlineManager.isOnline(), subscribe: onlineManager.subscribe };
 
+export const inFront = { get: () => focusManager.isFocused(), subscribe: focusManager.subscribe };
+
 /** Calls back when the connection returns or the app comes to the front. Gives the way to stop. */
 export const onWaking = callback => {
     const stops = [onlineManager, focusManager].map(manager => manager.subscribe(isOn => isOn && callback()));

@@ -1,10 +1,11 @@
 import { finishWorkout, startWorkout } from '@damson/domain/openWorkout';
-import moment from 'moment';
 import { useMemo } from 'react';
 
 import { useAccount } from '../context/AccountContext';
-import useDraft from '../hooks/useDraft';
+import useDraft, { useSaveDraft } from '../hooks/useDraft';
 import useObservable from '../hooks/useObservable';
+import useUnhurriedDraft from '../hooks/useUnhurriedDraft';
+import { localDay } from '../i18n/dates';
 import { newId } from '../ids';
 import { useWorkoutActions } from './schedule';
 import { useWriter } from './writes';
@@ -14,23 +15,24 @@ export const OPEN_WORKOUT = 'openWorkout';
 const now = () => new Date().toISOString();
 
 /**
- * The one `workout` that she is doing, or null, saved on every change. `change((workout, now) => next)`
+ * For the one workout that she is doing, which is saved on every change. `change((workout, now) => next)`
  * applies a transition of domain/openWorkout. `finish(fields?)` saves its log and gives it.
  */
-export const useOpenWorkout = () => {
+export const useOpenWorkoutActions = () => {
     const { user, drafts } = useAccount();
-    const [workout, save] = useDraft(OPEN_WORKOUT);
+    const save = useSaveDraft(OPEN_WORKOUT);
     const logs = useWriter(user.id, 'workout-logs');
     const schedule = useWorkoutActions(user.id);
 
-    const actions = useMemo(() => {
+    return useMemo(() => {
         const latest = () => drafts.get()[OPEN_WORKOUT] ?? null;
 
         return {
+            latest,
             /** Does nothing while another is open. */
             start: async scheduled => {
                 if (!latest()) {
-                    const today = moment().format('YYYY-MM-DD');
+                    const today = localDay(Date.now());
                     await save(startWorkout(scheduled, { id: newId(), today, now: now() }));
                     await schedule.start(scheduled);
                 }
@@ -49,9 +51,15 @@ export const useOpenWorkout = () => {
             },
         };
     }, [drafts, save, logs, schedule]);
-
-    return { workout, ...actions };
 };
+
+/** The open `workout`, or null, with its actions. */
+export const useOpenWorkout = () => {
+    const [workout] = useDraft(OPEN_WORKOUT);
+    return { workout, ...useOpenWorkoutActions() };
+};
+
+export const useUnhurriedWorkout = () => useUnhurriedDraft(OPEN_WORKOUT);
 
 /** The scheduled workout that is open, or null, for what need not render with each set. */
 export const useOpenWorkoutId = () =>

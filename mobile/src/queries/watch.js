@@ -9,6 +9,7 @@ import { useMe } from '../context/MeContext';
 import { useServices } from '../context/ServicesContext';
 import useDraft from '../hooks/useDraft';
 import useToday from '../hooks/useToday';
+import useUnhurriedDraft from '../hooks/useUnhurriedDraft';
 import { recordsKey } from '../offline/resources';
 import { waitingWatchEvents } from '../offline/watchInbox';
 import { useClientExercises } from './exercises';
@@ -25,8 +26,8 @@ const LEDGER = 'watchLedger';
 export const useWatchFace = () => {
     const { id: userId, units } = useMe();
     const today = useToday(userId);
-    const [open] = useDraft(OPEN_WORKOUT);
-    const [ledger] = useDraft(LEDGER);
+    const open = useUnhurriedDraft(OPEN_WORKOUT);
+    const ledger = useUnhurriedDraft(LEDGER);
     const lists = [
         useScheduledWorkouts(userId),
         useRecentLogs(userId),

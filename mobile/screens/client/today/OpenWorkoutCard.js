@@ -1,6 +1,5 @@
 import { countSets } from '@damson/domain/openWorkout';
 import { useNavigation } from '@react-navigation/native';
-import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import Button from '../../../components/Button';
@@ -11,15 +10,16 @@ import Text from '../../../components/Text';
 import { useMe } from '../../../src/context/MeContext';
 import useToday from '../../../src/hooks/useToday';
 import { timeSince } from '../../../src/i18n/dates';
-import { useOpenWorkout } from '../../../src/queries/openWorkout';
+import { useOpenWorkoutId, useUnhurriedWorkout } from '../../../src/queries/openWorkout';
 import { themedStyles } from '../../../src/theme';
 import useEndWorkout from '../training/useEndWorkout';
 
-const Standing = ({ workout, onDiscard }) => {
+const Standing = ({ workout }) => {
     const styles = useStyles();
     const { t } = useTranslation();
     const navigation = useNavigation();
     const today = useToday(useMe().id);
+    const { discard } = useEndWorkout();
     const { done, total } = countSets(workout);
     const progress = t('training.setsLogged', { done, count: total });
 
@@ -53,18 +53,16 @@ const Standing = ({ workout, onDiscard }) => {
                         onPress={() => navigation.navigate('FinishWorkout')}
                     />
                 ) : null}
-                <Button grow variant="plain" label={t('training.open.discard')} onPress={onDiscard} />
+                <Button grow variant="plain" label={t('training.open.discard')} onPress={discard} />
             </Inline>
         </Card>
     );
 };
 
+// It lies beneath the player, where a set must not wait for it.
 const OpenWorkoutCard = () => {
-    const { workout } = useOpenWorkout();
-    const { discard } = useEndWorkout();
-    // Deferred, since it lies beneath the player, where a set must not wait for it.
-    const card = useDeferredValue(workout && <Standing workout={workout} onDiscard={discard} />);
-    return workout && card;
+    const workout = useUnhurriedWorkout();
+    return useOpenWorkoutId() && workout ? <Standing workout={workout} /> : null;
 };
 
 const useStyles = themedStyles(({ colors, space }) => ({

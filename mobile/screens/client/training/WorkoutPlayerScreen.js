@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 
 import { showProblem } from '../../../src/banners';
 import { useMe } from '../../../src/context/MeContext';
-import { useOpenWorkout } from '../../../src/queries/openWorkout';
+import { useOpenWorkoutActions, useOpenWorkoutId } from '../../../src/queries/openWorkout';
 import { useScheduledWorkouts } from '../../../src/queries/schedule';
 import Overview from './Overview';
 import Player from './player/Player';
@@ -10,7 +10,8 @@ import Player from './player/Player';
 /** The overview until she starts. From then on the open workout is her own copy, whatever the plan does. */
 const WorkoutPlayerScreen = ({ navigation, route }) => {
     const { workoutId, start: startsAtOnce } = route.params;
-    const { workout, start, change } = useOpenWorkout();
+    const openId = useOpenWorkoutId();
+    const { start } = useOpenWorkoutActions();
     const schedule = useScheduledWorkouts(useMe().id);
     const scheduled = schedule.items.find(({ id }) => id === workoutId);
 
@@ -23,14 +24,14 @@ const WorkoutPlayerScreen = ({ navigation, route }) => {
         }
     }, [startsAtOnce, scheduled, start, navigation]);
 
-    if (workout?.scheduledWorkoutId === workoutId) {
-        return <Player workout={workout} change={change} />;
+    if (openId === workoutId) {
+        return <Player />;
     }
     return startsAtOnce && scheduled ? null : (
         <Overview
             schedule={schedule}
             scheduled={scheduled}
-            hasAnotherOpen={workout !== null}
+            hasAnotherOpen={openId !== null}
             onStart={() => start(scheduled).catch(showProblem)}
         />
     );

@@ -4,14 +4,14 @@ import { useTranslation } from 'react-i18next';
 
 import { showProblem } from '../../../src/banners';
 import { useConfirm } from '../../../src/hooks/useConfirm';
-import { useOpenWorkout } from '../../../src/queries/openWorkout';
+import { useOpenWorkoutActions } from '../../../src/queries/openWorkout';
 
 /** The two ways out of an open workout. Both leave Today beneath, so that Back never reopens the player. */
 const useEndWorkout = () => {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const confirm = useConfirm();
-    const { workout, finish, discard } = useOpenWorkout();
+    const { latest, finish, discard } = useOpenWorkoutActions();
 
     const showSummary = logId => state => {
         const today = { ...state.routes[0], params: { screen: 'Today' } };
@@ -25,7 +25,7 @@ const useEndWorkout = () => {
     const discardIfSure = async () => {
         const isSure = await confirm({
             title: t('training.discard.title'),
-            message: t('training.discard.message', { count: countSets(workout).done }),
+            message: t('training.discard.message', { count: countSets(latest()).done }),
             confirmLabel: t('training.open.discard'),
             cancelLabel: t('training.discard.keep'),
             destructive: true,

@@ -6,6 +6,7 @@ import { Inline } from '../../../components/layout';
 import Notice from '../../../components/Notice';
 import Sheet from '../../../components/Sheet';
 import Text from '../../../components/Text';
+import useTask from '../../../src/hooks/useTask';
 import SetSteppers from './SetSteppers';
 import useSetForm from './useSetForm';
 import { nameExercise } from './wording';
@@ -14,15 +15,13 @@ import { nameExercise } from './wording';
 const SetSheet = ({ number, set, exercise, lastKg, onSave, onRemove, onClose }) => {
     const { t } = useTranslation();
     const sheet = useRef(null);
-    const form = useSetForm({
-        set,
-        exercise,
-        lastKg,
-        onSubmit: async values => {
+    const form = useSetForm({ set, exercise, lastKg });
+    const saving = useTask(() =>
+        form.submit(async values => {
             await onSave(values);
             sheet.current.close();
-        },
-    });
+        }),
+    );
 
     const footer = (
         <Inline wrap>
@@ -34,7 +33,7 @@ const SetSheet = ({ number, set, exercise, lastKg, onSave, onRemove, onClose }) 
                     onPress={() => sheet.current.close(onRemove)}
                 />
             ) : null}
-            <Button grow label={t('common.save')} onPress={form.submit} />
+            <Button grow label={t('common.save')} onPress={saving.run} />
         </Inline>
     );
 
@@ -47,8 +46,8 @@ const SetSheet = ({ number, set, exercise, lastKg, onSave, onRemove, onClose }) 
             onClose={onClose}
         >
             <Text tone="soft">{nameExercise(exercise)}</Text>
-            <SetSteppers form={form.steppers} />
-            <Notice message={form.problem} />
+            <SetSteppers {...form.steppers} />
+            <Notice message={saving.problem} />
         </Sheet>
     );
 };

@@ -1,24 +1,23 @@
-import { isUnlikelyLoad, stepLoad } from '@damson/domain/loads';
-import { clamp } from '@damson/domain/numbers';
-import { REPS, SECONDS } from '@damson/domain/schemas/workoutItems';
+import { isUnlikelyLoad } from '@damson/domain/loads';
 import { typedSet } from '@damson/domain/schemas/workoutLogs';
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { flattenError } from 'zod';
 
 import { useConfirm } from '../../../src/hooks/useConfirm';
-import useSchemaForm from '../../../src/hooks/useSchemaForm';
 import useUnits from '../../../src/hooks/useUnits';
 
-const SECONDS_STEP = 5;
+const UNTOUCHED = { typed: {}, errors: {} };
 
 /**
- * The form of one set, whose `steppers` are for SetSteppers.
- * `onSubmit` gets `{ weightKg, reps, seconds }`, once she has confirmed a weight that is far from `lastKg`.
+ * What she has typed over `set`, with the `steppers` for SetSteppers. It is not a `useSchemaForm`, whose
+ * submit renders three times: this one is submitted after every set, and has to feel instant.
  */
-const useSetForm = ({ set, exercise, lastKg, onSubmit }) => {
+const useSetForm = ({ set, exercise, lastKg }) => {
     const { t } = useTranslation();
     const units = useUnits();
     const confirm = useConfirm();
+    const [{ typed, errors }, setEdits] = useState(UNTOUCHED);
 
     const isTimed = set.reps == null && set.seconds != null;
     const isLoaded = exercise?.loadKind !== 'bodyweight' || set.weightKg > 0;
@@ -26,11 +25,31 @@ const useSetForm = ({ set, exercise, lastKg, onSubmit }) => {
         () => typedSet({ isTimed, isLoaded, units: units.system }),
         [isTimed, isLoaded, units],
     );
-    const defaultValues = {
+    const opening = {
         weightKg: isLoaded ? units.toText(set.weightKg ?? 0, 'mass') : '',
         reps: units.toText(set.reps),
         seconds: units.toText(set.seconds),
     };
+    const texts = { ...opening, ...typed };
+    const isChanged = name => texts[name] !== opening[name];
+
+    const onType = useCallback(
+        (name, text) =>
+            setEdits(edits => ({
+                typed: { ...edits.typed, [name]: text },
+                errors: { ...edits.errors, [name]: undefined },
+            })),
+        [],
+    );
+
+    const field = name => ({
+        name,
+        text: texts[name],
+        error: errors[name]?.[0],
+        schema: schema.shape[name],
+        fallback: set[name] ?? 0,
+        onType,
+    });
 
     const isMeant = weightKg =>
         !isUnlikelyLoad(weightKg, lastKg) ||
@@ -42,40 +61,29 @@ const useSetForm = ({ set, exercise, lastKg, onSubmit }) => {
             }),
         );
 
-    const form = useSchemaForm({
-        schema,
-        defaultValues,
-        onSubmit: async values => {
-            // A weight that she left alone keeps its exact value, of which the field shows a rounding.
-            if (form.getValues('weightKg') === defaultValues.weightKg) {
-                await onSubmit({ ...values, weightKg: set.weightKg ?? null });
-            } else if (await isMeant(values.weightKg)) {
-                await onSubmit(values);
+    return {
+        isTimed,
+        isDirty: Object.keys(typed).some(isChanged),
+        steppers: {
+            weight: isLoaded ? field('weightKg') : null,
+            amount: field(isTimed ? 'seconds' : 'reps'),
+            isPerDumbbell: exercise?.loadKind === 'per_dumbbell',
+        },
+        reset: () => setEdits(UNTOUCHED),
+
+        /** Hands `{ weightKg, reps, seconds }` to `save`, once she has confirmed a weight far from `lastKg`. */
+        submit: async save => {
+            const { data, error } = schema.safeParse(texts);
+            if (error) {
+                setEdits({ typed, errors: flattenError(error).fieldErrors });
+            } else if (!isChanged('weightKg')) {
+                // A weight that she left alone keeps its exact value, of which the field shows a rounding.
+                await save({ ...data, weightKg: set.weightKg ?? null });
+            } else if (await isMeant(data.weightKg)) {
+                await save(data);
             }
         },
-    });
-
-    const { control, getValues, setValue, clearErrors } = form;
-    const isPerDumbbell = exercise?.loadKind === 'per_dumbbell';
-    const [opening] = useState(set);
-
-    // A form renders as it opens and as it is submitted, neither of which changes its steppers.
-    const steppers = useMemo(() => {
-        const step = (name, direction) => {
-            const value = schema.shape[name].safeParse(getValues(name)).data ?? opening[name] ?? 0;
-            const stepped = {
-                weightKg: () => units.toText(stepLoad(value, direction, units.system), 'mass'),
-                reps: () => units.toText(clamp(value + direction, REPS.min, REPS.max)),
-                seconds: () =>
-                    units.toText(clamp(value + direction * SECONDS_STEP, SECONDS_STEP, SECONDS.max)),
-            };
-            setValue(name, stepped[name](), { shouldDirty: true });
-            clearErrors(name);
-        };
-        return { control, isTimed, isLoaded, isPerDumbbell, step };
-    }, [control, getValues, setValue, clearErrors, schema, opening, units, isTimed, isLoaded, isPerDumbbell]);
-
-    return { ...form, isTimed, steppers };
+    };
 };
 
 export default useSetForm;

@@ -1,69 +1,34 @@
 import {
     addSet,
     canAddSet,
-    endHold,
-    EXTRA_REST_SEC,
-    extendRest,
+    currentStep,
     goToStep,
     hasSetsLeft,
     isFull,
     nextStepIndex,
-    proposeSet,
-    stopTimers,
     unskipStep,
 } from '@damson/domain/openWorkout';
 import { tooManySets } from '@damson/domain/schemas/workoutLogs';
+import { lastTimeOf } from '@damson/domain/workoutLogs';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import Button from '../../../../components/Button';
-import { Inline } from '../../../../components/layout';
 import Notice from '../../../../components/Notice';
-import useUnits from '../../../../src/hooks/useUnits';
-import Countdown from './Countdown';
+import { useOpenWorkout } from '../../../../src/queries/openWorkout';
 import SetEntry from './SetEntry';
+import { Hold, Rest } from './timers';
 
-const Rest = ({ workout, change }) => {
-    const { t } = useTranslation();
-    const extra = { count: EXTRA_REST_SEC };
-    return (
-        <Inline wrap gap="xs">
-            <Countdown
-                label={t('training.rest.name')}
-                endsAt={workout.restEndsAt}
-                totalSec={workout.restSec}
-            />
-            <Button
-                variant="plain"
-                label={t('training.rest.extend', extra)}
-                spokenLabel={t('training.rest.extendSpoken', extra)}
-                onPress={() => change(extendRest)}
-            />
-            <Button
-                variant="plain"
-                label={t('training.rest.skip')}
-                spokenLabel={t('training.rest.skipSpoken')}
-                onPress={() => change(stopTimers)}
-            />
-        </Inline>
-    );
-};
+const DOUBLE_TAP_MS = 350;
 
-const Hold = ({ workout: { hold }, change }) => {
-    const { t } = useTranslation();
-    return (
-        <>
-            <Inline wrap>
-                <Countdown
-                    variant="figure"
-                    label={t('training.hold.name')}
-                    endsAt={hold.endsAt}
-                    totalSec={hold.set.seconds}
-                />
-                <Button variant="plain" label={t('common.cancel')} onPress={() => change(stopTimers)} />
-            </Inline>
-            <Button icon="stop" label={t('training.hold.stop')} onPress={() => change(endHold)} />
-        </>
-    );
+/** True for a moment after a set, so that a double tap does not log the next one too. */
+const useIsJustLogged = ({ lastSetAt }) => {
+    const [settled, setSettled] = useState(lastSetAt);
+    useEffect(() => {
+        const timer = setTimeout(() => setSettled(lastSetAt), DOUBLE_TAP_MS);
+        return () => clearTimeout(timer);
+    }, [lastSetAt]);
+    return settled !== lastSetAt;
 };
 
 /** For an exercise with no set left to do. */
@@ -95,27 +60,26 @@ const Onward = ({ workout, step, change, onFinish }) => {
     );
 };
 
-const Controls = props => {
-    const { workout, step, exercise, lastTime } = props;
-    const proposed = proposeSet(step, { exercise, lastTime, units: useUnits().system });
-    // Each set, and each change in what is proposed for it, starts a fresh form.
-    const formKey = JSON.stringify([
-        workout.current,
-        step.exerciseId,
-        exercise?.loadKind,
-        step.sets.length,
-        proposed,
-    ]);
+const Controls = ({ exercises, logs, onFinish }) => {
+    const { workout, change } = useOpenWorkout();
+    const isJustLogged = useIsJustLogged(workout);
+    const step = currentStep(workout);
+    const shared = { workout, step, change };
 
     return workout.hold ? (
-        <Hold {...props} />
+        <Hold {...shared} />
     ) : (
         <>
-            {workout.restEndsAt ? <Rest {...props} /> : null}
+            {workout.restEndsAt ? <Rest {...shared} /> : null}
             {hasSetsLeft(step) && !isFull(workout) ? (
-                <SetEntry key={formKey} proposed={proposed} {...props} />
+                <SetEntry
+                    {...shared}
+                    exercise={exercises.get(step.exerciseId)}
+                    lastTime={lastTimeOf(logs, step.exerciseId)}
+                    isJustLogged={isJustLogged}
+                />
             ) : (
-                <Onward {...props} />
+                <Onward {...shared} onFinish={onFinish} />
             )}
         </>
     );

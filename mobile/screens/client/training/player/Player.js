@@ -1,5 +1,4 @@
-import { countSets, currentStep, stopTimers } from '@damson/domain/openWorkout';
-import { lastTimeOf } from '@damson/domain/workoutLogs';
+import { countSets, stopTimers } from '@damson/domain/openWorkout';
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +9,7 @@ import Screen from '../../../../components/screen/Screen';
 import { useMe } from '../../../../src/context/MeContext';
 import { useServices } from '../../../../src/context/ServicesContext';
 import { useClientExercises } from '../../../../src/queries/exercises';
+import { useOpenWorkoutActions, useUnhurriedWorkout } from '../../../../src/queries/openWorkout';
 import { usePersonalBests } from '../../../../src/queries/personalBests';
 import { useRecentLogs } from '../../../../src/queries/workoutLogs';
 import { useTheme } from '../../../../src/theme';
@@ -27,11 +27,14 @@ const useKeepAwake = () => {
     );
 };
 
-const Player = ({ workout, change }) => {
+/** The controls under her thumb answer a tap first, and the rest of the page follows. */
+const Player = () => {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const { isCramped } = useTheme();
     const clientId = useMe().id;
+    const workout = useUnhurriedWorkout();
+    const { latest, change } = useOpenWorkoutActions();
     const exercises = useClientExercises(clientId).byId;
     const logs = useRecentLogs(clientId).items;
     const { bests } = usePersonalBests(clientId);
@@ -39,7 +42,7 @@ const Player = ({ workout, change }) => {
     useKeepAwake();
 
     const finish = () => {
-        if (countSets(workout).done === 0) {
+        if (countSets(latest()).done === 0) {
             discard();
         } else {
             change(stopTimers);
@@ -47,17 +50,7 @@ const Player = ({ workout, change }) => {
         }
     };
 
-    const step = currentStep(workout);
-    const controls = (
-        <Controls
-            workout={workout}
-            step={step}
-            exercise={exercises.get(step.exerciseId)}
-            lastTime={lastTimeOf(logs, step.exerciseId)}
-            change={change}
-            onFinish={finish}
-        />
-    );
+    const controls = <Controls exercises={exercises} logs={logs} onFinish={finish} />;
 
     // With large text the controls would cover the screen, so they scroll with the page.
     return (

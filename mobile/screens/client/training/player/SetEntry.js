@@ -1,51 +1,46 @@
-import { lastLoadOf, logSet, startHold } from '@damson/domain/openWorkout';
-import { useEffect, useRef, useState } from 'react';
+import { lastLoadOf, logSet, proposeSet, startHold } from '@damson/domain/openWorkout';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import Button from '../../../../components/Button';
 import { Inline } from '../../../../components/layout';
+import useUnits from '../../../../src/hooks/useUnits';
 import SetSteppers from '../../../common/training/SetSteppers';
 import useSetForm from '../../../common/training/useSetForm';
 
-const DOUBLE_TAP_MS = 350;
-
-/** True for a moment after a set, so that a double tap does not log the next one too. */
-const useIsJustLogged = ({ startedAt, lastSetAt }) => {
-    const [isJustLogged, setIsJustLogged] = useState(
-        () => lastSetAt !== startedAt && Date.now() - Date.parse(lastSetAt) < DOUBLE_TAP_MS,
-    );
-    useEffect(() => {
-        const timer = isJustLogged ? setTimeout(() => setIsJustLogged(false), DOUBLE_TAP_MS) : null;
-        return () => clearTimeout(timer);
-    }, [isJustLogged]);
-    return isJustLogged;
-};
-
-/** Her next set, filled in with `proposed`. A timed one can be run against the clock, or simply logged. */
-const SetEntry = ({ workout, step, exercise, lastTime, proposed, change }) => {
+/** Her next set, ready filled in. A timed one can be run against the clock, or simply logged. */
+const SetEntry = ({ workout, step, exercise, lastTime, isJustLogged, change }) => {
     const { t } = useTranslation();
-    const isJustLogged = useIsJustLogged(workout);
-    const chosen = useRef(null);
+    const set = proposeSet(step, { exercise, lastTime, units: useUnits().system });
+    const form = useSetForm({ set, exercise, lastKg: lastLoadOf(step, lastTime) ?? set.weightKg });
 
-    const form = useSetForm({
-        set: proposed,
-        exercise,
-        lastKg: lastLoadOf(step, lastTime) ?? proposed.weightKg,
-        onSubmit: set => {
+    // What she typed belongs to one set, and to what was proposed for it.
+    const subject = JSON.stringify([
+        workout.current,
+        step.exerciseId,
+        exercise?.loadKind,
+        step.sets.length,
+        set,
+    ]);
+    const [typedFor, setTypedFor] = useState(subject);
+    if (typedFor !== subject) {
+        setTypedFor(subject);
+        form.reset();
+    }
+
+    const submitTo = transition => () =>
+        form.submit(values => {
             Keyboard.dismiss();
-            change((open, now) => chosen.current(open, set, now));
-        },
-    });
-
-    const submitTo = transition => () => {
-        chosen.current = transition;
-        form.submit();
-    };
+            // A second tap can arrive before the first has rendered.
+            change((open, now) =>
+                open.lastSetAt === workout.lastSetAt ? transition(open, values, now) : open,
+            );
+        });
 
     return (
         <>
-            <SetSteppers form={form.steppers} />
+            <SetSteppers {...form.steppers} />
             <Inline wrap>
                 {form.isTimed ? (
                     <Button
