@@ -37,7 +37,8 @@ const LineChart = ({ points, trend, goal, formatValue, summary }) => {
     }, [touched]);
 
     const readPoint = event => setTouched(points[nearestIndex(positions, event.nativeEvent.locationX)]);
-    const touchedIndex = points.indexOf(touched);
+    // By its date, since a fetch that ends meanwhile makes every point anew.
+    const touchedIndex = points.findIndex(point => point.date === touched?.date);
 
     return (
         <View ref={ref} accessible role="img" aria-label={summary} style={{ height }} onLayout={onLayout}>
@@ -52,7 +53,7 @@ const LineChart = ({ points, trend, goal, formatValue, summary }) => {
                     />
                     {touchedIndex < 0 ? null : (
                         <Readout
-                            point={touched}
+                            point={points[touchedIndex]}
                             trendValue={trend?.[touchedIndex].value}
                             formatValue={formatValue}
                             layout={layout}
