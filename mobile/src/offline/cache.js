@@ -48,6 +48,12 @@ export const openCache = async folder => {
     return {
         queryClient,
 
+        /** The records of every list under `queryKey`, with any repeats. */
+        recordsUnder: queryKey =>
+            queryClient
+                .getQueriesData({ queryKey })
+                .flatMap(([, list]) => list?.pages?.flatMap(page => page.items) ?? []),
+
         /** Fetches a resource again, with those that follow from it. */
         refresh: (clientId, resource) =>
             refetchResources(clientId, [resource, ...(FOLLOWERS[resource] ?? [])]),

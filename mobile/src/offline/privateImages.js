@@ -9,14 +9,9 @@ const IMAGE_FIELDS = { photos: 'path', meals: 'photoPath', messages: 'imagePath'
 
 const nameOf = (path, size) => `${mediaIdOf(path)}.${size}.jpg`;
 
-const cachedRecords = (queryClient, queryKey) =>
-    queryClient
-        .getQueriesData({ queryKey })
-        .flatMap(([, data]) => data?.pages?.flatMap(page => page.items) ?? []);
-
-const pathsInRecords = (queryClient, userId) =>
+const pathsInRecords = (cache, userId) =>
     Object.entries(IMAGE_FIELDS).flatMap(([resource, field]) =>
-        cachedRecords(queryClient, recordsKey(userId, resource)).flatMap(record => record[field] ?? []),
+        cache.recordsUnder(recordsKey(userId, resource)).flatMap(record => record[field] ?? []),
     );
 
 /**
@@ -24,7 +19,6 @@ const pathsInRecords = (queryClient, userId) =>
  * A file stays only while a write or a cached record of hers points at it, so nothing else need remove one.
  */
 export const openPrivateImages = async ({ user, http, outbox, cache, services }) => {
-    const { queryClient } = cache;
     const folder = await services.files.open(user.id);
     const state = observable({ names: new Set(await folder.list()), ownPaths: new Set() });
     const pickedButUnwritten = new Map();
@@ -38,7 +32,7 @@ export const openPrivateImages = async ({ user, http, outbox, cache, services })
             pickedButUnwritten.delete(path);
         }
 
-        const ownPaths = new Set([...waiting, ...pathsInRecords(queryClient, user.id)]);
+        const ownPaths = new Set([...waiting, ...pathsInRecords(cache, user.id)]);
         const wanted = new Set([
             ...[...waiting, ...pickedButUnwritten.keys()].map(path => nameOf(path, 'full')),
             ...[...ownPaths].map(path => nameOf(path, 'thumb')),
@@ -75,7 +69,7 @@ export const openPrivateImages = async ({ user, http, outbox, cache, services })
 
     // Ahead of need, so that the ghost and Compare work without signal on a phone that never showed them.
     const keepSnapshotThumbnails = async () => {
-        for (const { path } of cachedRecords(queryClient, [...recordsKey(user.id, 'photos'), 'snapshot'])) {
+        for (const { path } of cache.recordsUnder([...recordsKey(user.id, 'photos'), 'snapshot'])) {
             await keepThumbnail(path);
         }
     };
@@ -85,7 +79,7 @@ export const openPrivateImages = async ({ user, http, outbox, cache, services })
             const hasFullCopies = [...state.get().names].some(name => name.endsWith('.full.jpg'));
             return hasFullCopies && tidy();
         }),
-        queryClient.getQueryCache().subscribe(({ action, query }) => {
+        cache.queryClient.getQueryCache().subscribe(({ action, query }) => {
             const [, clientId, resource] = query.queryKey;
             if (action?.type === 'success' && clientId === user.id && IMAGE_FIELDS[resource]) {
                 tidy();

@@ -3,13 +3,10 @@ import { recordsKey } from '../offline/resources';
 
 /** The record that a write is about, as far as this phone knows it: a deletion carries no fields. */
 export const useRecordOf = () => {
-    const { queryClient } = useAccount().cache;
+    const { cache } = useAccount();
 
     return ({ clientId, resource, recordId, fields }) => ({
-        ...queryClient
-            .getQueriesData({ queryKey: recordsKey(clientId, resource) })
-            .flatMap(([, list]) => list?.pages?.flatMap(page => page.items) ?? [])
-            .find(record => record.id === recordId),
+        ...cache.recordsUnder(recordsKey(clientId, resource)).find(record => record.id === recordId),
         ...fields,
     });
 };
