@@ -1,9 +1,5 @@
 const preset = require('@react-native/jest-preset');
 
-// The app runs on the real clock here, so the tests live in a zone where midnight is hours away.
-const hoursPastNoon = new Date().getUTCHours() - 12;
-process.env.TZ = `Etc/GMT${hoursPastNoon < 0 ? '' : '+'}${hoursPastNoon}`;
-
 const UNTRANSPILED = [
     '@react-native',
     'react-native',
@@ -14,18 +10,23 @@ const UNTRANSPILED = [
     'uuid',
 ];
 
-const on = platform => ({
+// The other files run the same code of ours on both platforms.
+const ALSO_ON_ANDROID = ['deviceFiles', 'everyScreen', 'localPush', 'phone', 'training'];
+
+const on = (platform, names) => ({
     displayName: platform,
     rootDir: __dirname,
     preset: '@react-native/jest-preset',
     haste: { ...preset.haste, defaultPlatform: platform },
     resolver: 'react-native-reanimated/jest/resolver',
-    testMatch: ['<rootDir>/test/**/*.test.js'],
-    transform: {
-        '\\.(js|mjs|ts|tsx)$': ['babel-jest', { configFile: require.resolve('./babel.config.js') }],
-    },
+    testMatch: names.map(name => `<rootDir>/test/${name}.test.js`),
+    transform: { '\\.(js|mjs|ts|tsx)$': '<rootDir>/test/support/transformOnce.js' },
     transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED.join('|')})`],
     setupFilesAfterEnv: ['<rootDir>/test/support/setup.js'],
 });
 
-module.exports = { testTimeout: 120_000, maxWorkers: '100%', projects: [on('ios'), on('android')] };
+module.exports = {
+    testTimeout: 120_000,
+    maxWorkers: '100%',
+    projects: [on('ios', ['*']), on('android', ALSO_ON_ANDROID)],
+};

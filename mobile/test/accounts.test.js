@@ -4,8 +4,8 @@ import { Linking } from 'react-native';
 import deviceStorage from '../src/offline/deviceStorage';
 import { fakePush } from './support/fakePush';
 import { HELEN, JOANNA } from './support/people';
-import { renderApp, settle } from './support/renderApp';
-import { type } from './support/user';
+import { renderApp } from './support/renderApp';
+import { press, sees, type } from './support/user';
 
 const NEWCOMER = {
     ...HELEN,
@@ -17,13 +17,6 @@ const NEWCOMER = {
     coachId: null,
     coachName: null,
 };
-
-const press = async (name, role = 'button') => {
-    fireEvent.press((await screen.findAllByRole(role, { name })).at(-1));
-    await settle();
-};
-
-const expectText = async text => expect(await screen.findByText(text)).toBeOnTheScreen();
 
 const bodiesSentTo = (api, route) =>
     api.requests.filter(request => request.route === route).map(({ body }) => body);
@@ -44,10 +37,10 @@ test('a slow sign-up that fails keeps what she typed, and is sent once per try',
     const button = screen.getByRole('button', { name: 'Create account' });
     fireEvent.press(button);
     fireEvent.press(button);
-    await expectText(/went wrong on our side/);
+    await sees(/went wrong on our side/);
     await press('Create account');
 
-    await expectText(greeting);
+    await sees(greeting);
     const sent = { role: 'client', email: HELEN.email, password: 'ripe-plums' };
     expect(bodiesSentTo(api, 'POST /auth/signup')).toEqual([sent, sent]);
 });
@@ -56,13 +49,13 @@ test('a mailed code is sent as its last digit arrives', async () => {
     const { api } = await renderApp({ signedIn: false, prepare: signingInAt('POST /auth/magic/verify') });
     api.on('POST /auth/magic', () => null);
     await press('Email me a sign-in link');
-    await expectText(/Enter an email address/);
+    await sees(/Enter an email address/);
 
     await type('Email', HELEN.email);
     await press('Email me a sign-in link');
     await type('Six-digit code', '042 917');
 
-    await expectText(greeting);
+    await sees(greeting);
     expect(bodiesSentTo(api, 'POST /auth/magic/verify')).toEqual([{ email: HELEN.email, code: '042917' }]);
 });
 
@@ -76,9 +69,9 @@ test('she is told when the reset mail cannot be sent, and can try again', async 
     await type('Email', HELEN.email);
 
     await press('Forgot password?');
-    await expectText('We could not send the email.');
+    await sees('We could not send the email.');
     await press('Forgot password?');
-    await expectText('Choose a new password');
+    await sees('Choose a new password');
 });
 
 test('the link that started the app signs her in, and is not tried again after she signs out', async () => {
@@ -87,7 +80,7 @@ test('the link that started the app signs her in, and is not tried again after s
     await press('Settings');
     await press('Sign out');
 
-    await expectText('New to Damson?');
+    await sees('New to Damson?');
     Linking.getInitialURL.mockResolvedValue(null);
     expect(bodiesSentTo(api, 'POST /auth/magic/verify')).toEqual([{ token: 'cold-start' }]);
 });
@@ -99,10 +92,10 @@ test('a link that reaches the open app without signal can be tried again', async
     // Effects run from the inside out, so the screen's listener comes just before the navigation container's.
     const listeners = Linking.addEventListener.mock.calls.slice(-2).map(([, listener]) => listener);
     act(() => listeners.forEach(listener => listener({ url: 'damson://sign-in?token=warm' })));
-    await expectText(/needs a connection/);
+    await sees(/needs a connection/);
     await press('Retry');
 
-    await expectText(greeting);
+    await sees(greeting);
 });
 
 test('onboarding keeps her answers through a restart and a failed save, and stores her push token', async () => {
@@ -127,12 +120,12 @@ test('onboarding keeps her answers through a restart and a failed save, and stor
     await type('Injuries and equipment', 'Left knee');
     api.fail(/PATCH/, 500, { times: 1 });
     await press('Continue');
-    await expectText(/went wrong on our side/);
+    await sees(/went wrong on our side/);
     await press('Continue');
     await press('I don’t have a code');
     await press('Turn on reminders');
 
-    await expectText('Confirm your email');
+    await sees('Confirm your email');
     expect(bodiesSentTo(api, 'PATCH /me').slice(-2)).toEqual([
         {
             role: 'client',
@@ -151,7 +144,7 @@ test('Settings has no row for a service that was not handed in', async () => {
     await renderApp();
     await press('Settings');
 
-    await expectText('Export my data');
+    await sees('Export my data');
     expect(screen.queryByText(/^(Reminders|Connected devices|Membership)$/)).toBeNull();
 });
 
@@ -185,9 +178,9 @@ test('a refused change shows its reason, warns at sign-out, and goes when it is 
     expect(services.confirm.mock.lastCall[0].message).toBe('1 change has not been sent, and will be lost.');
 
     await press(/^Unsent changes/);
-    await expectText('Not just now.');
+    await sees('Not just now.');
     await press('Retry: Profile and settings');
-    await expectText(/waits here until/);
+    await sees(/waits here until/);
     expect(bodiesSentTo(api, 'PATCH /me').slice(-2)).toEqual([{ units: 'imperial' }, { units: 'imperial' }]);
 });
 
@@ -198,14 +191,14 @@ test('her address is confirmed, and her password changed, from Settings', async 
     await press('Settings');
     await press('Confirm your email');
     await type('Six-digit code', '042917');
-    await expectText('Your email is confirmed.');
+    await sees('Your email is confirmed.');
 
     await press('Change password');
     await type('Current password', 'ripe-plums');
     await type('New password', 'riper-plums');
     await press('Save');
 
-    await expectText('Your new password is saved.');
+    await sees('Your new password is saved.');
     expect(bodiesSentTo(api, 'POST /me/email/code')).toHaveLength(1);
 });
 
@@ -220,7 +213,7 @@ test('a membership is bought through the billing service', async () => {
     await press(/^Membership/);
     await press('Become a member');
 
-    await expectText(/^Monthly · Renews on 1\d Feb 2027$/);
+    await sees(/^Monthly · Renews on 1\d Feb 2027$/);
 });
 
 test('without a coach, Today asks for a code and then names whom she joined', async () => {
@@ -230,7 +223,7 @@ test('without a coach, Today asks for a code and then names whom she joined', as
     await type('Invite code', 'k7mp-2xqa');
     await press('Join');
 
-    await expectText('Joanna Clarke is now your coach.');
+    await sees('Joanna Clarke is now your coach.');
     expect(bodiesSentTo(api, 'POST /me/coach')).toEqual([{ code: 'K7MP2XQA' }]);
 });
 
@@ -257,14 +250,14 @@ test('the phone is wiped only once the server has deleted her account', async ()
     await press('Delete account');
     services.shareDownload.mockResolvedValueOnce(0);
     await press(/^Export my data/);
-    await expectText(/needs a connection/);
+    await sees(/needs a connection/);
 
     await press('Delete my account');
-    await expectText(/went wrong on our side/);
+    await sees(/went wrong on our side/);
     expect(await services.tokenStore.read()).not.toBeNull();
     await press('Delete my account');
 
-    await expectText('Your account is deleted.');
+    await sees('Your account is deleted.');
     expect(await services.tokenStore.read()).toBeNull();
     expect(await deviceStorage.readAll()).toEqual([]);
     expect(services.shareDownload.clear).toHaveBeenCalled();

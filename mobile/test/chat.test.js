@@ -1,11 +1,12 @@
-import { WEEKDAYS } from '@damson/domain/dates';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { WALK } from './support/agenda';
+import { settle } from './support/clock';
 import { socketServer } from './support/fakeSocket';
 import { HELEN, JOANNA } from './support/people';
-import { renderApp, settle } from './support/renderApp';
+import { renderApp } from './support/renderApp';
 import { onRoster } from './support/roster';
-import { press } from './support/user';
+import { openTab, press, type } from './support/user';
 
 const thread = { threadId: HELEN.id, coachId: JOANNA.id };
 
@@ -57,10 +58,8 @@ const renderChat = async ({ user = HELEN, history = [], records, prepare } = {})
     return { ...app, messages, store };
 };
 
-const openChatTab = async () => fireEvent.press(await screen.findByLabelText(/^Chat/));
-const type = async text => fireEvent.changeText(await screen.findByLabelText('Message'), text);
 const send = async text => {
-    await type(text);
+    await type('Message', text);
     await press('Send');
 };
 const bringIntoView = async messages =>
@@ -75,7 +74,7 @@ const transcript = () =>
 
 test('all four show once each when her own queued message is acknowledged before three that she missed', async () => {
     const { api, store } = await renderChat({ history: [[JOANNA, 'Hello', { readAt: HELEN.createdAt }]] });
-    await openChatTab();
+    await openTab('Chat');
     await screen.findByText('Hello');
 
     act(socketServer.goDown);
@@ -103,13 +102,13 @@ test('all four show once each when her own queued message is acknowledged before
 test('a queued message and a draft outlive a restart, and the message never goes by HTTP', async () => {
     socketServer.goDown();
     const { api, messages, restart } = await renderChat();
-    await openChatTab();
+    await openTab('Chat');
     await send('On my way');
-    await type('Half a thought');
+    await type('Message', 'Half a thought');
     await screen.findByText('Queued');
 
     await restart();
-    await openChatTab();
+    await openTab('Chat');
     expect(await screen.findByDisplayValue('Half a thought')).toBeOnTheScreen();
     act(socketServer.comeBack);
 
@@ -120,23 +119,13 @@ test('a queued message and a draft outlive a restart, and the message never goes
 
 test('a message that waits for the socket holds up no other write', async () => {
     socketServer.goDown();
-    const habit = {
-        id: 'walk',
-        clientId: HELEN.id,
-        title: 'Walk',
-        kind: 'check',
-        days: WEEKDAYS,
-        active: true,
-        startDate: '2026-10-01',
-        schedules: [{ from: '2026-10-01', days: WEEKDAYS, target: 1 }],
-    };
-    const { api } = await renderChat({ records: { habits: [habit] } });
-    await openChatTab();
+    const { api } = await renderChat({ records: { habits: [WALK] } });
+    await openTab('Chat');
     await send('Waiting');
     await screen.findByText('Queued');
 
-    fireEvent.press(screen.getByLabelText('Today'));
-    fireEvent.press(await screen.findByRole('checkbox', { name: /Walk/ }));
+    await openTab('Today');
+    await press('A walk', 'checkbox');
 
     await waitFor(() =>
         expect(api.requests.map(({ route }) => route)).toContainEqual(
@@ -150,7 +139,7 @@ test('a message refused three times shows why, and Retry sends it under the same
     socketServer.on('message:send', () => ({
         error: { status: 404, code: 'not_found', message: 'Not now.' },
     }));
-    await openChatTab();
+    await openTab('Chat');
     await send('Hello?');
     expect(await screen.findByText('Not sent')).toBeOnTheScreen();
     expect(screen.getByText('Not now.')).toBeOnTheScreen();
@@ -165,8 +154,8 @@ test('a message refused three times shows why, and Retry sends it under the same
 
 test('an over-long message stays in the composer with the reason', async () => {
     await renderChat();
-    await openChatTab();
-    await type('x'.repeat(4001));
+    await openTab('Chat');
+    await type('Message', 'x'.repeat(4001));
 
     expect(screen.getByText('Use at most 4,000 characters.')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
@@ -182,7 +171,7 @@ test('only what has been on screen is read, also without a socket, and ticks are
     });
     await screen.findByLabelText('Chat, 2 unread');
     act(socketServer.goDown);
-    await openChatTab();
+    await openTab('Chat');
 
     await bringIntoView([messages[2]]);
     expect(await screen.findByLabelText('Chat, 1 unread')).toBeOnTheScreen();
@@ -198,7 +187,7 @@ test('only what has been on screen is read, also without a socket, and ticks are
 test('a long thread opens with one page, and fetches the next at the top', async () => {
     const history = Array.from({ length: 10_000 }, (_, index) => [HELEN, `Number ${index}`]);
     await renderChat({ history });
-    await openChatTab();
+    await openTab('Chat');
     const heldCount = () => screen.getByLabelText('Messages').props.data.length;
 
     expect(await screen.findByText('Number 9999')).toBeOnTheScreen();
@@ -211,7 +200,7 @@ test('a long thread opens with one page, and fetches the next at the top', async
 test('a chat that fails to load offers Retry, and shows a skeleton while the answer is slow', async () => {
     let stopFailing;
     const { api } = await renderChat({ prepare: fake => (stopFailing = fake.fail(/messages/, 500)) });
-    await openChatTab();
+    await openTab('Chat');
     await screen.findByText('This didn’t load');
 
     stopFailing();
@@ -224,7 +213,7 @@ test('a chat that fails to load offers Retry, and shows a skeleton while the ans
 
 test('the coach’s list follows typing and new messages, and her threads open after a restart without signal', async () => {
     const { api, store, restart } = await renderChat({ user: JOANNA, history: [[JOANNA, 'Welcome']] });
-    await openChatTab();
+    await openTab('Chat');
     await screen.findByText('You: Welcome');
 
     act(() => socketServer.emit('typing', { threadId: HELEN.id, isTyping: true }));
@@ -236,7 +225,7 @@ test('the coach’s list follows typing and new messages, and her threads open a
     act(socketServer.goDown);
     api.fail(/./, 0);
     await restart();
-    await openChatTab();
+    await openTab('Chat');
     fireEvent.press(await screen.findByText('Thank you'));
 
     await screen.findByText('Welcome');
@@ -245,7 +234,7 @@ test('the coach’s list follows typing and new messages, and her threads open a
 
 test('a photo is shown to her first, and then waits as pending', async () => {
     await renderChat({ prepare: api => api.fail(/media|health/, 0) });
-    await openChatTab();
+    await openTab('Chat');
     await press('Add a photo');
     await press('Choose from library');
     await screen.findByLabelText('Photo to send');
@@ -256,12 +245,12 @@ test('a photo is shown to her first, and then waits as pending', async () => {
 
 test('Reply opens the chat with a draft that names its subject, after what she had already written', async () => {
     await renderChat({ user: JOANNA });
-    await openChatTab();
+    await openTab('Chat');
     fireEvent.press(await screen.findByText('No messages yet'));
-    await type('Well done.');
+    await type('Message', 'Well done.');
     await press('Back');
 
-    fireEvent.press(await screen.findByLabelText('Clients'));
+    await openTab('Clients');
     await press(/Helen/);
     await press(/^Measurements/);
     await press(/^Reply about/);

@@ -9,6 +9,7 @@ import { TORSO } from '../components/demonstration/drawing/figure';
 import { MOVEMENTS } from '../components/demonstration/movements';
 import ScreenStack from '../navigation/ScreenStack';
 import { ThemeProvider } from '../src/theme';
+import { pass } from './support/clock';
 
 jest.mock('react-native-reanimated', () => ({
     __esModule: true,
@@ -21,7 +22,7 @@ const LABEL = 'How it is done';
 /** Passes time in short steps, as React would otherwise join all the frames into one redraw. */
 const passSecond = async () => {
     for (let step = 0; step < 100; step += 1) {
-        await act(() => jest.advanceTimersByTimeAsync(10));
+        await pass(10);
     }
 };
 
@@ -41,7 +42,7 @@ const show = async props => {
             </NavigationContainer>
         </ThemeProvider>,
     );
-    await act(() => jest.advanceTimersByTimeAsync(10));
+    await pass(10);
 
     const redrawsInASecond = async () => {
         onRender.mockClear();
@@ -56,7 +57,6 @@ const figures = () => screen.UNSAFE_queryAllByType(Path).filter(path => path.pro
 const nativeMatrices = () => screen.UNSAFE_getAllByType('RNSVGGroup').map(group => group.props.matrix);
 
 beforeEach(() => {
-    jest.useFakeTimers();
     useReducedMotion.mockReturnValue(false);
 });
 

@@ -15,7 +15,7 @@ jest.mock('react-native-permissions', () => ({}));
 
 test('a download that iOS leaves waiting to be resumed fails, so that it holds up no other photo', async () => {
     downloadFile.mockImplementation(({ resumable }) => {
-        setTimeout(() => resumable?.());
+        setImmediate(() => resumable?.());
         return { promise: new Promise(() => {}) };
     });
     const folder = await files.open('helen');

@@ -1,15 +1,15 @@
 import { focusManager } from '@tanstack/react-query';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { day } from './support/agenda';
+import { day } from './support/clock';
 import { HELEN } from './support/people';
 import { renderApp } from './support/renderApp';
-import { press } from './support/user';
+import { press, pressEach } from './support/user';
 
 const STAT = { kind: 'daily_stat', externalId: 'today', date: day(0), steps: 6240, sleepMin: 440 };
 const IMPORTS = `POST /clients/${HELEN.id}/imports`;
 
-const openDevices = () => press('Settings').then(() => press(/^Connected devices/));
+const openDevices = () => pressEach('Settings', /^Connected devices/);
 
 const withRing = async ({ read = async () => [STAT], rejected = [], prepare } = {}) => {
     const health = {

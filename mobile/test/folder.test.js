@@ -35,6 +35,9 @@ const phoneStorage = (rows = new Map()) => {
 // The opening quote of its JSON puts every cut in the middle of an emoji.
 const LONG = '💪'.repeat(600_000);
 
+// The disk here takes real time.
+beforeEach(() => jest.useRealTimers());
+
 test('of two quick saves, the later one stays', async () => {
     const folder = openFolder(phoneStorage());
 

@@ -5,7 +5,7 @@ import VideoView from '../device/VideoView';
 import { HELEN, JOANNA } from './support/people';
 import { renderApp } from './support/renderApp';
 import { onRoster } from './support/roster';
-import { press } from './support/user';
+import { openTab, press, type } from './support/user';
 
 jest.mock('react-native-video', () => jest.fn(() => null));
 
@@ -42,7 +42,7 @@ const openLibrary = async ({ exercises = [SQUAT, PLANK], user = JOANNA, prepare 
     });
     let links = 0;
     app.api.on(`GET ${SQUAT.videoPath}/link`, () => ({ url: `https://api.damson.example/video/${++links}` }));
-    fireEvent.press(await screen.findByText('Library'));
+    await openTab('Library');
     return app;
 };
 
@@ -96,12 +96,12 @@ test('a slow upload shows its progress, and a failed save keeps her words and th
     api.fail(/^PUT/, 500, { times: 1 });
 
     await press('New exercise');
-    fireEvent.changeText(await screen.findByLabelText('Name'), 'Sofa squat');
+    await type('Name', 'Sofa squat');
     await press('Add a video');
     await screen.findByTestId('video');
     await press('Save');
     expect(await screen.findByRole('progressbar', { name: 'Video upload' })).toBeOnTheScreen();
-    fireEvent.changeText(screen.getByLabelText('Cues'), 'Sit back slowly.');
+    await type('Cues', 'Sit back slowly.');
     await act(async () => finishUpload());
     expect(await screen.findByText(/went wrong on our side/)).toBeOnTheScreen();
 
@@ -169,12 +169,12 @@ test('editing a target in pounds leaves its load alone, and shortening a plan as
 test('a plan without a name is not saved, and its draft outlasts a restart', async () => {
     const { api, restart } = await openPlan();
 
-    fireEvent.changeText(await screen.findByLabelText('Plan name'), ' ');
+    await type('Plan name', ' ');
     await press('Save plan');
     expect(await screen.findByText('Fill this in.')).toBeOnTheScreen();
 
     await restart();
-    fireEvent.press(await screen.findByText('Library'));
+    await openTab('Library');
     await press('Plans', 'radio');
 
     expect(await screen.findByText('Untitled plan')).toBeOnTheScreen();

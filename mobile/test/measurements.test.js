@@ -1,13 +1,12 @@
-import { addDays } from '@damson/domain/dates';
 import { fireEvent, screen } from '@testing-library/react-native';
-import moment from 'moment';
 
+import { day, settle } from './support/clock';
 import { HELEN, JOANNA } from './support/people';
-import { renderApp, settle } from './support/renderApp';
+import { renderApp } from './support/renderApp';
 import { onRoster } from './support/roster';
-import { press, type } from './support/user';
+import { openTab, press, type } from './support/user';
 
-const daysAgo = count => addDays(moment().format('YYYY-MM-DD'), -count);
+const daysAgo = count => day(-count);
 
 const reading = (site, days, value, provider = null) => ({
     id: `${site}-${days}`,
@@ -49,11 +48,9 @@ const records = () => ({
     badges: [30, 31, 32, 33].map(best),
 });
 
-const openProgress = async () => fireEvent.press(await screen.findByLabelText('Progress'));
-
 test('the chart is drawn with its goal, and summed up for a screen reader', async () => {
     await renderApp({ records: records() });
-    await openProgress();
+    await openTab('Progress');
 
     const chart = await screen.findByRole('img', {
         name: /^Weight chart\. 2 readings, from 77 kg .* to 75 kg .* Goal 70 kg$/,
@@ -71,7 +68,7 @@ test('the chart is drawn with its goal, and summed up for a screen reader', asyn
 
 test('a site’s screen gives the waist’s ratio to height, and a mistyped edit is refused beside its field', async () => {
     await renderApp({ records: records() });
-    await openProgress();
+    await openTab('Progress');
     await press(/^Waist/);
     expect(await screen.findByText('Waist to height 0.50')).toBeOnTheScreen();
 
@@ -103,7 +100,7 @@ test('a slow start shows a skeleton, and a failed one offers Retry', async () =>
             mend = fake.fail(/snapshot/, 500);
         },
     });
-    await openProgress();
+    await openTab('Progress');
     expect(await screen.findByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
 
     api.delay(0);
@@ -115,7 +112,7 @@ test('a slow start shows a skeleton, and a failed one offers Retry', async () =>
 
 test('a new goal starts from her latest reading, and refuses a target that she has already met', async () => {
     await renderApp({ records: records() });
-    await openProgress();
+    await openTab('Progress');
     await press('Goals', 'radio');
     expect(await screen.findByRole('progressbar', { name: 'Weight', value: { now: 50 } })).toBeOnTheScreen();
 
@@ -141,7 +138,7 @@ test('a goal reached while she was away is celebrated when she opens the app, an
 
 test('Badges shows her latest bests and what is locked, with the older bests a tap away', async () => {
     await renderApp({ records: records() });
-    await openProgress();
+    await openTab('Progress');
     await press('Badges', 'radio');
     expect(await screen.findAllByText('Goblet squat')).toHaveLength(3);
     expect(screen.getByText('Keep a habit for 30 days in a row.')).toBeOnTheScreen();

@@ -1,15 +1,15 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import moment from 'moment';
+import { screen, waitFor } from '@testing-library/react-native';
 
+import { TODAY } from './support/clock';
 import { HELEN, JOANNA } from './support/people';
-import { renderApp, settle } from './support/renderApp';
+import { renderApp } from './support/renderApp';
 import { onRoster } from './support/roster';
-import { type } from './support/user';
+import { openTab, press, type } from './support/user';
 
 const SOUP = {
     id: '00000000-0000-4000-8000-0000000000b1',
     clientId: HELEN.id,
-    date: moment().format('YYYY-MM-DD'),
+    date: TODAY,
     time: '12:45',
     slot: 'lunch',
     name: 'Lentil soup',
@@ -22,21 +22,15 @@ const SOUP = {
 };
 const TARGET = { id: 'target', startDate: '2026-10-01', kcal: 1750, proteinG: 110, carbsG: 185, fatG: 63 };
 
-const press = async (name, role = 'button') => {
-    fireEvent.press((await screen.findAllByRole(role, { name })).at(-1));
-    await settle();
-};
-const openNutrition = async () => fireEvent.press(await screen.findByLabelText(/^Nutrition/));
-
 test('a meal from the food list counts at once while the server is slow and failing', async () => {
     const { api } = await renderApp({ records: { 'nutrition-targets': [TARGET] } });
-    await openNutrition();
+    await openTab('Nutrition');
     expect(await screen.findByText('No meals logged')).toBeOnTheScreen();
     api.delay(200);
     const recover = api.fail(/^PUT .*meals/, 500);
 
     await press('Add meal');
-    type('Search foods', 'bananas');
+    await type('Search foods', 'bananas');
     await press(/^Banana/);
     await press('Increase Amount');
     await press('Add to meal');
@@ -50,13 +44,13 @@ test('a meal from the food list counts at once while the server is slow and fail
 
 test('an imported meal names its source, and is hers once she corrects it', async () => {
     const { api } = await renderApp({ records: { meals: [SOUP] } });
-    await openNutrition();
+    await openTab('Nutrition');
     await press(/From Food diary/);
-    type('Calories', '1,200');
+    await type('Calories', '1,200');
     await press('Save meal');
     await press(/^Seven days/);
 
-    expect(await screen.findByLabelText(`${moment().format('dddd')}: 1,200 kcal`)).toBeOnTheScreen();
+    expect(await screen.findByLabelText('Monday: 1,200 kcal')).toBeOnTheScreen();
     await waitFor(() =>
         expect(api.records.meals).toMatchObject([{ kcal: 1200, carbsG: null, time: '12:45', source: 'app' }]),
     );
@@ -65,10 +59,10 @@ test('an imported meal names its source, and is hers once she corrects it', asyn
 test('a refused meal opens from Unsent changes with its reason, and is sent once fixed', async () => {
     const { api } = await renderApp();
     api.fail(/^PUT .*meals/, 400, { times: 1, body: { message: 'Choose today or an earlier day.' } });
-    await openNutrition();
+    await openTab('Nutrition');
     await press('Add meal');
-    type('Name', 'Toast');
-    type('Calories', '90');
+    await type('Name', 'Toast');
+    await type('Calories', '90');
     await press('Save meal');
     await press(/was not sent/);
     await press(/^Fix/);
@@ -85,14 +79,15 @@ test('without a coach she sets her own target, after a failed load and a retry',
         user: { ...HELEN, coachId: null, coachName: null },
         prepare: fake => (recover = fake.fail(/snapshot/, 500)),
     });
-    await openNutrition();
+    await openTab('Nutrition');
     await screen.findByText('This didn’t load');
     recover();
     await press('Retry');
     await press(/^Set a daily target/);
-    Object.entries({ Calories: '1,600', Protein: '100', Carbs: '180', Fat: '53' }).forEach(entry =>
-        type(...entry),
-    );
+    await type('Calories', '1,600');
+    await type('Protein', '100');
+    await type('Carbs', '180');
+    await type('Fat', '53');
     await press('Save target');
 
     expect(await screen.findByText('100 g of protein to go')).toBeOnTheScreen();

@@ -1,9 +1,10 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import moment from 'moment';
 
+import { settle } from './support/clock';
 import { HELEN, JOANNA } from './support/people';
-import { renderApp, settle } from './support/renderApp';
+import { renderApp } from './support/renderApp';
 import { onRoster } from './support/roster';
+import { control, openTab, pick, press, pressEach } from './support/user';
 
 const uuid = number => `00000000-0000-4000-8000-${String(number).padStart(12, '0')}`;
 
@@ -23,15 +24,6 @@ const ALBUM = [
     photoOf(2, '2025-05-26', 'front'),
     photoOf(3, '2025-05-26', 'side'),
 ];
-
-const today = moment().format('D MMM YYYY');
-
-const find = (name, role = 'button') => screen.findAllByRole(role, { name }).then(all => all.at(-1));
-
-const press = async (name, role) => {
-    fireEvent.press(await find(name, role));
-    await settle();
-};
 
 const sent = (api, pattern) => api.requests.filter(({ route }) => pattern.test(route));
 
@@ -57,15 +49,11 @@ const openPhotos = async ({ photos = [], prepare } = {}) => {
 };
 
 const showPhotos = async () => {
-    fireEvent.press(await screen.findByLabelText(/^Progress/));
+    await openTab('Progress');
     await press('Photos', 'radio');
 };
 
-const takeFrontPhoto = async () => {
-    for (const name of ['Add photos', 'Take photo', 'Use photo', 'Skip', 'Skip']) {
-        await press(name);
-    }
-};
+const takeFrontPhoto = () => pressEach('Add photos', 'Take photo', 'Use photo', 'Skip', 'Skip');
 
 const openViewer = async name => {
     await press(name);
@@ -90,7 +78,7 @@ describe('a photo on its way', () => {
         await restart();
         await showPhotos();
 
-        expect(await find(`Front, ${today}, Pending`)).toBeOnTheScreen();
+        expect(await control('Front, 11 Jan 2027, Pending')).toBeOnTheScreen();
         expect(fullCopies(services)).toHaveLength(1);
 
         recover();
@@ -159,9 +147,7 @@ describe('a photo on its way', () => {
         await restart();
         await showPhotos();
 
-        for (const name of ['Choose it again', 'From library', 'Use photo']) {
-            await press(name);
-        }
+        await pressEach('Choose it again', 'From library', 'Use photo');
         await waitFor(() => expect(api.records.photos).toHaveLength(1));
     });
 });
@@ -171,7 +157,7 @@ test('a retake asks first, and then leaves no file of the photo that it replaced
     const oldThumbnail = `${HELEN.id}/${uuid(202)}.thumb.jpg`;
     await press('Add photos');
     await press('Taken on: Today');
-    fireEvent(screen.getByTestId('picker'), 'confirm', moment('2025-05-26').toDate());
+    await pick('2025-05-26T00:00');
     await press('Take photo');
     await press('Make larger');
 
@@ -188,9 +174,7 @@ test('a retake asks first, and then leaves no file of the photo that it replaced
 test('in the viewer she can step to another photo, zoom, and line it up', async () => {
     const { api } = await openPhotos({ photos: ALBUM });
     await openViewer('Front, 26 May 2025');
-    for (const name of ['Next photo', 'Zoom in', 'Line it up', 'Move left', 'Save']) {
-        await press(name);
-    }
+    await pressEach('Next photo', 'Zoom in', 'Line it up', 'Move left', 'Save');
 
     await waitFor(() =>
         expect(api.records.photos[0]).toMatchObject({
@@ -211,7 +195,7 @@ test('Compare opens on first against latest, has a slider, and says which view i
     expect(screen.getByText(/no side photo from 3 Mar 2025/)).toBeOnTheScreen();
 
     await openViewer('Side, 26 May 2025');
-    expect(await find('Zoom in')).toBeEnabled();
+    expect(await control('Zoom in')).toBeEnabled();
 });
 
 test('with one date, Compare says what it needs', async () => {
@@ -227,12 +211,12 @@ test('a grid that failed to load offers Retry, and fills when a slow answer come
         photos: ALBUM,
         prepare: fake => (recover = fake.fail(/snapshot|photos/, 500)),
     });
-    const retry = await find('Retry');
+    const retry = await control('Retry');
     recover();
     api.delay(200);
     fireEvent.press(retry);
 
-    expect(await find('Front, 3 Mar 2025')).toBeOnTheScreen();
+    expect(await control('Front, 3 Mar 2025')).toBeOnTheScreen();
 });
 
 test('signing out clears the phone of her photos, sent or not', async () => {
@@ -256,7 +240,7 @@ test('the coach sees the grid with no way to add, and nothing is kept on her pho
     await press(/Helen Marsh/);
     await press(/Photos/);
 
-    expect(await find('Front, 26 May 2025')).toBeOnTheScreen();
+    expect(await control('Front, 26 May 2025')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /^Add/ })).toBeNull();
     expect([...services.files.stored]).toEqual([]);
 });

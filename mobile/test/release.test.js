@@ -2,11 +2,12 @@ import { execFileSync } from 'node:child_process';
 import path from 'node:path';
 
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Platform } from 'react-native';
 
 import { devDependencies } from '../package.json';
 import { planWithWorkoutsOn, WALK } from './support/agenda';
-import { renderApp, settle } from './support/renderApp';
+import { settle } from './support/clock';
+import { renderApp } from './support/renderApp';
+import { pressEach } from './support/user';
 
 // The release entry hands in no PushService, HealthSource or BillingService. These are the places where
 // their controls would be, each with the way there.
@@ -23,10 +24,7 @@ const FAILURE = /Something went wrong|Your phone could not/;
 const goTo = async place => {
     const app = await renderApp({ records: { ...planWithWorkoutsOn(0), habits: [WALK] } });
     await screen.findByText('A walk');
-    for (const name of PLACES[place]) {
-        fireEvent.press(await screen.findByRole('button', { name }));
-        await settle();
-    }
+    await pressEach(...PLACES[place]);
     return app;
 };
 
@@ -64,15 +62,17 @@ const devLibrariesLinked = DAMSON_DEV_ENTRY => {
     const { dependencies } = JSON.parse(
         execFileSync(process.execPath, ['../node_modules/react-native/cli.js', 'config'], options),
     );
-    return Object.keys(devDependencies).flatMap(name => {
-        const link = dependencies[name]?.platforms[Platform.OS];
-        return link ? [`${name}: ${link.configurations ?? link.buildTypes}`.toLowerCase()] : [];
-    });
+    const linkedOn = platform =>
+        Object.keys(devDependencies).flatMap(name => {
+            const link = dependencies[name]?.platforms[platform];
+            return link ? [`${name}: ${link.configurations ?? link.buildTypes}`.toLowerCase()] : [];
+        });
+    return { ios: linkedOn('ios'), android: linkedOn('android') };
 };
 
 test('the dev entry’s notification library is linked into its debug build, and into no release', () => {
     const debugOnly = ['react-native-notify-kit: debug'];
 
-    expect(devLibrariesLinked('yes')).toEqual(debugOnly);
-    expect(devLibrariesLinked('')).toEqual(Platform.select({ ios: debugOnly, android: [] }));
+    expect(devLibrariesLinked('yes')).toEqual({ ios: debugOnly, android: debugOnly });
+    expect(devLibrariesLinked('')).toEqual({ ios: debugOnly, android: [] });
 });

@@ -11,9 +11,8 @@ const restart = () => createReminderKeeper({ push, storage: deviceStorage });
 beforeEach(async () => {
     push = fakePush();
     await deviceStorage.clear();
-    jest.useFakeTimers({ now: new Date(at('12:00')) });
+    jest.setSystemTime(new Date(at('12:00')));
 });
-afterEach(() => jest.useRealTimers());
 
 test('a reminder that has rung stays on show, also through a restart, until it is done', async () => {
     await restart()([walkAt('18:00')]);

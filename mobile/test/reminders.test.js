@@ -1,11 +1,12 @@
 import { focusManager } from '@tanstack/react-query';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import moment from 'moment';
 
-import { day, planWithWorkoutsOn, WALK } from './support/agenda';
+import { planWithWorkoutsOn, WALK } from './support/agenda';
+import { day, settle, TODAY } from './support/clock';
 import { fakePush } from './support/fakePush';
-import { renderApp, settle } from './support/renderApp';
-import { press } from './support/user';
+import { renderApp } from './support/renderApp';
+import { pick, press, pressEach } from './support/user';
 
 const setInFront = isInFront => act(() => focusManager.setFocused(isInFront));
 const comeBack = () => [false, true].forEach(setInFront);
@@ -30,7 +31,7 @@ test('reminders follow her usual time at once, while the server is slow and fail
     await press('Settings');
     await press(/^Reminders/);
     await press('On workout days: 18:00');
-    fireEvent(await screen.findByTestId('picker'), 'confirm', moment('06:45', 'HH:mm').toDate());
+    await pick(`${TODAY}T06:45`);
     await expectTimes(push, [`${day(1)} 06:45`, `${day(2)} 06:45`]);
 
     await press('Clear On workout days');
@@ -79,15 +80,13 @@ test('a reminder that could not be set is reported, and tried again', async () =
 });
 
 test.each([
-    ['she signs out', () => press('Settings').then(() => press('Sign out'))],
+    ['she signs out', () => pressEach('Settings', 'Sign out')],
     [
         'the server ends her sign-in',
         ({ api }) => {
             api.expireAccessToken();
             api.fail(/refresh/, 401);
-            return press('Settings').then(() =>
-                fireEvent.press(screen.getByRole('radio', { name: /lb|Imperial/ })),
-            );
+            return press('Settings').then(() => press(/^Imperial/, 'radio'));
         },
     ],
     ['the app starts signed out', ({ services, restart }) => services.tokenStore.clear().then(restart)],

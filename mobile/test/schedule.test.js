@@ -1,13 +1,12 @@
-import { addDays } from '@damson/domain/dates';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import moment from 'moment';
+
+import { day, TODAY } from './support/clock';
+import { fakePush } from './support/fakePush';
 import { HELEN, JOANNA } from './support/people';
 import { renderApp } from './support/renderApp';
 import { onRoster } from './support/roster';
-import { press } from './support/user';
+import { openTab, pick, press, sees, type } from './support/user';
 
-const day = offset => addDays(moment().format('YYYY-MM-DD'), offset);
-const sees = async text => expect((await screen.findAllByText(text))[0]).toBeOnTheScreen();
 const writesTo = (api, path) =>
     api.requests.filter(({ method, url }) => method !== 'GET' && url.includes(path));
 
@@ -70,7 +69,7 @@ describe('a client', () => {
         await sees('Week 1 of 2');
         await sees(/^Missed yesterday/);
 
-        fireEvent.press(screen.getByLabelText('Plan'));
+        await openTab('Plan');
         await sees('1 of 5 workouts completed');
         for (const state of ['Completed', 'Skipped', 'In progress', 'Missed', 'Scheduled']) {
             await sees(state);
@@ -80,7 +79,7 @@ describe('a client', () => {
     test('can retry when her plan fails to load', async () => {
         let recover;
         await renderApp({ prepare: api => void (recover = api.fail(/snapshot/, 500)) });
-        fireEvent.press(screen.getByLabelText('Plan'));
+        await openTab('Plan');
         await sees('This didn’t load');
 
         recover();
@@ -112,22 +111,16 @@ describe('a client', () => {
         records.assignments.push({ ...records.assignments[0], ...next });
         await renderApp({ records });
 
-        fireEvent.press(screen.getByLabelText('Plan'));
+        await openTab('Plan');
         await press(/Up next: Gym strength/);
         await sees('Pull');
     });
 
     test('sets a workout’s own reminder time', async () => {
-        const push = {
-            register: async () => ({}),
-            schedule: async () => {},
-            cancel: async () => {},
-            onOpen: () => () => {},
-        };
-        const { api } = await renderApp({ records: onPlan([workoutOn(0)]), services: { push } });
+        const { api } = await renderApp({ records: onPlan([workoutOn(0)]), services: { push: fakePush() } });
         await press('Options for Legs, Today');
         await press('Other time', 'radio');
-        fireEvent(await screen.findByTestId('picker'), 'confirm', moment('07:15', 'HH:mm').toDate());
+        await pick(`${TODAY}T07:15`);
 
         await screen.findByLabelText('Remind me at: 07:15');
         await waitFor(() => expect(api.records['scheduled-workouts'][0].reminderTime).toBe('07:15'));
@@ -169,7 +162,7 @@ describe('a coach', () => {
             records: { ...onPlan([workoutOn(0), workoutOn(7)]), clients: [helen, ZOE] },
         });
         await sees('75%');
-        fireEvent.changeText(screen.getByLabelText('Search clients'), 'MARSH ');
+        await type('Search clients', 'MARSH ');
         expect(screen.queryByText('Zoë Young')).toBeNull();
 
         await press(/Helen Marsh/);

@@ -1,13 +1,12 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import moment from 'moment';
 
+import { settle } from './support/clock';
 import { JOANNA } from './support/people';
-import { renderApp, settle } from './support/renderApp';
-import { press, type } from './support/user';
+import { renderApp } from './support/renderApp';
+import { openTab, press, type } from './support/user';
 
 const INTERRUPTED = /^Your phone closed Damson/;
-
-const openTab = async name => fireEvent.press(await screen.findByLabelText(new RegExp(`^${name}`)));
 
 /** Presses the `button` that opens the camera or the library, and ends the app while it is in front. */
 const endAppBehind = async (button, { services: { mediaPicker }, restart }) => {

@@ -2,11 +2,11 @@ import { randomUUID } from 'node:crypto';
 
 import { onlineManager } from '@tanstack/react-query';
 import { screen, waitFor } from '@testing-library/react-native';
-import moment from 'moment';
 
+import { settle, TODAY } from './support/clock';
 import { fakeWatch } from './support/fakeWatch';
 import { HELEN, JOANNA } from './support/people';
-import { renderApp, settle } from './support/renderApp';
+import { renderApp } from './support/renderApp';
 import { press, type } from './support/user';
 
 const mockDisk = { refuses: null };
@@ -23,7 +23,7 @@ jest.mock('../src/offline/folder', () => ({
     },
 }));
 
-const date = moment().format('YYYY-MM-DD');
+const date = TODAY;
 const IMPORTS = `POST /clients/${HELEN.id}/imports`;
 const SQUAT = { id: randomUUID(), name: 'Squat', type: 'reps', cues: '' };
 const PLAN = {

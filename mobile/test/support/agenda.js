@@ -1,9 +1,7 @@
 import { WEEKDAYS } from '@damson/domain/dates';
-import moment from 'moment';
 
+import { day } from './clock';
 import { HELEN } from './people';
-
-export const day = offset => moment().add(offset, 'days').format('YYYY-MM-DD');
 
 const clientId = HELEN.id;
 const SQUAT = {

@@ -1,13 +1,11 @@
-import { act, render, screen } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 
 import App from '../../App';
 import deviceStorage from '../../src/offline/deviceStorage';
+import { settle } from './clock';
 import { installFakeApi } from './fakeApi';
 import { fakeServices } from './fakeServices';
 import { HELEN } from './people';
-
-/** Lets promises and zero-length timers run, which is all that the fake API and storage need. */
-export const settle = () => act(() => new Promise(resolve => setTimeout(resolve, 20)));
 
 /**
  * The whole app on a clean phone, signed in as `user` unless `signedIn` is false. `prepare(api)` runs

@@ -1,7 +1,10 @@
 import 'react-native-gesture-handler/jestSetup';
 
+import { format } from 'node:util';
+
 import { configure } from '@testing-library/react-native';
 
+import { resetClock } from './clock';
 import { socketServer } from './fakeSocket';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -16,26 +19,19 @@ jest.mock(
 );
 jest.mock('socket.io-client', () => require('./fakeSocket'));
 
-beforeEach(socketServer.reset);
-
 configure({ asyncUtilTimeout: 20_000 });
 
-// The whole app runs on real timers here, so its queries and navigators update between a test's steps.
+// Also set here, for what a test file works out as it loads.
+resetClock();
+beforeEach(resetClock);
+beforeEach(socketServer.reset);
+
+// The whole app runs here, so its stores also change between a test's steps.
 const NOISE = /not wrapped in act|InteractionManager has been deprecated/;
+const complaints = [];
 
 for (const level of ['error', 'warn']) {
-    const print = console[level];
-    console[level] = (message, ...details) => NOISE.test(message) || print(message, ...details);
+    console[level] = (...parts) => NOISE.test(parts[0]) || complaints.push(format(...parts));
 }
 
-// A phone ends an app's timers with the app. Here a banner's would fire in the next test file, and a signed
-// link's would keep Jest running.
-const timers = [];
-const startTimer = setTimeout;
-
-globalThis.setTimeout = (...args) => {
-    timers.push(startTimer(...args));
-    return timers.at(-1);
-};
-
-afterAll(() => timers.forEach(clearTimeout));
+afterEach(() => expect(complaints.splice(0)).toEqual([]));
