@@ -74,17 +74,22 @@ test('a check-in comes back with the day that she chose, and still hidden from h
     await press(/: Today$/);
     await act(async () => screen.getByTestId('picker').props.onConfirm(moment().subtract(1, 'day').toDate()));
     await press('Take photo');
-    fireEvent(await screen.findByRole('switch'), 'valueChange', true);
+    fireEvent(await screen.findByLabelText('Only me'), 'valueChange', true);
 
     await endAppBehind('Retake', app);
 
     expect(await screen.findByRole('button', { name: /: Yesterday$/ })).toBeOnTheScreen();
     await press('Take photo');
-    expect(await screen.findByRole('switch')).toBeChecked();
+    app.api.on('POST /media', ({ params }) => ({ id: params.id, path: `/media/${params.id}` }));
+    await press('Use photo');
+    await waitFor(() => expect(app.api.records.photos).toMatchObject([{ onlyMe: true }]));
 });
 
-test('the chat comes back with her unsent words', async () => {
+test('the chat comes back with her unsent words, whichever tab she was last sent to', async () => {
     const app = await renderApp();
+    await openTab('Nutrition');
+    await press(/^Seven days/);
+    await press(/^Yesterday/);
     await openTab('Chat');
     await type('Message', 'Is this too much rice?');
     await press('Add a photo');

@@ -19,7 +19,9 @@ export const useWayBack = () => {
 
     return async (open, params) => {
         navigation.setParams(params);
-        await save(drafts, container.getRootState());
+        const { routes, ...stack } = container.getRootState();
+        // The params of the tabs name one that she was once sent to, which would be opened again.
+        await save(drafts, { ...stack, routes: [{ ...routes[0], params: undefined }, ...routes.slice(1)] });
         return open().finally(() => save(drafts, null));
     };
 };
