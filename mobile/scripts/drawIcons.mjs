@@ -9,6 +9,8 @@ import { palettes } from '../src/theme/tokens.js';
 
 const IOS = 'ios/Damson/Images.xcassets';
 const ANDROID = 'android/app/src/main/res';
+const WEAR = '../watch/wear/src/main/res';
+const ROUND = { share: 70, corner: 50 };
 const DENSITIES = { mdpi: 1, hdpi: 1.5, xhdpi: 2, xxhdpi: 3, xxxhdpi: 4 };
 
 /** The mark takes `share` of the width, on a ground with corners of `corner` percent if it has one. */
@@ -34,7 +36,8 @@ await draw(`${IOS}/AppIcon.appiconset/icon.png`, 1024, { share: 72, corner: 0 })
 await draw(`${IOS}/Mark.imageset/mark.png`, 360, { share: 100 });
 
 for (const [density, scale] of Object.entries(DENSITIES)) {
-    await draw(`${ANDROID}/mipmap-${density}/ic_launcher.png`, 48 * scale, { share: 70, corner: 50 });
+    await draw(`${ANDROID}/mipmap-${density}/ic_launcher.png`, 48 * scale, ROUND);
     await draw(`${ANDROID}/mipmap-${density}/ic_launcher_foreground.png`, 108 * scale, { share: 48 });
 }
 await draw(`${ANDROID}/drawable-xxxhdpi/mark.png`, 480, { share: 100 });
+await draw(`${WEAR}/mipmap-xxhdpi/ic_launcher.png`, 48 * DENSITIES.xxhdpi, ROUND);
