@@ -1,7 +1,10 @@
 import { randomUUID } from 'node:crypto';
+
 import { weekdayOf } from '@damson/domain/dates';
+
 import { assign, complete, newPlan, workoutsOf } from './support/schedule.js';
 import { testServer, TODAY } from './support/testServer.js';
+import { itemsOf } from './support/training.js';
 
 const server = testServer();
 
@@ -16,7 +19,7 @@ const onPlan = async ({ startDate = TODAY, timeZone, ...shape } = {}) => {
 
 const calendarOf = async client =>
     (await workoutsOf(client)).map(({ date, state }) => `${date.slice(5)} ${state}`);
-const assignmentsOf = async client => (await client.get(`${client.path}/assignments`)).items;
+const assignmentsOf = client => itemsOf(client, 'assignments');
 
 describe('assigning', () => {
     test('places a copy of each workout, and a replay adds nothing', async () => {

@@ -4,7 +4,7 @@ import { dailySteps } from '@damson/domain/activity';
 import { addDays } from '@damson/domain/dates';
 
 import { testServer, TODAY } from './support/testServer.js';
-import { newExercise, setsOf } from './support/training.js';
+import { itemsOf, newExercise, setsOf } from './support/training.js';
 
 const server = testServer();
 
@@ -29,7 +29,6 @@ const WALK = {
 
 const send = (client, records, provider = 'Phone') =>
     client.post(`${client.path}/imports`, { provider, records });
-const list = async (client, resource) => (await client.get(`${client.path}/${resource}`)).items;
 
 describe.each([
     ['measurements', WEIGHT, { value: 70.4 }, { value: 69 }],
@@ -39,7 +38,7 @@ describe.each([
     const imported = async () => {
         const client = await server.newClient();
         await send(client, [record]);
-        const [row] = await list(client, resource);
+        const [row] = await itemsOf(client, resource);
         return { client, row, path: `${client.path}/${resource}/${row.id}` };
     };
 
@@ -48,7 +47,7 @@ describe.each([
         const reports = await Promise.all([1, 2, 3].map(() => send(client, [record, record])));
 
         expect(reports.map(report => report.added).sort()).toEqual([0, 0, 1]);
-        expect(await list(client, resource)).toMatchObject([
+        expect(await itemsOf(client, resource)).toMatchObject([
             { source: 'import', provider: 'Phone', externalId: record.externalId, date: TODAY },
         ]);
     });
@@ -57,7 +56,7 @@ describe.each([
         const { client, row } = await imported();
 
         expect(await send(client, [{ ...record, ...revision }])).toMatchObject({ added: 0, updated: 1 });
-        expect(await list(client, resource)).toMatchObject([{ id: row.id, ...revision }]);
+        expect(await itemsOf(client, resource)).toMatchObject([{ id: row.id, ...revision }]);
     });
 
     test('keeps her correction', async () => {
@@ -67,7 +66,7 @@ describe.each([
         await send(client, [record]);
         await send(client, [{ ...record, ...revision }]);
 
-        expect(await list(client, resource)).toEqual([corrected]);
+        expect(await itemsOf(client, resource)).toEqual([corrected]);
     });
 
     test('stays deleted', async () => {
@@ -76,15 +75,22 @@ describe.each([
 
         await send(client, [record]);
         expect(await send(client, [{ ...record, ...revision }])).toMatchObject({ skipped: 1 });
-        expect(await list(client, resource)).toEqual([]);
+        expect(await itemsOf(client, resource)).toEqual([]);
+    });
+
+    test('comes back as it was when she undoes its deletion', async () => {
+        const { client, row, path } = await imported();
+        await client.delete(path);
+
+        expect(await client.put(path, row)).toEqual(row);
     });
 
     test('is apart from the same id at another provider or of another client', async () => {
         const [{ client }, other] = [await imported(), await imported()];
         await send(client, [record], 'Wristband');
 
-        expect(await list(client, resource)).toHaveLength(2);
-        expect(await list(other.client, resource)).toEqual([other.row]);
+        expect(await itemsOf(client, resource)).toHaveLength(2);
+        expect(await itemsOf(other.client, resource)).toEqual([other.row]);
     });
 });
 
@@ -97,7 +103,7 @@ test('a weigh-in brings weight and body fat under one id, beside the weight she 
     });
     await send(client, [WEIGHT, { ...WEIGHT, site: 'body_fat', value: 31 }]);
 
-    expect((await list(client, 'measurements')).map(({ value }) => value).sort()).toEqual([31, 70.15, 71]);
+    expect((await itemsOf(client, 'measurements')).map(({ value }) => value).sort()).toEqual([31, 70.15, 71]);
 });
 
 test('4,000 and then 6,000 steps from the phone and 6,500 from the watch make 6,500, named for the watch', async () => {
@@ -117,7 +123,7 @@ test('a day keeps its newest steps and its sleep, even when an older report is s
     await send(client, [stat(4, { steps: 6000 })]);
     await send(client, [stat(3, { steps: 4000 })]);
 
-    expect(await list(client, 'daily-stats')).toMatchObject([
+    expect(await itemsOf(client, 'daily-stats')).toMatchObject([
         { steps: 6000, sleepMin: 430, source: 'Phone' },
     ]);
 });
@@ -139,8 +145,8 @@ test('an import within a logged workout counts once toward her goal, and her set
     });
 
     expect(await send(client, [{ ...WALK, ...between('18:01', '18:39') }])).toMatchObject({ added: 1 });
-    expect(await list(client, 'goals')).toMatchObject([{ progress: 25 }]);
-    expect(await list(client, 'workout-logs')).toContainEqual(log);
+    expect(await itemsOf(client, 'goals')).toMatchObject([{ progress: 25 }]);
+    expect(await itemsOf(client, 'workout-logs')).toContainEqual(log);
 });
 
 test('each bad record is reported with its cause, and the rest are kept', async () => {
@@ -165,7 +171,7 @@ test('each bad record is reported with its cause, and the rest are kept', async 
     );
     expect(rejected[3]).toMatchObject({ externalId: 'w', message: 'Enter a number from 3 to 70%.' });
     expect(added).toBe(2);
-    expect(await list(client, 'meals')).toMatchObject([{ kcal: 320, proteinG: null }]);
+    expect(await itemsOf(client, 'meals')).toMatchObject([{ kcal: 320, proteinG: null }]);
 });
 
 test('1,000 records go in at once, and one more is refused by naming the limit', async () => {
@@ -183,7 +189,7 @@ test('1,000 records go in at once, and one more is refused by naming the limit',
         rejected: [],
         link: null,
     });
-    expect(await list(client, 'daily-stats')).toHaveLength(250);
+    expect(await itemsOf(client, 'daily-stats')).toHaveLength(250);
 });
 
 test('she has one link to a provider, which remembers its last sync', async () => {
@@ -195,7 +201,7 @@ test('she has one link to a provider, which remembers its last sync', async () =
     expect((await send(client, [])).link).toMatchObject({ lastSyncAt: `${TODAY}T12:00:00.000Z` });
     const { id } = await link({ status: 'expired' });
 
-    expect(await list(client, 'device-links')).toMatchObject([
+    expect(await itemsOf(client, 'device-links')).toMatchObject([
         { id, status: 'expired', lastSyncAt: `${TODAY}T12:00:00.000Z` },
     ]);
 });

@@ -6,6 +6,7 @@ import { targetOn } from '@damson/domain/nutritionTargets';
 import { smallJpeg } from './support/images.js';
 import { download, filesOnDisk } from './support/media.js';
 import { testServer, TODAY } from './support/testServer.js';
+import { itemsOf } from './support/training.js';
 
 const server = testServer();
 
@@ -13,7 +14,6 @@ const SOUP = { date: TODAY, slot: 'lunch', name: 'Lentil soup', kcal: 320 };
 const TARGET = { kcal: 1750, proteinG: 110, carbsG: 185, fatG: 63 };
 
 const newPath = (client, resource) => `${client.path}/${resource}/${randomUUID()}`;
-const listOf = async (client, resource) => (await client.get(`${client.path}/${resource}`)).items;
 
 const coached = async profile => {
     const coach = await server.newCoach();
@@ -28,7 +28,7 @@ test('a breakfast logged at night keeps its own time, its blanks and its zero, h
     await client.put(path, breakfast);
     await client.put(path, breakfast);
 
-    expect(await listOf(client, 'meals')).toMatchObject([
+    expect(await itemsOf(client, 'meals')).toMatchObject([
         { time: '07:30', proteinG: null, carbsG: null, fatG: 0, source: 'app' },
     ]);
 });
@@ -118,7 +118,7 @@ test.each(['a new id', 'the old id'])(
             await coach.put(second, { ...TARGET, kcal: 1600 });
         }
 
-        const targets = await listOf(client, 'nutrition-targets');
+        const targets = await itemsOf(client, 'nutrition-targets');
         expect(targets).toHaveLength(2);
         expect(['2027-01-10', '2027-01-31', '2027-02-01'].map(day => targetOn(targets, day)?.kcal)).toEqual([
             undefined,
@@ -149,9 +149,9 @@ test('an imported meal that she has corrected keeps her version when it is impor
             records: [{ ...SOUP, kind: 'meal', externalId: 'soup', kcal }],
         });
     await importWith(320);
-    const [meal] = await listOf(client, 'meals');
+    const [meal] = await itemsOf(client, 'meals');
     await client.put(`${client.path}/meals/${meal.id}`, { ...SOUP, kcal: 400, source: 'app' });
     await importWith(330);
 
-    expect(await listOf(client, 'meals')).toMatchObject([{ kcal: 400 }]);
+    expect(await itemsOf(client, 'meals')).toMatchObject([{ kcal: 400 }]);
 });

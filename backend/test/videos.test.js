@@ -1,17 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { readdir } from 'node:fs/promises';
 
 import { Mp4OutputFormat } from 'mediabunny';
 
+import { filesOnDisk } from './support/media.js';
 import { testServer } from './support/testServer.js';
 import { HOME, makeVideo, openVideo } from './support/videos.js';
 
 const server = testServer();
-
-const filesOnDisk = async () =>
-    (await readdir(server.app.settings.MEDIA_DIR, { recursive: true, withFileTypes: true })).filter(entry =>
-        entry.isFile(),
-    ).length;
 
 const film = async (coach, bytes, id = randomUUID()) => {
     const { path } = await coach.upload('exercise', bytes);
@@ -57,18 +52,18 @@ test('a video is served in ranges', async () => {
 test('a video that is replaced, removed or deleted with its exercise leaves no file', async () => {
     const coach = await server.newCoach();
     const clip = await makeVideo();
-    const before = await filesOnDisk();
+    const before = await filesOnDisk(server);
 
     const exercise = await film(coach, clip);
     await film(coach, clip, exercise.id);
-    expect(await filesOnDisk()).toBe(before + 1);
+    expect(await filesOnDisk(server)).toHaveLength(before.length + 1);
 
     await coach.put(`/coach/exercises/${exercise.id}`, { ...exercise, videoPath: null });
-    expect(await filesOnDisk()).toBe(before);
+    expect(await filesOnDisk(server)).toEqual(before);
 
     await film(coach, clip, exercise.id);
     await coach.delete(`/coach/exercises/${exercise.id}`);
-    expect(await filesOnDisk()).toBe(before);
+    expect(await filesOnDisk(server)).toEqual(before);
 });
 
 const indexFirst = () => makeVideo({ format: new Mp4OutputFormat({ fastStart: 'in-memory' }) });
@@ -82,9 +77,9 @@ test.each([
     ['a clip that Android cannot play', async () => asProRes(await makeVideo()), /H\.264 or HEVC/],
 ])('%s is refused with the reason, and leaves nothing on disk', async (what, make, reason) => {
     const coach = await server.newCoach();
-    const before = await filesOnDisk();
+    const before = await filesOnDisk(server);
 
     await expect(coach.upload('exercise', await make(), 'clip.mp4')).rejects.toThrow(reason);
 
-    expect(await filesOnDisk()).toBe(before);
+    expect(await filesOnDisk(server)).toEqual(before);
 });

@@ -1,9 +1,8 @@
 import { dayIn } from '@damson/domain/dates';
 import { derivedId } from '@damson/domain/ids';
 import { importedFields, importedIdentity } from '@damson/domain/schemas/devices';
-import { notInFuture } from '@damson/domain/schemas/fields';
 
-import { invalid, invalidFrom } from '../refusals.js';
+import { inFuture, invalidFrom } from '../refusals.js';
 import { fingerprintOf, KINDS } from './kinds.js';
 
 /** One record as it was sent, to `{ kind, row, fingerprint }` or to `{ externalId, refusal }`. */
@@ -21,7 +20,7 @@ export const readRecord = (record, context) => {
     const days = { date: data.date, endedAt: data.endedAt && dayIn(timeZone, data.endedAt) };
     const ahead = Object.keys(days).find(field => days[field] > today);
     if (ahead) {
-        return { externalId, refusal: invalid({ [ahead]: notInFuture() }) };
+        return { externalId, refusal: inFuture(ahead) };
     }
 
     const { columns, complete } = KINDS[kind];

@@ -1,20 +1,17 @@
 import { statusOn } from '@damson/domain/assignments';
 import { dayIn } from '@damson/domain/dates';
 import { inRosterOrder, lastActivityOf, reasonsFor, tallyWeek } from '@damson/domain/roster';
-import { eq } from 'drizzle-orm';
-import { readRosterFacts } from '../db/rosterFacts.js';
-import { prepared } from '../db/prepared.js';
-import { users } from '../db/schema/accounts.js';
 
-const clientsOf = prepared((db, { coachId }) => db.select().from(users).where(eq(users.coachId, coachId)));
+import { readRosterFacts } from '../db/rosterFacts.js';
+import { clientsOf } from '../db/users.js';
 
 const judge = (client, today, { lastDays, lastWroteAt, unseenPain, assignment, workouts }) => {
     const { timeZone } = client;
     const standing = {
-        joinedOn: dayIn(timeZone, Date.parse(client.joinedCoachAt ?? client.createdAt)),
+        joinedOn: dayIn(timeZone, client.joinedCoachAt ?? client.createdAt),
         lastActivity: lastActivityOf({
             ...lastDays,
-            message: lastWroteAt && dayIn(timeZone, Date.parse(lastWroteAt)),
+            message: lastWroteAt && dayIn(timeZone, lastWroteAt),
         }),
         week: tallyWeek(
             workouts.map(workout => ({ ...workout, pausedOn: assignment?.pausedOn })),

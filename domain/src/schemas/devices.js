@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { formatNumber } from '../numbers.js';
 import { problem } from '../problems.js';
-import { day, id, instant, oneOf, required, textUpTo, title } from './fields.js';
+import { day, externalId, id, instant, oneOf, required, title } from './fields.js';
 import { measurementInput } from './measurements.js';
 import { numberIn } from './numbers.js';
 import { mealInput } from './nutrition.js';
@@ -44,7 +44,7 @@ export const importedIdentity = z.object({
     kind: oneOf(Object.keys(importedFields)),
     externalId: z.preprocess(
         value => (Number.isSafeInteger(value) ? String(value) : value),
-        textUpTo(255).min(1, { error: required }),
+        externalId.min(1, { error: required }),
     ),
 });
 

@@ -51,3 +51,12 @@ export const timeZone = z
     .refine(isTimeZone, { error: problem('timeZone', 'Use a time zone such as Europe/London.') });
 
 export const mediaPath = z.string().regex(/^\/media\/[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/);
+
+export const externalId = textUpTo(255);
+
+/** The fields of a record that can be imported. Undoing its deletion sends them back. */
+export const origin = z.object({
+    source: oneOf(['app', 'import']),
+    provider: title.nullable(),
+    externalId: externalId.nullable(),
+});

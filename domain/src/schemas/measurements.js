@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { day, id, instant, oneOf, textUpTo, title } from './fields.js';
+import { day, id, instant, oneOf, origin } from './fields.js';
 import { numberIn } from './numbers.js';
 
 const GIRTH = { min: 0, max: 500, aboveMin: true, quantity: 'length' };
@@ -19,18 +19,12 @@ export const SITES = Object.keys(SITE_RANGES);
 
 export const site = oneOf(SITES);
 
-// Undoing the deletion of an import puts it back with all of these.
-const origin = z.object({
-    recordedAt: instant,
-    source: oneOf(['app', 'import']),
-    provider: title.nullable(),
-    externalId: textUpTo(255).nullable(),
-});
+const provenance = origin.extend({ recordedAt: instant });
 
 export const measurementInput = z.discriminatedUnion(
     'site',
     SITES.map(name =>
-        origin.partial().extend({ site: z.literal(name), date: day, value: numberIn(SITE_RANGES[name]) }),
+        provenance.partial().extend({ site: z.literal(name), date: day, value: numberIn(SITE_RANGES[name]) }),
     ),
 );
 
@@ -40,5 +34,5 @@ export const measurementRecord = z.object({
     site,
     date: day,
     value: z.number(),
-    ...origin.shape,
+    ...provenance.shape,
 });

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { day, id, instant, mediaPath, note, oneOf, textUpTo, timeOfDay, title } from './fields.js';
+import { day, id, instant, mediaPath, note, oneOf, origin, timeOfDay, title } from './fields.js';
 import { numberIn, typedNumberIn } from './numbers.js';
 
 export const MEAL_SLOTS = ['breakfast', 'lunch', 'dinner', 'snack'];
@@ -25,9 +25,7 @@ export const mealInput = essentials.extend({
     time: timeOfDay.nullish(),
     note: note.nullish(),
     photoPath: mediaPath.nullish(),
-    source: oneOf(['app', 'import']).optional(),
-    provider: title.nullish(),
-    externalId: textUpTo(255).nullish(),
+    ...origin.partial().shape,
 });
 
 export const mealRecord = mealInput.required().extend({ id, clientId: id });

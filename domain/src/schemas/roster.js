@@ -1,4 +1,5 @@
 import { z } from 'zod';
+
 import { ACTIVITY_KINDS, REASONS } from '../roster.js';
 import { clientProfile } from './accounts.js';
 import { day, id, note, oneOf, title } from './fields.js';

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+
 import { ASSIGNMENT_STATUSES } from '../assignments.js';
 import { WORKOUT_STATES } from '../schedule.js';
 import { day, id, instant, oneOf, timeOfDay, title } from './fields.js';

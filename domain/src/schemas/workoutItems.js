@@ -21,6 +21,8 @@ export const workoutItem = z.object({
     note: note.nullish(),
 });
 
+export const repsOrSeconds = problem('repsOrSeconds', 'Give reps or seconds.');
+
 const itemCount = {
     error: problem('itemCount', 'A workout has 1 to {{max}} exercises.', { max: MAX_ITEMS }),
 };
@@ -29,7 +31,7 @@ export const workoutItems = z
     .array(
         workoutItem.refine(item => item.reps != null || item.seconds != null, {
             path: ['reps'],
-            error: problem('repsOrSeconds', 'Give reps or seconds.'),
+            error: repsOrSeconds,
         }),
     )
     .min(1, itemCount)

@@ -3,9 +3,9 @@ import { z } from 'zod';
 import { BEST_METRICS } from '../bests.js';
 import { problem } from '../problems.js';
 import { addSeconds } from '../workoutLogs.js';
-import { day, id, instant, note, oneOf, title } from './fields.js';
+import { day, id, instant, note, oneOf, origin, title } from './fields.js';
 import { numberIn, typedNumberIn } from './numbers.js';
-import { LOAD, MAX_ITEMS, REPS, SECONDS, workoutItem } from './workoutItems.js';
+import { LOAD, MAX_ITEMS, REPS, repsOrSeconds, SECONDS, workoutItem } from './workoutItems.js';
 
 const LOG_SOURCES = ['app', 'watch', 'import'];
 export const MAX_LOGGED_SETS = 300;
@@ -27,7 +27,7 @@ const loggedSet = z
     })
     .refine(set => set.reps != null || set.seconds != null || set.weightKg != null, {
         path: ['reps'],
-        error: problem('repsOrSeconds', 'Give reps or seconds.'),
+        error: repsOrSeconds,
     });
 
 export const feedbackFields = {
@@ -44,6 +44,7 @@ const workoutLogFields = {
     title: title.nullish(),
     startedAt: instant,
     endedAt: instant,
+    ...origin.partial().shape,
     source: oneOf(LOG_SOURCES).optional(),
     sets: z.array(loggedSet).max(MAX_LOGGED_SETS, { error: tooManySets }),
     // The workout as she saw it, which the coach may have changed since.
@@ -78,8 +79,6 @@ export const workoutLogRecord = z.object({
     clientId: id,
     ...workoutLogFields,
     painSeenAt: instant.nullable(),
-    provider: z.string().nullable(),
-    externalId: z.string().nullable(),
 });
 
 export const personalBestRecord = z.object({

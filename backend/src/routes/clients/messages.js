@@ -1,16 +1,14 @@
 import { instant } from '@damson/domain/schemas/fields';
 import { messageRecord } from '@damson/domain/schemas/messages';
 
-import { clientParams, pageOf, pageQuery } from '../../http/shapes.js';
+import { listing, pageQuery } from '../../http/shapes.js';
 import { listMessages } from '../../services/messages.js';
 
 const querystring = pageQuery.extend({ since: instant.optional(), cursor: instant.optional() });
 
 const messageRoutes = async app => {
-    app.get(
-        '/messages',
-        { schema: { params: clientParams, querystring, response: { 200: pageOf(messageRecord) } } },
-        ({ client, query }) => listMessages(app, client, query),
+    app.get('/messages', { schema: listing(messageRecord, querystring) }, ({ client, query }) =>
+        listMessages(app, client, query),
     );
 };
 
