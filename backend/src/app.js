@@ -6,7 +6,7 @@ import helmet from '@fastify/helmet';
 import Fastify from 'fastify';
 
 import { answerFailure } from './http/failures.js';
-import { loggerOptions } from './logging.js';
+import { loggingOptions } from './logging.js';
 import { smtpMailer } from './mail/smtpMailer.js';
 import { notFound } from './refusals.js';
 
@@ -19,7 +19,7 @@ const folder = name => fileURLToPath(new URL(name, import.meta.url));
  */
 export const buildApp = async ({ settings, now = () => new Date(), mailer = smtpMailer(settings) }) => {
     const app = Fastify({
-        logger: loggerOptions(settings.LOG_LEVEL),
+        ...loggingOptions(settings.LOG_LEVEL),
         trustProxy: settings.TRUSTED_PROXIES,
         frameworkErrors: (error, request, reply) => answerFailure(notFound(), request, reply),
         // A busy machine makes the start slow, which is no reason to give it up.

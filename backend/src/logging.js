@@ -1,3 +1,5 @@
+import { LogController } from 'fastify';
+
 // Addresses can hold a signed link or a sign-in token, and database errors quote their parameters.
 // The log therefore gets a request's route and an error's kind and frames, and nothing else of either.
 const serializers = {
@@ -20,4 +22,20 @@ function logMethod([details, message, ...rest], write) {
     }
 }
 
-export const loggerOptions = level => ({ level, serializers, hooks: { logMethod } });
+class OneLineARequest extends LogController {
+    incomingRequest() {}
+
+    requestCompleted(err, request, reply) {
+        const details = { req: request, res: reply, responseTime: reply.elapsedTime };
+        if (err) {
+            request.log.error({ ...details, err }, 'Request failed');
+        } else {
+            request.log.info(details, 'Request completed');
+        }
+    }
+}
+
+export const loggingOptions = level => ({
+    logger: { level, serializers, hooks: { logMethod } },
+    logController: new OneLineARequest(),
+});

@@ -9,7 +9,13 @@ export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 
 export const toDayNumber = day => Date.parse(day) / DAY_MS;
 
-const fromDayNumber = number => new Date(number * DAY_MS).toISOString().slice(0, 10);
+const twoDigits = number => String(number).padStart(2, '0');
+
+// Streaks and goals make days by the hundred, and `toISOString` takes several times as long.
+const fromDayNumber = number => {
+    const date = new Date(number * DAY_MS);
+    return `${date.getUTCFullYear()}-${twoDigits(date.getUTCMonth() + 1)}-${twoDigits(date.getUTCDate())}`;
+};
 
 export const addDays = (day, count) => fromDayNumber(toDayNumber(day) + count);
 
@@ -23,8 +29,10 @@ export const weekdayOf = day => new Date(day).getUTCDay() || 7;
 export const mondayOf = day => addDays(day, 1 - weekdayOf(day));
 
 /** Every day from the first to the last, both included. */
-export const eachDay = (from, to) =>
-    Array.from({ length: daysBetween(from, to) + 1 }, (_, offset) => addDays(from, offset));
+export const eachDay = (from, to) => {
+    const first = toDayNumber(from);
+    return Array.from({ length: toDayNumber(to) - first + 1 }, (_, offset) => fromDayNumber(first + offset));
+};
 
 // moment is slow to read text, so it is handed dates and numbers.
 const inZone = (timeZone, instant) => moment(new Date(instant)).tz(timeZone);

@@ -9,9 +9,10 @@ import { oneADay } from './measurements.js';
 const STEP_DAYS = 7;
 const STEP_LOOKBACK = 14;
 
+const LOOKING_BACK = { workouts_per_week: mondayOf, steps: day => addDays(day, -STEP_LOOKBACK) };
+
 /** The first day whose records bear on a metric's value on `day`. */
-export const firstDayBehind = (metric, day) =>
-    ({ workouts_per_week: mondayOf(day), steps: addDays(day, -STEP_LOOKBACK) })[metric] ?? day;
+export const firstDayBehind = (metric, day) => LOOKING_BACK[metric]?.(day) ?? day;
 
 const readingGauge = ({ metric }, { readings }, today) => {
     const daily = oneADay(readings.filter(reading => reading.site === metric));

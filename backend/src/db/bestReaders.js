@@ -1,8 +1,8 @@
 import { BEST_METRICS } from '@damson/domain/bests';
-import { and, desc, eq, gte, or, sql } from 'drizzle-orm';
+import { desc, sql } from 'drizzle-orm';
 
 import { loggedExerciseIds, startOfRecent } from './logReaders.js';
-import { opaque, prepared } from './prepared.js';
+import { opaque, prepared, preparedList } from './prepared.js';
 import { exerciseResults, personalBests } from './schema/training.js';
 
 const EACH_METRIC = sql.raw(`unnest('{${BEST_METRICS}}'::text[])`);
@@ -22,7 +22,7 @@ const bestsSince = (clientId, exerciseIds, since) => sql`${personalBests.id} = a
     where client_id = ${clientId} and achieved_at >= ${since} and exercise_id in (table wanted)))`;
 
 const readerOfBests = matching =>
-    prepared((db, given) =>
+    preparedList((db, given) =>
         db
             .select()
             .from(personalBests)
@@ -46,34 +46,34 @@ export const bestsInExercises = readerOfBests((clientId, { exerciseIds, since })
     ),
 );
 
-/** Her results in `exerciseIds` from `since`, less those that cannot be bests: nearly all, over years. */
-export const risingResults = prepared((db, { clientId, exerciseIds, since }) => {
-    const { logId, exerciseId, startedAt, marks } = exerciseResults;
-    const earlier = sql`(partition by ${exerciseId} order by ${startedAt}, ${logId}
-        rows between unbounded preceding and 1 preceding)`;
-    const rises = metric => {
-        const mark = sql`(${marks} -> ${metric}::text)::float`;
-        return sql`${mark} > coalesce(max(${mark}) over ${earlier}, 0)`;
-    };
-    const results = db
-        .select({
-            logId,
-            exerciseId,
-            startedAt,
-            marks,
-            isRising: or(...BEST_METRICS.map(rises)).as('is_rising'),
-        })
-        .from(exerciseResults)
-        .where(
-            and(
-                eq(exerciseResults.clientId, opaque(clientId, 'uuid')),
-                sql`${exerciseId} = any(${opaque(exerciseIds, 'uuid[]')}::uuid[])`,
-                gte(startedAt, opaque(since, 'timestamptz')),
-            ),
+const eachMetric = (toSql, separator = ', ') => sql.raw(BEST_METRICS.map(toSql).join(separator));
+
+/**
+ * Her results in `exerciseIds` from `since`, less those that cannot be bests: nearly all, over years. It hops
+ * along the index to each result that raises a mark, and gives that result the highest marks so far.
+ */
+export const risingResults = prepared((db, { clientId, exerciseIds, since }) =>
+    db.select({
+        logId: sql`log_id`,
+        exerciseId: sql`exercise_id`,
+        startedAt: sql`started_at`.mapWith(exerciseResults.startedAt),
+        marks: sql`json_build_object(${eachMetric(metric => `'${metric}', ${metric}`)})`,
+    }).from(sql`(
+        with recursive highest as (
+            select exercise_id, ${opaque(since, 'timestamptz(3)')} as started_at, null::uuid as log_id,
+                ${eachMetric(metric => `0::float as ${metric}`)}
+            from unnest(${opaque(exerciseIds, 'uuid[]')}) as exercise_id
+            union all
+            select higher.* from highest, lateral (
+                select exercise_id, started_at, log_id,
+                    ${eachMetric(metric => `greatest(${metric}, highest.${metric})`)}
+                from exercise_results
+                where client_id = ${opaque(clientId, 'uuid')} and exercise_id = highest.exercise_id
+                    and started_at >= highest.started_at
+                    and (${eachMetric(metric => `${metric} > highest.${metric}`, ' or ')})
+                order by started_at, log_id limit 1
+            ) as higher
         )
-        .as('results');
-    return db
-        .select()
-        .from(results)
-        .where(sql`${results.isRising}`);
-});
+        select * from highest where log_id is not null
+    ) as rising`),
+);

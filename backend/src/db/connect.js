@@ -33,16 +33,19 @@ const transactionsOver = pool => {
     };
 };
 
+// Days and instants are read as text, whose form would otherwise follow the database's own settings.
+const SET_FORMATS = `set time zone 'UTC'; set datestyle to iso`;
+
 export const connect = ({ url, poolSize, onError }) => {
-    // Idle connections are kept, since each holds its prepared queries.
     const pool = new pg.Pool({
         connectionString: url,
         max: poolSize,
+        // Idle connections are kept, since each holds its prepared queries.
         idleTimeoutMillis: 600_000,
         ...PATIENCE,
+        // A dropped connection with no listener ends the process; the pool listens only to idle ones.
+        onConnect: connection => connection.on('error', onError).query(SET_FORMATS),
     });
-    // A dropped connection with no listener ends the process; the pool listens only to idle ones.
     pool.on('error', onError);
-    pool.on('connect', connection => connection.on('error', onError));
     return Object.assign(drizzleOver(pool), { transaction: transactionsOver(pool) });
 };

@@ -1,30 +1,36 @@
 import { eachDay } from '@damson/domain/dates';
 import { firstDayBehind } from '@damson/domain/goalValues';
-import { and, eq, gte, max, sql } from 'drizzle-orm';
+import { and, eq, max, sql } from 'drizzle-orm';
 
-import { opaque, prepared } from './prepared.js';
+import { opaque, preparedList } from './prepared.js';
 import { dailyStats } from './schema/devices.js';
 import { measurements } from './schema/measurements.js';
 import { workoutLogs } from './schema/training.js';
 
 const columnsOf = (table, names) => Object.fromEntries(names.map(name => [name, table[name]]));
 
-/** Her rows from the day `from` on, and those on `otherDays`: two index searches, where `or` can be a scan. */
+/** Her rows from the day `from` on, and those on `otherDays`: an index search each, where `or` can be a scan. */
 const rowsOn = (db, table, columns, { clientId, from, otherDays }, where) => {
-    const dated = (...conditions) =>
-        db
-            .select(columnsOf(table, columns))
-            .from(table)
-            .where(and(eq(table.clientId, opaque(clientId, 'uuid')), where, ...conditions));
-    const firstDay = opaque(from, 'date');
-    return dated(gte(table.date, firstDay)).unionAll(
-        dated(
-            sql`${table.date} = any(array(select day from unnest(${otherDays}::date[]) as day where day < ${firstDay}))`,
-        ),
-    );
+    const spans = sql`(
+        select ${opaque(from, 'date')}, 'infinity'::date
+        union select day, day from unnest(${otherDays}::date[]) as day where day < ${from}
+    ) as span (first_day, last_day)`;
+    const inSpan = db
+        .select(columnsOf(table, columns))
+        .from(table)
+        .where(
+            and(
+                eq(table.clientId, opaque(clientId, 'uuid')),
+                where,
+                sql`date between first_day and last_day`,
+            ),
+        )
+        .orderBy(table.date)
+        .as('in_span');
+    return db.select(columnsOf(inSpan, columns)).from(spans).crossJoinLateral(inSpan);
 };
 
-const readReadings = prepared((db, { clientId, metric, from, otherDays }) => {
+const readReadings = preparedList((db, { clientId, metric, from, otherDays }) => {
     const ofSite = eq(measurements.site, opaque(metric, 'text'));
     const latestDay = db
         .select({ date: max(measurements.date) })
@@ -35,11 +41,11 @@ const readReadings = prepared((db, { clientId, metric, from, otherDays }) => {
     return rowsOn(db, measurements, columns, { clientId, from, otherDays: withLatest }, ofSite);
 });
 
-const readLogs = prepared((db, wanted) =>
+const readLogs = preparedList((db, wanted) =>
     rowsOn(db, workoutLogs, ['date', 'source', 'startedAt', 'endedAt'], wanted),
 );
 
-const readStats = prepared((db, wanted) => rowsOn(db, dailyStats, ['date', 'steps'], wanted));
+const readStats = preparedList((db, wanted) => rowsOn(db, dailyStats, ['date', 'steps'], wanted));
 
 const loaderOf = (name, read) => async (db, wanted) => ({ [name]: await read(db, wanted) });
 

@@ -3,11 +3,11 @@ import { countStreaks } from '@damson/domain/streaks';
 import { and, eq, gt, sql } from 'drizzle-orm';
 
 import { listRecords, requireRecord } from './records.js';
-import { prepared } from './prepared.js';
+import { prepared, preparedList } from './prepared.js';
 import { habitEntries, habits } from './schema/habits.js';
 
 /** Each habit's unsettled entries, and a fortnight more, which fills this month's calendar. */
-export const recentHabitEntries = prepared((db, { clientId }) => {
+export const recentHabitEntries = preparedList((db, { clientId }) => {
     const { id, habitId, date, value, done } = habitEntries;
     const recent = db
         .select({ id, habitId, date, value, done })

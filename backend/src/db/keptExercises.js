@@ -1,6 +1,6 @@
 import { and, eq, or, sql } from 'drizzle-orm';
 
-import { prepared } from './prepared.js';
+import { prepared, preparedList } from './prepared.js';
 import { exercises, keptExercises } from './schema/library.js';
 
 // An exercise becomes a client's for good once it is in one of her workouts or logs, and so do its easier
@@ -43,7 +43,7 @@ export const unkeptAmong = async (db, clientId, ids) => {
     return ids.filter(id => !kept.some(exercise => exercise.id === id));
 };
 
-export const libraryAndKept = prepared((db, { id: clientId, coachId }) =>
+export const libraryAndKept = preparedList((db, { id: clientId, coachId }) =>
     db
         .select()
         .from(exercises)

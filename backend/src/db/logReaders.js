@@ -2,7 +2,7 @@ import { addDays } from '@damson/domain/dates';
 import { and, eq, getTableColumns, gte, inArray, lt, sql } from 'drizzle-orm';
 
 import { listRecords } from './records.js';
-import { opaque, prepared } from './prepared.js';
+import { opaque, preparedList } from './prepared.js';
 import { exerciseResults, workoutLogs } from './schema/training.js';
 
 const MOST_RECENT_LOGS = 50;
@@ -24,7 +24,7 @@ export const startOfRecent = (clientId, since) => sql`(select greatest(${since}:
     order by started_at desc offset ${sql.raw(String(MOST_RECENT_LOGS - 1))} limit 1)))`;
 
 /** Her logs from `since`, and the last one of each exercise. */
-export const recentLogs = prepared((db, given) => {
+export const recentLogs = preparedList((db, given) => {
     const clientId = opaque(given.clientId, 'uuid');
     const isWanted = sql`${workoutLogs.id} = any(array(
         select id from workout_logs

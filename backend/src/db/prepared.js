@@ -1,4 +1,5 @@
-import { sql } from 'drizzle-orm';
+import { is, sql } from 'drizzle-orm';
+import { PgCustomColumn } from 'drizzle-orm/pg-core';
 
 const placeholders = new Proxy({}, { get: (_, name) => sql.placeholder(name) });
 
@@ -19,6 +20,33 @@ export const prepared = build => {
             bySession.set(session, build(db, placeholders).prepare(name));
         }
         return bySession.get(session).execute(values);
+    };
+};
+
+/**
+ * The same for a flat select of many rows that runs beside others, as a snapshot's parts do. The rows travel
+ * as one JSON value: PostgreSQL makes those in parallel, where Node would read every cell on its one thread.
+ */
+export const preparedList = build => {
+    let customColumns;
+    const readAsJson = prepared((db, given) => {
+        const select = build(db, given);
+        const fields = Object.entries(select._.selectedFields);
+        customColumns = fields.filter(([, field]) => is(field, PgCustomColumn));
+        const names = fields.map(([name]) => sql.identifier(name));
+        return db
+            .select({ rows: sql`coalesce(json_agg(found), '[]')` })
+            .from(sql`${select} as found ${names}`);
+    });
+
+    return async (db, values) => {
+        const [{ rows }] = await readAsJson(db, values);
+        for (const [name, column] of customColumns) {
+            for (const row of rows) {
+                row[name] &&= column.mapFromDriverValue(row[name]);
+            }
+        }
+        return rows;
     };
 };
 

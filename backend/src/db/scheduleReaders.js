@@ -3,8 +3,9 @@ import { addDays } from '@damson/domain/dates';
 import { stateOn } from '@damson/domain/schedule';
 import { and, desc, eq, getTableColumns, gte, inArray, ne, or, sql } from 'drizzle-orm';
 
+import { toIsoInstant } from './columns.js';
 import { listRecords, recordOf } from './records.js';
-import { opaque, prepared } from './prepared.js';
+import { opaque, prepared, preparedList } from './prepared.js';
 import { assignments, scheduledWorkouts } from './schema/schedule.js';
 import { workoutLogs } from './schema/training.js';
 
@@ -50,7 +51,7 @@ const describedWorkouts = db => {
 };
 
 const logFrom = ({ id, date, span }) => {
-    const [startedAt, endedAt] = span.map(instant => new Date(instant).toISOString());
+    const [startedAt, endedAt] = span.map(toIsoInstant);
     return { id, date, startedAt, endedAt };
 };
 
@@ -77,7 +78,7 @@ const recentAssignmentIds = (db, clientId, since) => {
 
 /** `page`, `recent` and `one` each take `(db, request)`, and give records as they stand on her day. */
 const readerOf = (sourceIn, { by, assignmentId, asOf }) => {
-    const recent = prepared((db, { clientId, since }) => {
+    const recent = preparedList((db, { clientId, since }) => {
         const source = sourceIn(db);
         const ids = recentAssignmentIds(db, opaque(clientId, 'uuid'), opaque(since, 'date'));
         // As an array the ids are worked out first, so that an index is used however long her history is.

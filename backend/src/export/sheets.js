@@ -7,12 +7,12 @@ import { messages } from '../db/schema/chat.js';
 import { importLedger } from '../db/schema/devices.js';
 import { exercises, keptExercises } from '../db/schema/library.js';
 import { uploads } from '../db/schema/media.js';
-import { workoutLogs } from '../db/schema/training.js';
+import { exerciseResults, workoutLogs } from '../db/schema/training.js';
 import { ownProfileOf } from '../services/profiles.js';
 
 // Sign-ins are secrets. Uploads come as the files themselves, and kept exercises as names beside their ids.
-// The import ledger holds only hashes.
-const LEFT_OUT = [signIns, uploads, keptExercises, importLedger];
+// The import ledger holds only hashes, and exercise results only repeat her sets.
+const LEFT_OUT = [signIns, uploads, keptExercises, importLedger, exerciseResults];
 
 const PROFILE_FIELDS = Object.keys(ownProfile.omit({ pushToken: true, hasPassword: true }).shape);
 

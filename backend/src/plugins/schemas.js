@@ -18,7 +18,8 @@ const schemas = async app => {
         let stringify;
         return payload => {
             stringify ??= fastJson(z.toJSONSchema(schema, { target: 'openapi-3.0', unrepresentable: 'any' }));
-            return stringify(payload);
+            // As text it would be encoded twice: to be measured, and to be sent.
+            return Buffer.from(stringify(payload));
         };
     });
 

@@ -1,7 +1,7 @@
 import { and, desc, eq, ne, sql } from 'drizzle-orm';
 
 import { listRecords } from '../db/records.js';
-import { prepared } from '../db/prepared.js';
+import { preparedList } from '../db/prepared.js';
 import { badges } from '../db/schema/badges.js';
 
 const RECENT_BESTS = 20;
@@ -10,7 +10,7 @@ const RECENT_MILESTONES = 100;
 // Written out, since PostgreSQL cannot match a parameter to the partial index.
 const BEST = sql`'personal_best'`;
 
-export const recentBadges = prepared((db, { clientId }) => {
+export const recentBadges = preparedList((db, { clientId }) => {
     const latest = (kinds, count) =>
         db
             .select()

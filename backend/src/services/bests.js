@@ -115,7 +115,7 @@ export const followLog = async (db, clientId, { before, after }) => {
     const [was, is] = [before, after].map(log => (log ? resultsOf(log) : []));
     await insertResults(
         db,
-        is.map(result => ({ ...result, clientId })),
+        is.map(({ marks, ...result }) => ({ ...result, ...marks, clientId })),
     );
 
     const exerciseIds = exercisesThatDiffer(was, is);

@@ -1,10 +1,10 @@
 import { and, eq, gte, sql } from 'drizzle-orm';
 
-import { opaque, prepared } from '../db/prepared.js';
+import { opaque, preparedList } from '../db/prepared.js';
 import { dailyStats } from '../db/schema/devices.js';
 
 /** Four weeks, which is what the phone needs to review a steps goal. */
-export const recentStats = prepared((db, { clientId, today }) =>
+export const recentStats = preparedList((db, { clientId, today }) =>
     db
         .select()
         .from(dailyStats)

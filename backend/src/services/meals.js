@@ -2,11 +2,11 @@ import { MAX_RECENT_MEALS } from '@damson/domain/meals';
 import { and, desc, eq, gte } from 'drizzle-orm';
 
 import { deleteRecord, findRecord, saveRecord } from '../db/records.js';
-import { prepared } from '../db/prepared.js';
+import { preparedList } from '../db/prepared.js';
 import { meals } from '../db/schema/nutrition.js';
 import { releaseUpload, requireOwnUpload } from '../media/uploads.js';
 
-export const recentMeals = prepared((db, { clientId, from }) =>
+export const recentMeals = preparedList((db, { clientId, from }) =>
     db
         .select()
         .from(meals)

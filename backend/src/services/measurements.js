@@ -4,11 +4,11 @@ import { and, desc, eq } from 'drizzle-orm';
 import { unionAll } from 'drizzle-orm/pg-core';
 
 import { listRecords, saveRecord } from '../db/records.js';
-import { prepared } from '../db/prepared.js';
+import { preparedList } from '../db/prepared.js';
 import { measurements } from '../db/schema/measurements.js';
 import { settleGoalsReachedBy } from './goals.js';
 
-export const recentReadings = prepared((db, { clientId }) => {
+export const recentReadings = preparedList((db, { clientId }) => {
     const latestOf = site =>
         db
             .select()

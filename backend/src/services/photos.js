@@ -2,7 +2,7 @@ import { PHOTO_VIEWS } from '@damson/domain/photos';
 import { and, asc, desc, eq, ne, not, or } from 'drizzle-orm';
 
 import { changeRecord, deleteRecord, findRecord, listRecords, saveRecord } from '../db/records.js';
-import { prepared } from '../db/prepared.js';
+import { preparedList } from '../db/prepared.js';
 import { photos } from '../db/schema/photos.js';
 import { releaseUpload, requireOwnUpload } from '../media/uploads.js';
 
@@ -11,7 +11,7 @@ const RECENT_CHECK_INS = 4;
 const visibleTo = viewerId => or(eq(photos.clientId, viewerId), not(photos.onlyMe));
 
 /** Her first check-in and her latest few: what the ghost and Compare open on. */
-export const firstAndLatestPhotos = prepared((db, { clientId, viewerId }) => {
+export const firstAndLatestPhotos = preparedList((db, { clientId, viewerId }) => {
     const take = (direction, checkIns) =>
         db
             .select()

@@ -3,6 +3,7 @@ import { createHmac, hash, randomBytes } from 'node:crypto';
 import { ACCESS_TOKEN_MS } from '@damson/domain/timeLimits';
 import { and, eq, gt, inArray, isNotNull, lte, or } from 'drizzle-orm';
 
+import { prepared } from '../db/prepared.js';
 import { signIns, users } from '../db/schema/accounts.js';
 import { living } from '../db/users.js';
 import { Refusal, signedOut } from '../refusals.js';
@@ -38,8 +39,8 @@ const refusalOfRefresh = async (app, accessToken) => {
     return isDeleted ? new Refusal(401, 'account_deleted', 'This account has been deleted.') : signedOut();
 };
 
-export const holdsToken = refreshToken =>
-    or(eq(signIns.tokenHash, hashOf(refreshToken)), eq(signIns.previousTokenHash, hashOf(refreshToken)));
+const holdsToken = tokenHash =>
+    or(eq(signIns.tokenHash, tokenHash), eq(signIns.previousTokenHash, tokenHash));
 
 /** The answer to every way of signing in. */
 export const startSignIn = async (app, user) => {
@@ -51,6 +52,14 @@ export const startSignIn = async (app, user) => {
     return { accessToken: accessTokenFor(app, signIn), refreshToken, user: await ownProfileOf(app, user) };
 };
 
+const rotateToken = prepared((db, { tokenHash, previousTokenHash, expiresAt, now }) =>
+    db
+        .update(signIns)
+        .set({ tokenHash, previousTokenHash, expiresAt })
+        .where(and(holdsToken(previousTokenHash), gt(signIns.expiresAt, now)))
+        .returning(),
+);
+
 /**
  * A token is good until its successor has been used. The successor is derived from it, so a repeat after
  * a lost reply gets the same one, in whatever order the two requests arrive.
@@ -59,15 +68,12 @@ export const refreshSignIn = async (app, { refreshToken, accessToken }) => {
     const successor = createHmac('sha256', app.settings.APP_SECRET)
         .update(`refresh:${refreshToken}`)
         .digest('base64url');
-    const [signIn] = await app.db
-        .update(signIns)
-        .set({
-            tokenHash: hashOf(successor),
-            previousTokenHash: hashOf(refreshToken),
-            expiresAt: expiry(app.now),
-        })
-        .where(and(holdsToken(refreshToken), gt(signIns.expiresAt, app.now().toISOString())))
-        .returning();
+    const [signIn] = await rotateToken(app.db, {
+        tokenHash: hashOf(successor),
+        previousTokenHash: hashOf(refreshToken),
+        expiresAt: expiry(app.now),
+        now: app.now().toISOString(),
+    });
     if (!signIn) {
         throw await refusalOfRefresh(app, accessToken);
     }
@@ -84,5 +90,7 @@ export const endSignIns = async ({ db, events }, where) => {
         .where(and(inArray(users.id, userIds), isNotNull(users.pushToken)));
     events.emit('signInsEnded', { signInIds: ended.map(signIn => signIn.id) });
 };
+
+export const signOut = (app, refreshToken) => endSignIns(app, holdsToken(hashOf(refreshToken)));
 
 export const forgetExpiredSignIns = app => endSignIns(app, lte(signIns.expiresAt, app.now().toISOString()));

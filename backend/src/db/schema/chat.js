@@ -21,6 +21,7 @@ export const messages = pgTable(
         index('messages_unread_index')
             .on(table.threadId, table.coachId, table.senderId)
             .where(isNull(table.readAt)),
+        index().on(table.coachId),
         index().on(table.imagePath),
     ],
 );

@@ -1,3 +1,4 @@
+import { BEST_METRICS } from '@damson/domain/bests';
 import { sql } from 'drizzle-orm';
 import {
     boolean,
@@ -58,11 +59,18 @@ export const exerciseResults = pgTable(
         exerciseId: uuid().notNull(),
         clientId: ownedByUser(),
         startedAt: instant().notNull(),
-        marks: jsonb().notNull(),
+        ...Object.fromEntries(BEST_METRICS.map(metric => [metric, doublePrecision().notNull()])),
     },
     table => [
         primaryKey({ columns: [table.logId, table.exerciseId] }),
-        index().on(table.clientId, table.exerciseId, table.startedAt),
+        // With every column, so that a search through years of one exercise reads only the index.
+        index('exercise_results_in_order_index').on(
+            table.clientId,
+            table.exerciseId,
+            table.startedAt,
+            table.logId,
+            ...BEST_METRICS.map(metric => table[metric]),
+        ),
     ],
 );
 
@@ -82,7 +90,14 @@ export const personalBests = pgTable(
     },
     table => [
         index().on(table.clientId, table.achievedAt),
-        index().on(table.clientId, table.exerciseId, table.metric, table.value),
+        index('personal_bests_standing_index').on(
+            table.clientId,
+            table.exerciseId,
+            table.metric,
+            table.value,
+            table.achievedAt,
+            table.id,
+        ),
         index().on(table.logId),
     ],
 );

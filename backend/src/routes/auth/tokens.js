@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { noContent } from '../../http/shapes.js';
-import { endSignIns, holdsToken, refreshSignIn } from '../../services/signIns.js';
+import { refreshSignIn, signOut } from '../../services/signIns.js';
 
 const config = { public: true };
 const body = z.object({ refreshToken: z.string().max(200) });
@@ -21,7 +21,7 @@ const tokenRoutes = async app => {
     );
 
     app.post('/logout', { config, schema: { body, response: noContent } }, async (request, reply) => {
-        await endSignIns(app, holdsToken(request.body.refreshToken));
+        await signOut(app, request.body.refreshToken);
         return reply.code(204).send();
     });
 };
