@@ -2,6 +2,7 @@ import closeWithGrace from 'close-with-grace';
 
 import { buildApp } from './app.js';
 import { loadSettings } from './config.js';
+import { requireMigrations } from './db/applyMigrations.js';
 import { requireDatabase } from './db/requireDatabase.js';
 import { startJobs } from './jobs/startJobs.js';
 
@@ -9,6 +10,7 @@ const settings = loadSettings();
 await requireDatabase(settings.DATABASE_URL);
 
 const app = await buildApp({ settings });
+await requireMigrations(app.db);
 const jobs = await startJobs(app);
 
 const STOP_SIGNALS = ['SIGTERM', 'SIGINT'];

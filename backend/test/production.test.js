@@ -60,6 +60,7 @@ test('the log holds no token, signed link, address, message or health data, even
     expect(await tell()).toEqual([500, 500, 500]);
 
     await eventually(() => expect(server.output()).toContain('Socket event failed'));
+    expect(server.output()).toMatch(/"method":"PATCH","route":"\/me".*"statusCode":200.*"responseTime"/);
     expect(server.output()).toContain('"constraint":"broken"');
     const secrets = [
         ...[weight, healthNote, message, date, PASSWORD, client.email, client.displayName, client.id],
@@ -91,6 +92,17 @@ test('it refuses to start on bad settings, and names each', async () => {
     await expect(
         startServerProcess({ ...server.settings, ...bad }).then(started => started.stop()),
     ).rejects.toThrow(/APP_SECRET: is not set\nRATE_LIMIT_PER_MINUTE: .+\nTRUSTED_PROXIES: .+\nSet these/);
+});
+
+test('it refuses to start on a database that lacks a migration, and says what to run', async () => {
+    const applied = 'drizzle.__drizzle_migrations';
+    await server.query(`create table undone as select * from ${applied} limit 1;
+                        delete from ${applied} where id in (select id from undone)`);
+    onTestFinished(() => server.query(`insert into ${applied} table undone`));
+
+    await expect(startServerProcess(server.settings).then(started => started.stop())).rejects.toThrow(
+        'npm run migrate',
+    );
 });
 
 test('a setting left blank takes its default', () => {
