@@ -159,3 +159,18 @@ test('her coach sees the same measurements without adding any, and can set a goa
     expect(await screen.findByText('5 kg to go')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Set a goal' })).toBeOnTheScreen();
 });
+
+test('Progress fetches nothing until she opens it, and then shows at once what she added meanwhile', async () => {
+    const { api } = await renderApp({ records: records() });
+    const historyFetches = () => api.requests.filter(({ params }) => params?.site === 'weight');
+    await press('Add weight');
+    await type('Weight', '74.5');
+    await press('Save');
+    await screen.findByText('Weight saved');
+    expect(historyFetches()).toEqual([]);
+
+    fireEvent.press(screen.getByLabelText('Progress'));
+    expect(screen.getByLabelText(/^Weight chart.* 74\.5 kg/)).toBeOnTheScreen();
+    await settle();
+    expect(historyFetches()).toHaveLength(1);
+});

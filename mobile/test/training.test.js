@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Vibration } from 'react-native';
 
 import { day, sleepFor, TODAY } from './support/clock';
@@ -194,4 +194,17 @@ test('a walk needs only its minutes', async () => {
     await press('Save');
     expect(await savedLog(api)).toMatchObject({ title: 'Walk', date: TODAY, sets: [] });
     expect(await screen.findByText('Activity logged')).toBeOnTheScreen();
+});
+
+test('two taps that arrive together log one set', async () => {
+    const { api } = await open();
+    await press('Start workout');
+    const button = screen.getByRole('button', { name: 'Log set 1' });
+    await act(async () => {
+        fireEvent.press(button);
+        fireEvent.press(button);
+    });
+
+    await pressEach('Finish', 'Save workout');
+    expect((await savedLog(api)).sets).toHaveLength(1);
 });
