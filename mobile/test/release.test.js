@@ -30,6 +30,7 @@ const goTo = async place => {
 
 const buttons = () => screen.getAllByRole('button', { disabled: false, selected: false });
 const wordsOn = node => (typeof node === 'string' ? node : node.children.map(wordsOn).join(''));
+const wordsInSight = () => screen.queryAllByText(/./).map(wordsOn);
 
 test.each(Object.keys(PLACES))('%s offers nothing that the release has no service for', async place => {
     await goTo(place);
@@ -45,7 +46,7 @@ test.each(['Today', 'Settings'])('in the release, every button of %s does someth
         const { api } = await goTo(place);
         const button = buttons()[index];
         const name = button.props.accessibilityLabel ?? wordsOn(button);
-        const state = () => ({ name, words: wordsOn(screen.root), requests: api.requests.length });
+        const state = () => ({ name, words: wordsInSight(), requests: api.requests.length });
         const before = state();
 
         fireEvent.press(button);
