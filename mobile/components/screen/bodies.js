@@ -14,7 +14,13 @@ const usePullToRefresh = onRefresh => {
 
     return (
         onRefresh && (
-            <RefreshControl refreshing={isRefreshing} onRefresh={refresh} tintColor={colors.primary} />
+            <RefreshControl
+                refreshing={isRefreshing}
+                onRefresh={refresh}
+                tintColor={colors.primary}
+                colors={[colors.primary]}
+                progressBackgroundColor={colors.raised}
+            />
         )
     );
 };
