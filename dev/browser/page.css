@@ -30,6 +30,11 @@ html {
     scrollbar-width: none;
 }
 
+/* A phone's input grows by itself. */
+textarea {
+    field-sizing: content;
+}
+
 dialog {
     box-sizing: border-box;
     width: min(320px, 88vw);

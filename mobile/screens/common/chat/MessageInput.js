@@ -43,8 +43,6 @@ const useStyles = themedStyles(({ colors, radius, size, space, type }) => ({
         outlineColor: colors.primary,
         color: colors.text,
         fontSize: type.row.fontSize,
-        // A phone's input grows by itself; a browser's has to be asked.
-        fieldSizing: 'content',
     },
 }));
 
