@@ -5,12 +5,15 @@ import { loadSettings } from './config.js';
 import { requireMigrations } from './db/applyMigrations.js';
 import { requireDatabase } from './db/requireDatabase.js';
 import { startJobs } from './jobs/startJobs.js';
+import { prepareStorage } from './media/storage.js';
 
 const settings = loadSettings();
 await requireDatabase(settings.DATABASE_URL);
 
 const app = await buildApp({ settings });
 await requireMigrations(app.db);
+// Everything but photos and videos works without it.
+await prepareStorage(app).catch(err => app.log.error({ err }, 'MEDIA_DIR cannot be written to'));
 const jobs = await startJobs(app);
 
 const STOP_SIGNALS = ['SIGTERM', 'SIGINT'];

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { readFile } from 'node:fs/promises';
+import { readdir, readFile } from 'node:fs/promises';
 
 import dotenv from 'dotenv';
 
@@ -16,7 +16,8 @@ const server = productionServer();
 
 const readFromRoot = name => readFile(new URL(`../../${name}`, import.meta.url), 'utf8');
 
-test('it starts with no accounts', async () => {
+test('it starts with no accounts, and with a media folder to back up', async () => {
+    expect(await readdir(server.settings.MEDIA_DIR)).toEqual(['incoming']);
     expect(await server.query('select from users')).toEqual([]);
 });
 

@@ -1,19 +1,20 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { mkdir, utimes, writeFile } from 'node:fs/promises';
+import { mkdir, rename, rm, stat, utimes, writeFile } from 'node:fs/promises';
 import http from 'node:http';
 import path from 'node:path';
 import { json } from 'node:stream/consumers';
 
-import { MEGABYTE } from '@damson/domain/media';
+import { mediaIdOf, MEGABYTE } from '@damson/domain/media';
 import sharp from 'sharp';
 
 import { sweepUploads } from '../src/jobs/sweepUploads.js';
+import { folderOf, hasFiles } from '../src/media/storage.js';
 import { BLUE, distanceFrom, phoneHeic, phoneImage, plainImage, RED, smallJpeg } from './support/images.js';
 import { addPhoto, download, filesOnDisk, formOf } from './support/media.js';
 import { testServer, TODAY } from './support/testServer.js';
 
-const server = testServer();
+const server = testServer({ LOG_LEVEL: 'silent' });
 
 let client;
 beforeAll(async () => {
@@ -65,6 +66,13 @@ describe('what is kept', () => {
             file => /incoming/.test(file) || file.includes(upload.id),
         );
         expect(kept.map(file => path.basename(file))).toEqual(['full.jpg', 'thumb.jpg']);
+    });
+
+    test('the machine’s other users cannot reach a stored photo', async () => {
+        const { id } = await client.upload('progress', await smallJpeg());
+        const { mode } = await stat(path.dirname(folderOf(server.app, id)));
+
+        expect(mode & 0o777).toBe(0o700);
     });
 
     test('HEIC bytes named .jpg come back as an upright JPEG in true colour, with no location', async () => {
@@ -180,6 +188,22 @@ describe('what is cleared away', () => {
 
         request.destroy();
         await expect.poll(() => filesOnDisk(server), { timeout: 20_000 }).toEqual(before);
+    });
+
+    test('the sweep takes the files of a deleted photo that the disk would not remove at the time', async () => {
+        const photo = await addPhoto(client, { date: TODAY });
+        const { MEDIA_DIR } = server.app.settings;
+        await rename(MEDIA_DIR, `${MEDIA_DIR}.away`);
+        await writeFile(MEDIA_DIR, '');
+        await client.delete(`${client.path}/photos/${photo.id}`);
+        await rm(MEDIA_DIR);
+        await rename(`${MEDIA_DIR}.away`, MEDIA_DIR);
+        expect(await hasFiles(server.app, mediaIdOf(photo.path))).toBe(true);
+
+        server.setClock('2027-01-12T01:00:00Z');
+        await sweepUploads(server.app);
+
+        expect(await hasFiles(server.app, mediaIdOf(photo.path))).toBe(false);
     });
 
     test('the sweep takes old unattached uploads and what a crash left, and spares the rest', async () => {

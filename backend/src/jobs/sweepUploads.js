@@ -1,5 +1,5 @@
 import { mediaPathOf } from '@damson/domain/media';
-import { and, lt } from 'drizzle-orm';
+import { and, lt, not } from 'drizzle-orm';
 
 import { uploads } from '../db/schema/media.js';
 import { removeScratchFoldersBefore } from '../media/storage.js';
@@ -14,7 +14,7 @@ export const sweepUploads = async app => {
     const forgotten = await app.db
         .select({ id: uploads.id })
         .from(uploads)
-        .where(and(lt(uploads.createdAt, cutoff.toISOString()), isUnattached));
+        .where(and(not(uploads.taken), lt(uploads.createdAt, cutoff.toISOString()), isUnattached));
 
     for (const { id } of forgotten) {
         await discardUpload(app, mediaPathOf(id));

@@ -9,6 +9,9 @@ const unless = code => error => (error.code === code ? null : Promise.reject(err
 
 const incomingFolder = ({ settings }) => path.join(settings.MEDIA_DIR, 'incoming');
 
+// Closed to the machine's other users.
+const makeFolder = folder => mkdir(folder, { recursive: true, mode: 0o700 });
+
 const removeFolder = folder => rm(folder, { recursive: true, force: true });
 
 export const folderOf = ({ settings }, id) => path.join(settings.MEDIA_DIR, id.slice(0, 2), id);
@@ -19,9 +22,11 @@ export const hasFiles = async (app, id) => Boolean(await stat(folderOf(app, id))
 
 export const removeFiles = (app, id) => removeFolder(folderOf(app, id));
 
+export const prepareStorage = app => makeFolder(incomingFolder(app));
+
 /** Lends `work` an empty folder, which goes however the work ends. */
 export const withScratchFolder = async (app, work) => {
-    await mkdir(incomingFolder(app), { recursive: true });
+    await prepareStorage(app);
     const folder = await mkdtemp(incomingFolder(app) + path.sep);
     try {
         return await work(folder);
@@ -42,7 +47,7 @@ const flushFolder = async folder => {
 /** Of two tries at the same upload, the first to finish stays. */
 export const moveIntoPlace = async (app, id, folder) => {
     const place = folderOf(app, id);
-    await mkdir(path.dirname(place), { recursive: true });
+    await makeFolder(path.dirname(place));
     await rename(folder, place).catch(unless('ENOTEMPTY'));
     await Promise.all([place, path.dirname(place), app.settings.MEDIA_DIR].map(flushFolder));
 };

@@ -24,12 +24,19 @@ export const isUnattached = and(
 
 export const selectUpload = (db, id) => db.select().from(uploads).where(eq(uploads.id, id));
 
-/** Checks the file that a record points at, if any, and keeps it from being discarded until that is stored. */
-export const requireOwnUpload = async ({ db }, { ownerId, path, purpose }) => {
+const markTaken = (db, path, taken) =>
+    db
+        .update(uploads)
+        .set({ taken })
+        .where(eq(uploads.id, mediaIdOf(path)))
+        .returning();
+
+/** For the transaction that stores a record, which may point at a `path`. It must be the writer's own upload. */
+export const takeUpload = async ({ db }, { ownerId, path, purpose }) => {
     if (!path) {
         return;
     }
-    const [upload] = await selectUpload(db, mediaIdOf(path)).for('share');
+    const [upload] = await markTaken(db, path, true);
     if (upload && upload.ownerId !== ownerId) {
         throw notFound();
     }
@@ -58,8 +65,9 @@ export const discardUpload = (app, path) =>
     );
 
 /** For a write to a record that pointed at `earlierPath`, and now points at `path` or at nothing. */
-export const releaseUpload = ({ afterCommit }, earlierPath, path) => {
+export const releaseUpload = async ({ db, afterCommit }, earlierPath, path) => {
     if (earlierPath && earlierPath !== path) {
+        await markTaken(db, earlierPath, false);
         afterCommit(app => discardUpload(app, earlierPath));
     }
 };

@@ -4,7 +4,7 @@ import { findRecord, saveRecord } from '../db/records.js';
 import { keepEasierOf, keepExercises, libraryAndKept, unkeptAmong } from '../db/keptExercises.js';
 import { exercises } from '../db/schema/library.js';
 import { clientsOf } from '../db/users.js';
-import { releaseUpload, requireOwnUpload } from '../media/uploads.js';
+import { releaseUpload, takeUpload } from '../media/uploads.js';
 import { invalid, notFound } from '../refusals.js';
 
 export const libraryOf = ({ db }, coachId) =>
@@ -51,11 +51,11 @@ export const saveExercise = async (app, exercise) => {
     if (easierId) {
         await requireOwnExercises(app, coachId, [easierId]);
     }
-    await requireOwnUpload(app, { ownerId: coachId, path: videoPath, purpose: 'exercise' });
+    await takeUpload(app, { ownerId: coachId, path: videoPath, purpose: 'exercise' });
 
     const saved = await saveRecord(app.db, exercises, exercise, { deletable: true });
     await keepEasierOf(app.db, saved);
-    releaseUpload(app, earlier?.videoPath, saved.videoPath);
+    await releaseUpload(app, earlier?.videoPath, saved.videoPath);
     await tellClients(app, coachId);
     return saved;
 };
@@ -70,6 +70,6 @@ export const removeExercise = async (app, exercise) => {
     const [deleted] = await app.db.delete(exercises).where(and(isThisOne, exercises.deletable)).returning();
     await app.db.update(exercises).set({ archived: true }).where(isThisOne);
 
-    releaseUpload(app, deleted?.videoPath);
+    await releaseUpload(app, deleted?.videoPath);
     await tellClients(app, exercise.coachId);
 };

@@ -4,7 +4,7 @@ import { and, desc, eq, gte } from 'drizzle-orm';
 import { deleteRecord, findRecord, saveRecord } from '../db/records.js';
 import { preparedList } from '../db/prepared.js';
 import { meals } from '../db/schema/nutrition.js';
-import { releaseUpload, requireOwnUpload } from '../media/uploads.js';
+import { releaseUpload, takeUpload } from '../media/uploads.js';
 
 export const recentMeals = preparedList((db, { clientId, from }) =>
     db
@@ -16,13 +16,13 @@ export const recentMeals = preparedList((db, { clientId, from }) =>
 );
 
 export const saveMeal = async (app, meal) => {
-    await requireOwnUpload(app, { ownerId: meal.clientId, path: meal.photoPath, purpose: 'meal' });
+    await takeUpload(app, { ownerId: meal.clientId, path: meal.photoPath, purpose: 'meal' });
     const earlier = await findRecord(app.db, meals, meal);
     const saved = await saveRecord(app.db, meals, meal);
-    releaseUpload(app, earlier?.photoPath, saved.photoPath);
+    await releaseUpload(app, earlier?.photoPath, saved.photoPath);
     return saved;
 };
 
 export const deleteMeal = async (app, meal) => {
-    releaseUpload(app, (await deleteRecord(app.db, meals, meal))?.photoPath);
+    await releaseUpload(app, (await deleteRecord(app.db, meals, meal))?.photoPath);
 };

@@ -2,7 +2,7 @@ import { and, asc, desc, eq, gt, inArray, isNull, lt, max, sql } from 'drizzle-o
 
 import { inTransaction } from '../db/inTransaction.js';
 import { messages } from '../db/schema/chat.js';
-import { requireOwnUpload } from '../media/uploads.js';
+import { takeUpload } from '../media/uploads.js';
 import { notFound } from '../refusals.js';
 import { chatEnded, inThread, otherPersonIn, requireThread } from './threads.js';
 
@@ -22,7 +22,7 @@ export const storeMessage = (app, sender, { id, threadId, coachId, body = '', im
         if (coachId && coachId !== thread.coachId) {
             throw chatEnded();
         }
-        await requireOwnUpload(app, { ownerId: sender.id, path: imagePath, purpose: 'chat' });
+        await takeUpload(app, { ownerId: sender.id, path: imagePath, purpose: 'chat' });
 
         const [message] = await app.db
             .insert(messages)

@@ -4,7 +4,7 @@ import { and, asc, desc, eq, ne, not, or } from 'drizzle-orm';
 import { changeRecord, deleteRecord, findRecord, listRecords, saveRecord } from '../db/records.js';
 import { preparedList } from '../db/prepared.js';
 import { photos } from '../db/schema/photos.js';
-import { releaseUpload, requireOwnUpload } from '../media/uploads.js';
+import { releaseUpload, takeUpload } from '../media/uploads.js';
 
 const RECENT_CHECK_INS = 4;
 
@@ -30,7 +30,7 @@ export const listPhotos = ({ db }, clientId, query, viewerId) =>
 /** Stores a photo in place of any other of its date and view. */
 export const savePhoto = async (app, photo) => {
     const { id, clientId, date, view, path } = photo;
-    await requireOwnUpload(app, { ownerId: clientId, path, purpose: 'progress' });
+    await takeUpload(app, { ownerId: clientId, path, purpose: 'progress' });
 
     const earlier = await findRecord(app.db, photos, photo);
     const isInItsPlace = and(eq(photos.clientId, clientId), eq(photos.date, date), eq(photos.view, view));
@@ -42,7 +42,9 @@ export const savePhoto = async (app, photo) => {
     const saved = await saveRecord(app.db, photos, photo, { onlyMe: replaced?.onlyMe });
 
     const touched = [earlier, replaced, saved].filter(Boolean);
-    touched.forEach(version => releaseUpload(app, version.path, path));
+    for (const version of touched) {
+        await releaseUpload(app, version.path, path);
+    }
     return { saved, touched };
 };
 
@@ -54,6 +56,6 @@ export const changePhoto = async ({ db }, changes) => {
 
 export const deletePhoto = async (app, photo) => {
     const deleted = await deleteRecord(app.db, photos, photo);
-    releaseUpload(app, deleted?.path);
+    await releaseUpload(app, deleted?.path);
     return { touched: deleted ? [deleted] : [] };
 };
