@@ -174,3 +174,17 @@ test('Progress fetches nothing until she opens it, and then shows at once what s
     await settle();
     expect(historyFetches()).toHaveLength(1);
 });
+
+test('Fix on a refused goal opens Goals, whichever segment she left open', async () => {
+    await renderApp({ records: records(), prepare: fake => fake.fail(/^PATCH .*goals/, 400) });
+    await openTab('Progress');
+    await press('Goals', 'radio');
+    await press('Options for Weight');
+    await press(/^Abandon goal/);
+    await screen.findByText(/was not sent/);
+    await press('Badges', 'radio');
+
+    await press(/was not sent/);
+    await press(/^Fix/);
+    expect(await screen.findByRole('radio', { name: 'Goals' })).toBeChecked();
+});

@@ -1,4 +1,4 @@
-import { Activity, memo, useState } from 'react';
+import { Activity, memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PinnedHeader } from '../../components/screen/bodies';
@@ -20,10 +20,10 @@ const SEGMENTS = {
     badges: { Panel: memo(BadgesPanel) },
 };
 
-const ProgressScreen = () => {
+const ProgressScreen = ({ navigation, route }) => {
     const { t } = useTranslation();
     const clientId = useMe().id;
-    const [segment, setSegment] = useState('measurements');
+    const segment = route.params?.segment ?? 'measurements';
     const { AddButton } = SEGMENTS[segment];
 
     return (
@@ -39,7 +39,7 @@ const ProgressScreen = () => {
                         label: t(`common.progress.${value}`),
                     }))}
                     value={segment}
-                    onChange={setSegment}
+                    onChange={chosen => navigation.setParams({ segment: chosen })}
                 />
             </PinnedHeader>
             {Object.entries(SEGMENTS).map(([name, { Panel }]) => (
