@@ -10,6 +10,9 @@ const UNTRANSPILED = [
     'uuid',
 ];
 
+// Looking up a global is slow inside Jest's sandbox, and React does it for every element.
+const BUSY_GLOBALS = ['Array', 'Math', 'Object', 'Reflect', 'Symbol'];
+
 // The other files run the same code of ours on both platforms.
 const ALSO_ON_ANDROID = ['deviceFiles', 'everyScreen', 'localPush', 'phone', 'training'];
 
@@ -22,6 +25,7 @@ const on = (platform, names) => ({
     testMatch: names.map(name => `<rootDir>/test/${name}.test.js`),
     transform: { '\\.(js|mjs|ts|tsx)$': '<rootDir>/test/support/transformOnce.js' },
     transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED.join('|')})`],
+    sandboxInjectedGlobals: BUSY_GLOBALS,
     setupFilesAfterEnv: ['<rootDir>/test/support/setup.js'],
 });
 

@@ -3,20 +3,9 @@ import { Linking } from 'react-native';
 
 import deviceStorage from '../src/offline/deviceStorage';
 import { fakePush } from './support/fakePush';
-import { HELEN, JOANNA } from './support/people';
+import { HELEN, JOANNA, NEWCOMER } from './support/people';
 import { renderApp } from './support/renderApp';
 import { press, sees, type } from './support/user';
-
-const NEWCOMER = {
-    ...HELEN,
-    role: null,
-    displayName: null,
-    birthYear: null,
-    heightCm: null,
-    goal: null,
-    coachId: null,
-    coachName: null,
-};
 
 const bodiesSentTo = (api, route) =>
     api.requests.filter(request => request.route === route).map(({ body }) => body);

@@ -36,3 +36,14 @@ export const HELEN = {
     coachName: JOANNA.displayName,
     joinedCoachAt: profile.createdAt,
 };
+
+export const NEWCOMER = {
+    ...HELEN,
+    role: null,
+    displayName: null,
+    birthYear: null,
+    heightCm: null,
+    goal: null,
+    coachId: null,
+    coachName: null,
+};

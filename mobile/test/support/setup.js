@@ -19,7 +19,22 @@ jest.mock(
 );
 jest.mock('socket.io-client', () => require('./fakeSocket'));
 
+// The test renderer leaves no mark on what an Activity hides. A phone gives it `display: 'none'`.
+jest.mock('react', () => {
+    const actual = jest.requireActual('react');
+    const Activity = props =>
+        actual.createElement(
+            'View',
+            { style: { display: props.mode === 'hidden' ? 'none' : 'contents' } },
+            actual.createElement(actual.Activity, props),
+        );
+    return { ...actual, Activity };
+});
+
 configure({ asyncUtilTimeout: 20_000 });
+
+// React records a stack for each element that it makes, and Jest would have each be 100 frames deep.
+Error.stackTraceLimit = 12;
 
 // Also set here, for what a test file works out as it loads.
 resetClock();

@@ -1,8 +1,12 @@
 const { existsSync, readFileSync, renameSync, writeFileSync } = require('node:fs');
 const path = require('node:path');
 
+// As under Metro, the app loads a module when it first uses it. Much of each library it never does.
+const LAZILY = ['module:@react-native/babel-preset', { lazyImportExportTransform: () => true }];
+
 const babel = require('babel-jest').createTransformer({
     configFile: require.resolve('../../babel.config.js'),
+    overrides: [{ exclude: path.dirname(__dirname), presets: [LAZILY] }],
 });
 
 /** babel-jest with one cache for both platforms. Jest keeps one for each, though Babel's output is the same. */
