@@ -9,11 +9,13 @@ import { openOutbox } from './outbox';
 import { openPrivateImages } from './privateImages';
 import { createUploader } from './uploader';
 
+export const cacheFolderIn = folder => folder.folder('queries');
+
 /** Everything that runs outside React for one signed-in user, in her own `folder` of storage. */
 export const openAccount = async ({ user, http, folder, services, retryDelay }) => {
     const [outbox, cache, drafts] = await Promise.all([
         openOutbox(folder.folder('outbox')),
-        openCache(folder.folder('queries')),
+        openCache(cacheFolderIn(folder)),
         openDrafts(folder.folder('drafts')),
     ]);
 

@@ -1,19 +1,28 @@
+import { isServerUp } from '../api/health';
 import { createPublicHttp, createSignedInHttp } from '../api/http';
 import { observable } from '../observable';
-import { openAccount } from './account';
+import { cacheFolderIn, openAccount } from './account';
 import { clearPrivateImages } from './privateImages';
 import { blankWatch, dropWatchEvents } from './watchInbox';
 
 const CURRENT_USER = 'currentUser';
 const BEING_WIPED = 'beingWiped';
 
+const folderOf = (storage, user) => storage.folder(`users/${user.id}`);
+
+/** For after a crash, which a saved answer would cause again at every start. Without signal she needs them all. */
+export const forgetSavedAnswers = async ({ services, storage }) => {
+    const user = await storage.read(CURRENT_USER);
+    if (user && (await isServerUp(createPublicHttp(services.apiUrl)))) {
+        await cacheFolderIn(folderOf(storage, user)).clear();
+    }
+};
+
 /** Who is signed in on this phone: `{ account }`, or `{ account: null, wasEnded }`. */
 export const openSession = async ({ services, storage, retryDelay }) => {
     const { apiUrl, tokenStore, watch } = services;
     const publicHttp = createPublicHttp(apiUrl);
     const state = observable({ account: null, wasEnded: false });
-
-    const folderOf = user => storage.folder(`users/${user.id}`);
 
     const leave = (account, { wasEnded }) => {
         state.set({ account: null, wasEnded });
@@ -25,7 +34,11 @@ export const openSession = async ({ services, storage, retryDelay }) => {
 
     const wipe = async user => {
         dropWatchEvents(watch, user.id);
-        await Promise.all([forgetSignIn(), folderOf(user).clear(), clearPrivateImages(services, user)]);
+        await Promise.all([
+            forgetSignIn(),
+            folderOf(storage, user).clear(),
+            clearPrivateImages(services, user),
+        ]);
         await storage.remove(BEING_WIPED);
     };
 
@@ -59,7 +72,7 @@ export const openSession = async ({ services, storage, retryDelay }) => {
             onSignedOut: refusal => isCurrent() && endSignIn(state.get().account, refusal),
         });
         state.set({
-            account: await openAccount({ user, http, folder: folderOf(user), services, retryDelay }),
+            account: await openAccount({ user, http, folder: folderOf(storage, user), services, retryDelay }),
         });
     };
 
