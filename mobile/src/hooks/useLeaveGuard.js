@@ -17,7 +17,10 @@ const useLeaveGuard = hasChanges => {
 
     return () => {
         isDone.current = true;
-        navigation.goBack();
+        // She may have gone back herself while a slow save was under way.
+        if (navigation.isFocused()) {
+            navigation.goBack();
+        }
     };
 };
 
