@@ -41,7 +41,7 @@ const Tabs = ({ tabs }) => {
             marginHorizontal: -5,
             maxWidth: 96,
         },
-        tabBarBadgeStyle: { color: colors.onPrimary, fontFamily: 'System', fontWeight: '700' },
+        tabBarBadgeStyle: { end: -10, color: colors.onPrimary, fontFamily: 'System', fontWeight: '700' },
         tabBarStyle: { height: 64 + useSafeAreaInsets().bottom, paddingTop: 4 },
     };
 
