@@ -106,6 +106,7 @@ test('a draft survives a restart, and its first week becomes a 12-week plan with
 
     await goOffline(phone);
     await tap(phone, 'Save plan');
+    await tap(phone, 'Save anyway');
     await expect(shown(phone, /^This needs a connection/)).toBeVisible();
     await phone.reload();
     await openPlans(phone);

@@ -3,9 +3,7 @@ import ClientGoalsScreen from '../../screens/common/goals/ClientGoalsScreen';
 import GoalReachedScreen from '../../screens/common/goals/GoalReachedScreen';
 
 export default {
-    client: {
-        BestBadges: BestBadgesScreen,
-        GoalReached: GoalReachedScreen,
-    },
+    client: { GoalReached: GoalReachedScreen },
     coach: { ClientGoals: ClientGoalsScreen },
+    both: { BestBadges: BestBadgesScreen },
 };

@@ -1,18 +1,22 @@
+import { sortBy } from '@damson/domain/lists';
 import { matchesSearch } from '@damson/domain/text';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import EmptyState from '../../components/EmptyState';
 import SearchField from '../../components/form/SearchField';
+import GroupedRow from '../../components/GroupedRow';
 import Loadable from '../../components/Loadable';
-import { RowSlice } from '../../components/RowGroup';
 import { ListBody } from '../../components/screen/bodies';
 import Screen from '../../components/screen/Screen';
 import { useMe } from '../../src/context/MeContext';
 import useToday from '../../src/hooks/useToday';
 import { useThreads } from '../../src/queries/threads';
-import ThreadRow from '../common/chat/ThreadRow';
-import InviteSheet from './InviteSheet';
+import NoMatch from './clients/NoMatch';
+import InviteSheet from './invite/InviteSheet';
+import ThreadRow from './ThreadRow';
+
+const isRead = thread => thread.unread === 0;
 
 const ThreadListScreen = () => {
     const { t } = useTranslation();
@@ -22,15 +26,23 @@ const ThreadListScreen = () => {
     const [isInviting, setIsInviting] = useState(false);
 
     const hasClients = threads.items.length > 0;
-    const matching = threads.items.filter(thread => matchesSearch(thread.name ?? '', search));
+    const matching = sortBy(
+        threads.items.filter(thread => matchesSearch(thread.name ?? '', search)),
+        isRead,
+    );
+    const hasUnread = !matching.every(isRead);
+    const headingOf = thread =>
+        hasUnread ? { title: t(isRead(thread) ? 'chat.threads.others' : 'chat.threads.unread') } : null;
 
-    const whyEmpty = hasClients
-        ? { icon: 'search-outline', ...t('chat.threads.noMatch', { returnObjects: true }) }
-        : {
-              icon: 'chatbubbles-outline',
-              ...t('chat.threads.empty', { returnObjects: true }),
-              action: { label: t('chat.threads.invite'), onPress: () => setIsInviting(true) },
-          };
+    const noClients = (
+        <Loadable of={threads}>
+            <EmptyState
+                icon="chatbubbles-outline"
+                action={{ label: t('accounts.invite.title'), onPress: () => setIsInviting(true) }}
+                {...t('chat.threads.empty', { returnObjects: true })}
+            />
+        </Loadable>
+    );
 
     return (
         <Screen title={t('common.tab.Chat')}>
@@ -43,15 +55,11 @@ const ThreadListScreen = () => {
                         <SearchField label={t('chat.threads.search')} value={search} onChange={setSearch} />
                     ) : null
                 }
-                ListEmptyComponent={
-                    <Loadable of={threads}>
-                        <EmptyState {...whyEmpty} />
-                    </Loadable>
-                }
+                ListEmptyComponent={hasClients ? <NoMatch /> : noClients}
                 renderItem={({ item, index }) => (
-                    <RowSlice isFirst={index === 0} isLast={index === matching.length - 1}>
+                    <GroupedRow items={matching} index={index} groupOf={isRead} headingOf={headingOf}>
                         <ThreadRow thread={item} today={today} />
-                    </RowSlice>
+                    </GroupedRow>
                 )}
             />
             {isInviting ? <InviteSheet onClose={() => setIsInviting(false)} /> : null}

@@ -3,6 +3,7 @@ import { nextMonday } from '@damson/domain/schedule';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import Button from '../../../components/Button';
 import Notice from '../../../components/Notice';
 import { ScrollBody } from '../../../components/screen/bodies';
@@ -18,7 +19,7 @@ import ClientChoice from './ClientChoice';
 import PlanChoice from './PlanChoice';
 import StartChoice from './StartChoice';
 
-/** `planId` and `clientId` are what she came with. */
+/** `planId` and `clientId` are chosen to begin with. */
 const AssignForm = ({ plans, clients, planId, clientId }) => {
     const navigation = useNavigation();
     const { t } = useTranslation();

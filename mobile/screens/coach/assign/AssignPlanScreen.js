@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+
 import EmptyState from '../../../components/EmptyState';
 import Loadable from '../../../components/Loadable';
 import { ScrollBody } from '../../../components/screen/bodies';
@@ -6,6 +7,8 @@ import Screen from '../../../components/screen/Screen';
 import { usePlans } from '../../../src/queries/plans';
 import { useRoster } from '../../../src/queries/roster';
 import AssignForm from './AssignForm';
+
+const onlyIdIn = records => (records.length === 1 ? records[0].id : undefined);
 
 const AssignPlanScreen = ({ navigation, route }) => {
     const { t } = useTranslation();
@@ -15,7 +18,8 @@ const AssignPlanScreen = ({ navigation, route }) => {
     const plans = library.data?.filter(plan => plan.workouts.length > 0) ?? [];
 
     if (plans.length > 0 && clients.length > 0) {
-        return <AssignForm plans={plans} clients={clients} {...route.params} />;
+        const { planId = onlyIdIn(plans), clientId = onlyIdIn(clients) } = route.params;
+        return <AssignForm plans={plans} clients={clients} planId={planId} clientId={clientId} />;
     }
 
     const [lacking, icon, tab] =

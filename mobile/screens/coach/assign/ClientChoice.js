@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import Avatar from '../../../components/Avatar';
-import IconTile from '../../../components/IconTile';
+
 import Notice from '../../../components/Notice';
 import Row from '../../../components/Row';
 import RowGroup from '../../../components/RowGroup';
@@ -21,13 +20,7 @@ const ClientChoice = ({ clients, chosen, startDate, onChange }) => {
                 <Row
                     title={first ? nameSome(chosen.map(nameOf)) : t('coaching.assign.noOne')}
                     detail={t(first ? 'coaching.assign.addOthers' : 'coaching.assign.addFirst')}
-                    leading={
-                        chosen.length === 1 ? (
-                            <Avatar name={nameOf(first)} />
-                        ) : (
-                            <IconTile icon="people-outline" />
-                        )
-                    }
+                    icon={chosen.length === 1 ? 'person-outline' : 'people-outline'}
                     onPress={() => setIsPicking(true)}
                 />
             </RowGroup>

@@ -2,17 +2,16 @@ import { sortBy } from '@damson/domain/lists';
 import { matchesSearch } from '@damson/domain/text';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import Button from '../../../components/Button';
 import CheckMark from '../../../components/CheckMark';
-import SearchField from '../../../components/form/SearchField';
 import { Inline } from '../../../components/layout';
 import Row from '../../../components/Row';
-import { SheetList } from '../../../components/sheetBodies';
-import { PinnedHeader } from '../../../components/screen/bodies';
 import Sheet from '../../../components/Sheet';
 import { formatDate } from '../../../src/i18n/dates';
-import { themedStyles } from '../../../src/theme';
+import NoMatch from '../clients/NoMatch';
 import { nameOf } from '../clients/wording';
+import SheetSearchList from '../SheetSearchList';
 
 const ClientOption = ({ client, isChosen, onPress }) => {
     const { t } = useTranslation();
@@ -37,16 +36,18 @@ const ClientOption = ({ client, isChosen, onPress }) => {
     );
 };
 
-/** `value` is the ids of those chosen. Clients without a plan come first. */
+/** `value` is the ids of those chosen. They come first, and then those who need a plan. */
 const ClientPickerSheet = ({ clients, value, onChange, onClose }) => {
-    const styles = useStyles();
     const { t } = useTranslation();
     const sheet = useRef(null);
     const [search, setSearch] = useState('');
+    const [chosenAtFirst] = useState(value);
 
     const found = sortBy(
         clients.filter(client => matchesSearch(nameOf(client), search)),
+        client => !chosenAtFirst.includes(client.id),
         client => client.plan !== null,
+        client => !client.reasons.includes('plan_ending'),
         client => nameOf(client).toLowerCase(),
     );
     const foundIds = found.map(({ id }) => id);
@@ -74,15 +75,12 @@ const ClientPickerSheet = ({ clients, value, onChange, onClose }) => {
             footer={footer}
             onClose={onClose}
         >
-            <PinnedHeader>
-                <SearchField label={t('coaching.list.search')} value={search} onChange={setSearch} />
-            </PinnedHeader>
-            <SheetList
+            <SheetSearchList
+                label={t('coaching.list.search')}
+                search={search}
+                onSearch={setSearch}
                 data={found}
-                contentContainerStyle={styles.list}
-                ListEmptyComponent={
-                    <Row title={t('coaching.list.noMatch')} detail={t('coaching.list.noMatchDetail')} />
-                }
+                ListEmptyComponent={NoMatch}
                 renderItem={({ item }) => (
                     <ClientOption
                         client={item}
@@ -94,9 +92,5 @@ const ClientPickerSheet = ({ clients, value, onChange, onClose }) => {
         </Sheet>
     );
 };
-
-const useStyles = themedStyles(({ size, space }) => ({
-    list: { width: '100%', maxWidth: size.content, alignSelf: 'center', paddingHorizontal: space.lg },
-}));
 
 export default ClientPickerSheet;

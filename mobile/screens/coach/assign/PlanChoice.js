@@ -1,19 +1,17 @@
 import { useTranslation } from 'react-i18next';
+
 import ChoiceCards from '../../../components/form/ChoiceCards';
 import Section from '../../../components/Section';
-import { joinDetails } from '../../../src/i18n/details';
+import { describePlan } from '../library/plans/wording';
 
 /** Folds down to the chosen plan, so that the dates come into view. */
 const PlanChoice = ({ plans, plan, onChange }) => {
     const { t } = useTranslation();
     const change = { label: t('coaching.assign.changePlan'), onPress: () => onChange(null) };
-    const options = (plan ? [plan] : plans).map(({ id, title, weeks, workouts }) => ({
-        value: id,
-        label: title,
-        detail: joinDetails(
-            t('coaching.assign.weeks', { count: weeks }),
-            t('coaching.assign.workouts', { count: workouts.length }),
-        ),
+    const options = (plan ? [plan] : plans).map(each => ({
+        value: each.id,
+        label: each.title,
+        detail: describePlan(each),
     }));
 
     return (

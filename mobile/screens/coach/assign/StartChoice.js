@@ -1,6 +1,7 @@
 import { weekdayOf } from '@damson/domain/dates';
 import { nextMonday, placeWorkouts } from '@damson/domain/schedule';
 import { useTranslation } from 'react-i18next';
+
 import { DateField } from '../../../components/form/pickerFields';
 import Row from '../../../components/Row';
 import RowGroup from '../../../components/RowGroup';

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+
 import Card from '../../../components/Card';
 import EmptyState from '../../../components/EmptyState';
 import IconButton from '../../../components/IconButton';
@@ -18,16 +19,18 @@ import PlanThisWeek from './PlanThisWeek';
 import RecentNotes from './RecentNotes';
 import RecordLinks from './RecordLinks';
 import RemoveClientButton from './RemoveClientButton';
+import UnreadMessages from './UnreadMessages';
 
-const Overview = ({ client }) => {
+const Overview = ({ client, onChat }) => {
     const { t } = useTranslation();
     return (
         <>
             <ClientHeader client={client} />
             {client.unseenPain ? <PainReport clientId={client.id} report={client.unseenPain} /> : null}
+            <UnreadMessages clientId={client.id} onPress={onChat} />
             <PlanPrompt client={client} />
-            <LastSevenDays client={client} />
             <RecordLinks clientId={client.id} />
+            <LastSevenDays client={client} />
             <PlanThisWeek clientId={client.id} />
             <RecentNotes client={client} />
             <Section title={t('coaching.client.health')}>
@@ -48,13 +51,14 @@ const ClientDetailScreen = ({ navigation, route }) => {
     const roster = useRoster();
     const client = useClient(clientId);
     const refreshClient = useRefreshClient(clientId);
+    const openChat = () => navigation.navigate('Thread', { clientId }, { pop: true });
 
     const message = (
         <IconButton
             icon="chatbubble-ellipses-outline"
             tone="primary"
             label={t('coaching.client.message', { name: firstNameOf(client) })}
-            onPress={() => navigation.navigate('Thread', { clientId })}
+            onPress={openChat}
         />
     );
 
@@ -63,7 +67,7 @@ const ClientDetailScreen = ({ navigation, route }) => {
             <ScrollBody onRefresh={() => Promise.all([roster.refetch(), refreshClient()])}>
                 <Loadable of={roster}>
                     {client ? (
-                        <Overview client={client} />
+                        <Overview client={client} onChat={openChat} />
                     ) : (
                         <EmptyState
                             icon="person-remove-outline"

@@ -1,49 +1,44 @@
-import { dayIn } from '@damson/domain/dates';
 import { formatNumber } from '@damson/domain/numbers';
-import { lookBackFrom } from '@damson/domain/roster';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { Inline } from '../../../components/layout';
 import Section from '../../../components/Section';
 import StatTile from '../../../components/StatTile';
-import useToday from '../../../src/hooks/useToday';
-import { useBestBadges } from '../../../src/queries/badges';
 import WeightTrendRow from '../../common/measurements/WeightTrendRow';
 import NewBests from './NewBests';
+import useHabitTally from './useHabitTally';
 
-const LastSevenDays = ({ client: { id: clientId, timeZone, week } }) => {
+/** `tally` is `{ done, due }` of 'workouts' or 'habits', or null while it is not known. */
+const TallyTile = ({ of, tally, tone }) => {
     const { t } = useTranslation();
-    const since = lookBackFrom(useToday(clientId));
-    const badges = useBestBadges(clientId);
-    const bests = badges.items.filter(({ earnedAt }) => dayIn(timeZone, earnedAt) >= since);
 
-    // A very good week can fill more than a page.
-    useEffect(() => {
-        if (bests.length === badges.items.length) {
-            badges.loadMore();
-        }
-    });
+    return tally?.due > 0 ? (
+        <StatTile
+            value={t('schedule.week.tally', { done: tally.done, total: tally.due })}
+            label={t(`coaching.client.${of}.done`, { count: tally.due })}
+            fraction={tally.done / tally.due}
+            tone={tone}
+        />
+    ) : (
+        <StatTile
+            value={tally ? formatNumber(0) : t('coaching.noFigure')}
+            label={t(`coaching.client.${of}.due`)}
+        />
+    );
+};
+
+const LastSevenDays = ({ client }) => {
+    const { t } = useTranslation();
+    const habits = useHabitTally(client.id);
 
     return (
         <Section title={t('coaching.client.lastWeek')}>
             <Inline wrap align="stretch" gap="md">
-                {week.due > 0 ? (
-                    <StatTile
-                        value={t('schedule.week.tally', { done: week.done, total: week.due })}
-                        label={t('coaching.client.done', { count: week.due })}
-                    />
-                ) : (
-                    <StatTile value={formatNumber(0)} label={t('coaching.client.noneDue')} />
-                )}
-                {badges.isLoading || badges.error ? null : (
-                    <StatTile
-                        value={formatNumber(bests.length)}
-                        label={t('coaching.client.bests', { count: bests.length })}
-                    />
-                )}
+                <TallyTile of="workouts" tally={client.week} />
+                <TallyTile of="habits" tally={habits} tone="accent" />
             </Inline>
-            {bests.length > 0 ? <NewBests clientId={clientId} badges={bests} /> : null}
-            <WeightTrendRow clientId={clientId} />
+            <NewBests client={client} />
+            <WeightTrendRow clientId={client.id} />
         </Section>
     );
 };

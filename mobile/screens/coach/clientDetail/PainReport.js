@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+
 import Notice from '../../../components/Notice';
 import useToday from '../../../src/hooks/useToday';
 import { timeSince } from '../../../src/i18n/dates';

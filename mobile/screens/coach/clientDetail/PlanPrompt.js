@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+
 import Button from '../../../components/Button';
 import { formatDate } from '../../../src/i18n/dates';
 import NoteCard from '../../common/schedule/NoteCard';

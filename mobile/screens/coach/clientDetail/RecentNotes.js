@@ -1,6 +1,7 @@
 import { sortBy } from '@damson/domain/lists';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+
 import Row from '../../../components/Row';
 import RowGroup from '../../../components/RowGroup';
 import Section from '../../../components/Section';

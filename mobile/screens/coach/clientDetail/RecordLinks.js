@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+
 import Icon from '../../../components/Icon';
 import { Inline } from '../../../components/layout';
 import Text from '../../../components/Text';

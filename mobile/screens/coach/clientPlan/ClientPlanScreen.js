@@ -1,24 +1,31 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import Button from '../../../components/Button';
+import IconButton from '../../../components/IconButton';
 import Screen from '../../../components/screen/Screen';
 import { useSchedule } from '../../../src/queries/schedule';
+import { useTheme } from '../../../src/theme';
 import NextPlanRow from '../../common/schedule/NextPlanRow';
 import PlanCalendar from '../../common/schedule/PlanCalendar';
 import WithoutPlan from '../../common/schedule/WithoutPlan';
-import PlanMenu from './PlanMenu';
+import AssignmentMenu from './AssignmentMenu';
 import ResumePlan from './ResumePlan';
 
 const ClientPlanScreen = ({ navigation, route }) => {
     const { t } = useTranslation();
+    const { isCramped } = useTheme();
     const { clientId, showsNext } = route.params;
     const { today, plan: current, nextPlan, queries } = useSchedule(clientId);
     const [isManaging, setIsManaging] = useState(false);
 
     const plan = (showsNext && nextPlan) || current;
     const assign = () => navigation.navigate('AssignPlan', { clientId });
-    const manage = (
-        <Button variant="plain" label={t('coaching.plan.manage')} onPress={() => setIsManaging(true)} />
+    const managing = { label: t('coaching.plan.manage'), onPress: () => setIsManaging(true) };
+    const manage = isCramped ? (
+        <IconButton icon="ellipsis-horizontal" {...managing} />
+    ) : (
+        <Button variant="plain" {...managing} />
     );
 
     return (
@@ -42,7 +49,7 @@ const ClientPlanScreen = ({ navigation, route }) => {
                 />
             )}
             {isManaging && plan ? (
-                <PlanMenu plan={plan} onAssign={assign} onClose={() => setIsManaging(false)} />
+                <AssignmentMenu plan={plan} onAssign={assign} onClose={() => setIsManaging(false)} />
             ) : null}
         </Screen>
     );

@@ -1,7 +1,7 @@
 import { resume } from '@damson/domain/assignments';
 import { useTranslation } from 'react-i18next';
-import Button from '../../../components/Button';
-import Notice from '../../../components/Notice';
+
+import TaskButton from '../../../components/TaskButton';
 import Text from '../../../components/Text';
 import { showDone } from '../../../src/banners';
 import useTask from '../../../src/hooks/useTask';
@@ -22,13 +22,7 @@ const ResumePlan = ({ plan, today }) => {
                     {t('coaching.plan.ifResumed', { date: formatDate(next.date, 'withWeekday') })}
                 </Text>
             ) : null}
-            <Notice message={resuming.problem} />
-            <Button
-                icon="play"
-                label={t('coaching.plan.resume.label')}
-                busy={resuming.isRunning}
-                onPress={resuming.run}
-            />
+            <TaskButton task={resuming} icon="play" label={t('coaching.plan.resume.label')} />
         </>
     );
 };

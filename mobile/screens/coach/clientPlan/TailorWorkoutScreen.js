@@ -2,6 +2,7 @@ import { repeatsOf } from '@damson/domain/schedule';
 import { tailoringInput } from '@damson/domain/schemas/schedule';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+
 import EmptyState from '../../../components/EmptyState';
 import FormField from '../../../components/form/FormField';
 import SegmentsField from '../../../components/form/SegmentsField';
@@ -20,16 +21,11 @@ import { useClient } from '../../../src/queries/roster';
 import { useSchedule, useWorkoutActions } from '../../../src/queries/schedule';
 import { describeSize } from '../../common/schedule/wording';
 import { firstNameOf } from '../clients/wording';
-import WorkoutItemsEditor from '../library/WorkoutItemsEditor';
-
-const ItemsField = ({ value, error, onChange }) => (
-    <WorkoutItemsEditor items={value} error={error} onChange={onChange} />
-);
+import ItemsField from '../library/items/ItemsField';
 
 const TailoringForm = ({ workout, repeatCount, today }) => {
     const { t } = useTranslation();
     const client = useClient(workout.clientId);
-    const name = firstNameOf(client);
     const { tailor } = useWorkoutActions(workout.clientId);
 
     const form = useSchemaForm({
@@ -38,7 +34,7 @@ const TailoringForm = ({ workout, repeatCount, today }) => {
         onSubmit: async values => {
             await tailor(workout, values);
             leave();
-            showDone(t('coaching.tailor.saved', { name }));
+            showDone(t('coaching.tailor.saved', { name: firstNameOf(client) }));
         },
     });
     const leave = useLeaveGuard(form.isDirty);
@@ -52,7 +48,7 @@ const TailoringForm = ({ workout, repeatCount, today }) => {
     );
 
     return (
-        <Screen title={t('coaching.tailor.title', { name })} footer={footer}>
+        <Screen clientId={workout.clientId} title={t('coaching.tailor.title')} footer={footer}>
             <ScrollBody>
                 <View>
                     <Text role="heading" variant="title">
@@ -98,7 +94,7 @@ const TailorWorkoutScreen = ({ route }) => {
             today={today}
         />
     ) : (
-        <Screen>
+        <Screen clientId={clientId} title={t('coaching.tailor.title')}>
             <ScrollBody>
                 <Loadable of={queries}>
                     <EmptyState

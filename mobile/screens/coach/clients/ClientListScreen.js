@@ -1,12 +1,13 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import IconButton from '../../../components/IconButton';
 import Loadable from '../../../components/Loadable';
 import { ScrollBody } from '../../../components/screen/bodies';
 import Screen from '../../../components/screen/Screen';
 import { useRefreshRoster, useRoster } from '../../../src/queries/roster';
-import InviteSheet from '../InviteSheet';
+import InviteSheet from '../invite/InviteSheet';
 import NoClients from './NoClients';
 import Roster from './Roster';
 
@@ -23,7 +24,7 @@ const ClientListScreen = () => {
                 <IconButton
                     icon="person-add-outline"
                     tone="primary"
-                    label={t('coaching.list.invite')}
+                    label={t('accounts.invite.title')}
                     onPress={() => setIsInviting(true)}
                 />
             }

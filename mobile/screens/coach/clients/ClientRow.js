@@ -1,43 +1,45 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
 import Avatar from '../../../components/Avatar';
-import { Column } from '../../../components/layout';
-import Pill from '../../../components/Pill';
 import Row from '../../../components/Row';
-import { useTheme } from '../../../src/theme';
+import useIsNarrow from '../../../src/hooks/useIsNarrow';
+import { themedStyles } from '../../../src/theme';
+import UnreadPill from '../UnreadPill';
 import ReasonPill from './ReasonPill';
 import { describeActivity, nameOf } from './wording';
 
-const ClientRow = ({ client, unread = 0 }) => {
+const ClientRow = ({ client, unread }) => {
+    const styles = useStyles();
     const navigation = useNavigation();
-    const { t } = useTranslation();
-    const { isCramped } = useTheme();
+    const isNarrow = useIsNarrow();
     const [reason] = client.reasons;
-
-    const pills = (
-        <Column gap="xs" align={isCramped ? 'flex-start' : 'flex-end'}>
-            {reason ? <ReasonPill client={client} reason={reason} /> : null}
-            {unread > 0 ? (
-                <Pill
-                    icon="chatbubble"
-                    label={String(unread)}
-                    spokenLabel={t('coaching.list.unreadFrom', { count: unread })}
-                />
-            ) : null}
-        </Column>
-    );
 
     return (
         <Row
             title={nameOf(client)}
             detail={describeActivity(client)}
-            leading={isCramped ? null : <Avatar name={nameOf(client)} />}
-            trailing={pills}
+            leading={isNarrow ? null : <Avatar name={nameOf(client)} />}
+            trailing={
+                <View style={styles.pills}>
+                    {reason ? <ReasonPill client={client} reason={reason} /> : null}
+                    <UnreadPill count={unread} />
+                </View>
+            }
             chevron={!reason}
             onPress={() => navigation.navigate('ClientDetail', { clientId: client.id })}
         />
     );
 };
+
+const useStyles = themedStyles(({ isCramped, space }) => ({
+    pills: {
+        gap: space.xs,
+        ...(isCramped
+            ? { flexDirection: 'row', flexWrap: 'wrap', maxWidth: '100%' }
+            : { alignItems: 'flex-end' }),
+    },
+}));
 
 export default memo(ClientRow);

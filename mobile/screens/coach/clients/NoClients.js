@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
+
 import EmptyState from '../../../components/EmptyState';
 import Loadable from '../../../components/Loadable';
 import { useInvite } from '../../../src/queries/invite';
-import InviteCode from '../InviteCode';
+import InviteCode from '../invite/InviteCode';
 
 const NoClients = () => {
     const { t } = useTranslation();

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+
 import Pill from '../../../components/Pill';
 
 const LOOKS = {

@@ -1,6 +1,7 @@
 import { dayIn } from '@damson/domain/dates';
 import { firstName } from '@damson/domain/text';
 import { t } from 'i18next';
+
 import { timeSince } from '../../../src/i18n/dates';
 
 /** She can join with a code before she has given her name. */

@@ -2,6 +2,7 @@ import { firstName } from '@damson/domain/text';
 import { useTranslation } from 'react-i18next';
 
 import EmptyState from '../../../components/EmptyState';
+import IconButton from '../../../components/IconButton';
 import Loadable from '../../../components/Loadable';
 import { ScrollBody } from '../../../components/screen/bodies';
 import Screen from '../../../components/screen/Screen';
@@ -16,7 +17,7 @@ const Conversation = ({ thread }) => {
     const { t } = useTranslation();
     const { role } = useMe();
     const messages = useMessages(thread);
-    const name = firstName(thread.name) || t('chat.unnamed');
+    const name = firstName(thread.name) || t('coaching.unnamed');
 
     return messages.items.length > 0 ? (
         <MessageList thread={thread} messages={messages} otherName={name} />
@@ -35,7 +36,7 @@ const Conversation = ({ thread }) => {
 };
 
 /** The client's Chat tab, and the coach's Thread `{ clientId, isReplying? }`. */
-const ChatScreen = ({ route }) => {
+const ChatScreen = ({ navigation, route }) => {
     const { t } = useTranslation();
     const me = useMe();
     const { clientId = me.id, isReplying } = route.params ?? {};
@@ -61,10 +62,21 @@ const ChatScreen = ({ route }) => {
             </Screen>
         );
     }
+
+    const toHerPage = (
+        <IconButton
+            icon="person-circle-outline"
+            tone="primary"
+            label={t('chat.openClient')}
+            onPress={() => navigation.navigate('ClientDetail', { clientId }, { pop: true })}
+        />
+    );
+
     return (
         <Screen
             key={`${thread.id}/${thread.coachId}`}
             title={thread.name ?? t('common.tab.Chat')}
+            action={clientId === me.id ? null : toHerPage}
             footer={<Composer thread={thread} autoFocus={isReplying} />}
         >
             <Conversation thread={thread} />

@@ -1,11 +1,9 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { focusManager } from '@tanstack/react-query';
 import { useCallback, useState } from 'react';
 
 import { useRealtime } from '../../../src/context/AccountContext';
 import useObservable from '../../../src/hooks/useObservable';
-
-const inFront = { get: () => focusManager.isFocused(), subscribe: focusManager.subscribe };
+import { inFront } from '../../../src/offline/connectivity';
 
 // Wholly in view, or so long that it fills a good part of the list.
 const viewabilityConfig = { viewAreaCoveragePercentThreshold: 25 };

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+
 import Row from '../../../components/Row';
 import { formatDate } from '../../../src/i18n/dates';
 

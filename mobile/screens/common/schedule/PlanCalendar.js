@@ -2,6 +2,7 @@ import { weeksOf } from '@damson/domain/assignments';
 import { addDays } from '@damson/domain/dates';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { ListBody } from '../../../components/screen/bodies';
 import Section from '../../../components/Section';
 import Text from '../../../components/Text';

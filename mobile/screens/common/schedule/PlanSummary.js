@@ -1,6 +1,7 @@
 import { wasCutShort } from '@damson/domain/assignments';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+
 import Card from '../../../components/Card';
 import { Inline } from '../../../components/layout';
 import Pill from '../../../components/Pill';

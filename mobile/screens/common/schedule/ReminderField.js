@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { Picker, TimeField } from '../../../components/form/pickerFields';
 import SegmentsField from '../../../components/form/SegmentsField';
 import { useMe } from '../../../src/context/MeContext';

@@ -1,6 +1,7 @@
 import { eachDay } from '@damson/domain/dates';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+
 import Card from '../../../components/Card';
 import Icon from '../../../components/Icon';
 import IconButton from '../../../components/IconButton';

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+
 import EmptyState from '../../../components/EmptyState';
 import Loadable from '../../../components/Loadable';
 import { ScrollBody } from '../../../components/screen/bodies';

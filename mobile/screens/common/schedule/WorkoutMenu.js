@@ -4,6 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+
 import { Picker } from '../../../components/form/pickerFields';
 import Notice from '../../../components/Notice';
 import Row from '../../../components/Row';
@@ -22,8 +23,8 @@ import { describeSize } from './wording';
 
 const FURTHEST_MOVE_DAYS = 365;
 
-/** With `onStart`, it also offers her the workout straight away. */
-const WorkoutMenu = ({ clientId, workout, onStart, onClose }) => {
+const WorkoutMenu = ({ workout, onClose }) => {
+    const { id: workoutId, clientId, title, state, date } = workout;
     const navigation = useNavigation();
     const { t } = useTranslation();
     const { push } = useServices();
@@ -42,31 +43,55 @@ const WorkoutMenu = ({ clientId, workout, onStart, onClose }) => {
             () => move(workout, date),
             t('schedule.menu.moved', { day: formatDate(date, 'withWeekday') }),
         );
-    const open = route =>
-        sheet.current.close(() => navigation.navigate(route, { clientId, workoutId: workout.id }));
+    const open = (route, params) =>
+        sheet.current.close(() => navigation.navigate(route, { workoutId, ...params }));
 
-    const { title, state, date } = workout;
     const isOpen = !isStarted(workout);
     const choices = [
-        isHers && isOpen && onStart && ['now', 'play-outline', () => sheet.current.close(onStart)],
-        !isHers && isOpen && ['tailor', 'create-outline', () => open('TailorWorkout')],
-        state === 'completed' && ['log', 'list-outline', () => open('WorkoutLog')],
-        isOpen && date !== today && ['toToday', 'today-outline', () => moveTo(today)],
-        isOpen && date === today && ['toTomorrow', 'arrow-forward-outline', () => moveTo(addDays(today, 1))],
-        isOpen && ['move', 'calendar-outline', () => setIsPicking(true)],
-        isHers &&
-            state === 'skipped' && [
-                'unskip',
-                'arrow-undo-outline',
-                () => change.run(unstart, t('schedule.menu.unskipped', { title })),
-            ],
-        isHers &&
-            !['skipped', 'completed'].includes(state) && [
-                'skip',
-                'play-skip-forward-outline',
-                () => change.run(skip, t('schedule.menu.skipped', { title })),
-            ],
-    ];
+        {
+            name: 'now',
+            icon: 'play-outline',
+            isOffered: isHers && isOpen,
+            run: () => open('WorkoutPlayer', { start: true }),
+        },
+        {
+            name: 'tailor',
+            icon: 'create-outline',
+            isOffered: !isHers && isOpen,
+            run: () => open('TailorWorkout', { clientId }),
+        },
+        {
+            name: 'log',
+            icon: 'list-outline',
+            isOffered: state === 'completed',
+            run: () => open('WorkoutLog', { clientId }),
+        },
+        {
+            name: 'toToday',
+            icon: 'today-outline',
+            isOffered: isOpen && date !== today,
+            run: () => moveTo(today),
+        },
+        {
+            name: 'toTomorrow',
+            icon: 'arrow-forward-outline',
+            isOffered: isOpen && date === today,
+            run: () => moveTo(addDays(today, 1)),
+        },
+        { name: 'move', icon: 'calendar-outline', isOffered: isOpen, run: () => setIsPicking(true) },
+        {
+            name: 'unskip',
+            icon: 'arrow-undo-outline',
+            isOffered: isHers && state === 'skipped',
+            run: () => change.run(unstart, t('schedule.menu.unskipped', { title })),
+        },
+        {
+            name: 'skip',
+            icon: 'play-skip-forward-outline',
+            isOffered: isHers && !['skipped', 'completed'].includes(state),
+            run: () => change.run(skip, t('schedule.menu.skipped', { title })),
+        },
+    ].filter(choice => choice.isOffered);
     const pickFrom = date > today ? date : today;
 
     return (
@@ -74,13 +99,13 @@ const WorkoutMenu = ({ clientId, workout, onStart, onClose }) => {
             <Text tone="soft">{joinDetails(nameDay(date, today), describeSize(workout))}</Text>
             <Notice message={change.problem} />
             <View>
-                {choices.filter(Boolean).map(([name, icon, onPress]) => (
+                {choices.map(({ name, icon, run }) => (
                     <Row
                         key={name}
                         title={t(`schedule.menu.${name}`)}
                         icon={icon}
                         chevron={false}
-                        onPress={onPress}
+                        onPress={run}
                     />
                 ))}
             </View>

@@ -1,6 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
 import { createContext, useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import IconButton from '../../../components/IconButton';
 import { nameDay } from '../../../src/i18n/dates';
 import WorkoutMenu from './WorkoutMenu';
@@ -9,22 +9,12 @@ const OpenMenuContext = createContext(null);
 
 /** Holds the menu for the buttons inside it, since moving or skipping a workout can take its row away. */
 export const WorkoutMenuHost = ({ children }) => {
-    const navigation = useNavigation();
     const [workout, setWorkout] = useState(null);
 
     return (
         <OpenMenuContext value={setWorkout}>
             {children}
-            {workout ? (
-                <WorkoutMenu
-                    clientId={workout.clientId}
-                    workout={workout}
-                    onStart={() =>
-                        navigation.navigate('WorkoutPlayer', { workoutId: workout.id, start: true })
-                    }
-                    onClose={() => setWorkout(null)}
-                />
-            ) : null}
+            {workout ? <WorkoutMenu workout={workout} onClose={() => setWorkout(null)} /> : null}
         </OpenMenuContext>
     );
 };

@@ -1,17 +1,16 @@
 import { mondayOf } from '@damson/domain/dates';
 import { isStarted, reminderTimeOf } from '@damson/domain/schedule';
-import { minutesOf } from '@damson/domain/workoutLogs';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Column } from '../../../components/layout';
+
 import Pill from '../../../components/Pill';
 import Row from '../../../components/Row';
+import RowWithButton from '../../../components/RowWithButton';
 import { useMe } from '../../../src/context/MeContext';
 import { useServices } from '../../../src/context/ServicesContext';
 import { nameDay } from '../../../src/i18n/dates';
 import { joinDetails } from '../../../src/i18n/details';
-import { themedStyles } from '../../../src/theme';
+import { describeLength } from '../training/wording';
 import { lookOf } from './stateLooks';
 import { formatTime } from './wording';
 import WorkoutMenuButton from './WorkoutMenuButton';
@@ -27,7 +26,6 @@ const destinationOf = (workout, isHers) => {
 };
 
 const WorkoutRow = ({ workout, today }) => {
-    const styles = useStyles();
     const navigation = useNavigation();
     const { t } = useTranslation();
     const { push } = useServices();
@@ -42,38 +40,23 @@ const WorkoutRow = ({ workout, today }) => {
     const { label, tone, icon } = lookOf(workout);
 
     return (
-        <View style={styles.line}>
-            <Column grow>
-                <Row
-                    title={workout.title}
-                    detail={joinDetails(
-                        nameDay(day, today, mondayOf(day) === mondayOf(today) ? 'weekday' : 'withWeekday'),
-                        log && t('schedule.minutes', { count: minutesOf(log) }),
-                        reminder && (day === today || workout.reminderTime) && formatTime(reminder),
-                        !isHers && workout.tailored && t('schedule.tailored'),
-                    )}
-                    trailing={<Pill label={label} tone={tone} icon={icon} />}
-                    chevron={!hasMenu && destination !== null}
-                    onPress={
-                        destination
-                            ? () => navigation.navigate(destination, { clientId, workoutId })
-                            : undefined
-                    }
-                />
-            </Column>
-            {hasMenu ? (
-                <View style={styles.menu}>
-                    <WorkoutMenuButton workout={workout} today={today} />
-                </View>
-            ) : null}
-        </View>
+        <RowWithButton button={hasMenu ? <WorkoutMenuButton workout={workout} today={today} /> : null}>
+            <Row
+                title={workout.title}
+                detail={joinDetails(
+                    nameDay(day, today, mondayOf(day) === mondayOf(today) ? 'weekday' : 'withWeekday'),
+                    log && describeLength(log),
+                    reminder && (day === today || workout.reminderTime) && formatTime(reminder),
+                    !isHers && workout.tailored && t('schedule.tailored'),
+                )}
+                trailing={<Pill label={label} tone={tone} icon={icon} />}
+                chevron={!hasMenu && destination !== null}
+                onPress={
+                    destination ? () => navigation.navigate(destination, { clientId, workoutId }) : undefined
+                }
+            />
+        </RowWithButton>
     );
 };
-
-const useStyles = themedStyles(({ space }) => ({
-    line: { flexDirection: 'row', alignItems: 'center' },
-    // Into the card's padding, so that its dots line up with the other rows' chevrons.
-    menu: { marginRight: -space.lg },
-}));
 
 export default WorkoutRow;

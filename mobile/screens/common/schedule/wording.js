@@ -1,6 +1,7 @@
 import { estimateMinutes } from '@damson/domain/schedule';
 import { t } from 'i18next';
 import moment from 'moment';
+
 import { formatDate } from '../../../src/i18n/dates';
 
 export const formatTime = time => formatDate(moment(time, 'HH:mm'), 'time');

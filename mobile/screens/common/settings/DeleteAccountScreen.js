@@ -1,18 +1,16 @@
 import { useTranslation } from 'react-i18next';
 
-import Button from '../../../components/Button';
 import Card from '../../../components/Card';
 import Icon from '../../../components/Icon';
 import { Inline } from '../../../components/layout';
-import Notice from '../../../components/Notice';
 import RowGroup from '../../../components/RowGroup';
 import { ScrollBody } from '../../../components/screen/bodies';
 import Screen from '../../../components/screen/Screen';
 import Section from '../../../components/Section';
+import TaskButton from '../../../components/TaskButton';
 import Text from '../../../components/Text';
 import { showDone } from '../../../src/banners';
 import { useMe } from '../../../src/context/MeContext';
-import { useConfirm } from '../../../src/hooks/useConfirm';
 import useTask from '../../../src/hooks/useTask';
 import { useAccountActions } from '../../../src/queries/profile';
 import ExportRow from './ExportRow';
@@ -22,34 +20,23 @@ const EFFECT_ICONS = { records: 'trash-outline', others: 'people-outline', phone
 const DeleteAccountScreen = () => {
     const { t } = useTranslation();
     const { role, email } = useMe();
-    const confirm = useConfirm();
     const { deleteAccount } = useAccountActions();
     const deletion = useTask(() => deleteAccount().then(() => showDone(t('settings.deletion.done'))));
-
-    const askToDelete = async () => {
-        if (
-            await confirm({
-                ...t('settings.deletion.question', { returnObjects: true, email }),
-                destructive: true,
-            })
-        ) {
-            await deletion.run();
-        }
+    const question = {
+        ...t('settings.deletion.question', { returnObjects: true, email }),
+        destructive: true,
     };
 
     return (
         <Screen
             title={t('settings.deletion.title')}
             footer={
-                <>
-                    <Notice message={deletion.problem} />
-                    <Button
-                        variant="danger"
-                        label={t('settings.deletion.action')}
-                        busy={deletion.isRunning}
-                        onPress={askToDelete}
-                    />
-                </>
+                <TaskButton
+                    task={deletion}
+                    question={question}
+                    variant="danger"
+                    label={t('settings.deletion.action')}
+                />
             }
         >
             <ScrollBody>

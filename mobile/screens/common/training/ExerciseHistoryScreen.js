@@ -15,8 +15,8 @@ import { useClientExercises } from '../../../src/queries/exercises';
 import { usePersonalBests } from '../../../src/queries/personalBests';
 import { useClient } from '../../../src/queries/roster';
 import { useExerciseLogs } from '../../../src/queries/workoutLogs';
-import { NoSetsYet } from './LoggedExercises';
 import MonthlyLogs from './MonthlyLogs';
+import NoSetsYet from './NoSetsYet';
 import ProgressCard from './ProgressCard';
 import { describeMark, describeSet, nameExercise } from './wording';
 

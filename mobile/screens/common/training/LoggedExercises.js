@@ -3,7 +3,6 @@ import { sortBy } from '@damson/domain/lists';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import EmptyState from '../../../components/EmptyState';
 import Loadable from '../../../components/Loadable';
 import { RowSlice } from '../../../components/RowGroup';
 import { ListBody } from '../../../components/screen/bodies';
@@ -15,18 +14,8 @@ import { useClientExercises } from '../../../src/queries/exercises';
 import { usePersonalBests } from '../../../src/queries/personalBests';
 import { useRecentLogs } from '../../../src/queries/workoutLogs';
 import ExerciseRow from './ExerciseRow';
+import NoSetsYet from './NoSetsYet';
 import { describeMark, nameExercise } from './wording';
-
-export const NoSetsYet = () => {
-    const { t } = useTranslation();
-    return (
-        <EmptyState
-            icon="trending-up"
-            title={t('training.history.noExercisesTitle')}
-            message={t('training.history.noExercises')}
-        />
-    );
-};
 
 const LoggedExercises = ({ clientId }) => {
     const { t } = useTranslation();

@@ -2,42 +2,31 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import Button from '../../../components/Button';
+import GroupedRow from '../../../components/GroupedRow';
 import Loadable from '../../../components/Loadable';
 import Notice from '../../../components/Notice';
-import { RowSlice } from '../../../components/RowGroup';
 import { ListBody } from '../../../components/screen/bodies';
-import Text from '../../../components/Text';
 import { formatDate } from '../../../src/i18n/dates';
 import { useRefreshClient } from '../../../src/queries/records';
 import { themedStyles } from '../../../src/theme';
 
-const monthOf = log => log?.date.slice(0, 7);
+const monthOf = log => log.date.slice(0, 7);
+
+const headingOf = log => ({ title: formatDate(log.date, 'monthAndYear') });
 
 /** A paged list of `logs` under their months, with `header` above them or `empty` in their place. */
 const MonthlyLogs = ({ clientId, logs, header, empty, renderRow }) => {
     const styles = useStyles();
     const { t } = useTranslation();
 
-    const renderItem = ({ item, index }) => {
-        const [isFirst, isLast] = [-1, 1].map(
-            offset => monthOf(logs.items[index + offset]) !== monthOf(item),
-        );
-        return (
-            <>
-                {isFirst ? (
-                    <Text role="heading" variant="section" style={[styles.month, index > 0 && styles.apart]}>
-                        {formatDate(item.date, 'monthAndYear')}
-                    </Text>
-                ) : null}
-                <RowSlice isFirst={isFirst} isLast={isLast}>
-                    {renderRow(item)}
-                </RowSlice>
-            </>
-        );
-    };
+    const renderItem = ({ item, index }) => (
+        <GroupedRow items={logs.items} index={index} groupOf={monthOf} headingOf={headingOf}>
+            {renderRow(item)}
+        </GroupedRow>
+    );
 
     const footer = (
-        <View style={styles.apart}>
+        <View style={styles.footer}>
             {logs.isPartial ? (
                 <Notice
                     tone="soft"
@@ -67,8 +56,7 @@ const MonthlyLogs = ({ clientId, logs, header, empty, renderRow }) => {
 };
 
 const useStyles = themedStyles(({ space }) => ({
-    month: { marginBottom: space.md },
-    apart: { marginTop: space.xl },
+    footer: { marginTop: space.xl },
 }));
 
 export default MonthlyLogs;

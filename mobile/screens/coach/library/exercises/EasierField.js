@@ -4,37 +4,33 @@ import { useTranslation } from 'react-i18next';
 import Button from '../../../../components/Button';
 import FieldFrame from '../../../../components/form/FieldFrame';
 import IconButton from '../../../../components/IconButton';
-import { Column, Inline } from '../../../../components/layout';
 import RowGroup from '../../../../components/RowGroup';
+import RowWithButton from '../../../../components/RowWithButton';
 import { useLibraryExercises } from '../../../../src/queries/exercises';
 import ExercisePicker from './ExercisePicker';
-import ExerciseRow from './ExerciseRow';
+import LibraryRow from './LibraryRow';
 
 const EasierField = ({ exerciseId, value, error, onChange }) => {
     const { t } = useTranslation();
     const easier = useLibraryExercises().byId.get(value);
     const [isPicking, setIsPicking] = useState(false);
     const label = t('library.exercise.easier');
+    const clear = (
+        <IconButton
+            icon="close-circle"
+            tone="soft"
+            label={t('common.clear', { name: label })}
+            onPress={() => onChange(null)}
+        />
+    );
 
     return (
         <FieldFrame label={label} hint={t('library.exercise.easierHint')} error={error}>
             {easier ? (
                 <RowGroup>
-                    <Inline>
-                        <Column grow>
-                            <ExerciseRow
-                                exercise={easier}
-                                chevron={false}
-                                onPress={() => setIsPicking(true)}
-                            />
-                        </Column>
-                        <IconButton
-                            icon="close-circle"
-                            tone="soft"
-                            label={t('common.clear', { name: label })}
-                            onPress={() => onChange(null)}
-                        />
-                    </Inline>
+                    <RowWithButton button={clear}>
+                        <LibraryRow exercise={easier} chevron={false} onPress={() => setIsPicking(true)} />
+                    </RowWithButton>
                 </RowGroup>
             ) : (
                 <Button

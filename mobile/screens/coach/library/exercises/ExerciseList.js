@@ -9,7 +9,7 @@ import { RowSlice } from '../../../../components/RowGroup';
 import { ListBody } from '../../../../components/screen/bodies';
 import { useLibraryExercises } from '../../../../src/queries/exercises';
 import NothingFound from '../NothingFound';
-import ExerciseRow from './ExerciseRow';
+import LibraryRow from './LibraryRow';
 
 const ExerciseList = ({ search, onAdd }) => {
     const { t } = useTranslation();
@@ -33,7 +33,7 @@ const ExerciseList = ({ search, onAdd }) => {
             keyboardDismissMode="on-drag"
             renderItem={({ item, index }) => (
                 <RowSlice isFirst={index === 0} isLast={index === rows.length - 1}>
-                    <ExerciseRow
+                    <LibraryRow
                         exercise={item}
                         trailing={
                             item.archived ? <Pill tone="soft" label={t('library.exercise.archived')} /> : null

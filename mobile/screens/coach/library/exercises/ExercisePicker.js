@@ -1,4 +1,3 @@
-import { exerciseInput } from '@damson/domain/schemas/exercises';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,11 +6,9 @@ import SubmitButton from '../../../../components/form/SubmitButton';
 import { Inline } from '../../../../components/layout';
 import Notice from '../../../../components/Notice';
 import Sheet from '../../../../components/Sheet';
-import useSchemaForm from '../../../../src/hooks/useSchemaForm';
-import { newId } from '../../../../src/ids';
-import { useExerciseWriter } from '../../../../src/queries/exercises';
-import ExerciseFields, { exerciseFormValues } from './ExerciseFields';
+import ExerciseFields from './ExerciseFields';
 import PickerList from './PickerList';
+import useNewExercise from './useNewExercise';
 
 /**
  * Picks one exercise with a tap or, given `room`, up to that many in the order she ticks them. She can
@@ -19,10 +16,8 @@ import PickerList from './PickerList';
  */
 const ExercisePicker = ({ title, room, exceptId, onPick, onClose }) => {
     const { t } = useTranslation();
-    const writer = useExerciseWriter();
     const sheet = useRef(null);
     const [chosen, setChosen] = useState([]);
-    const [creatingId, setCreatingId] = useState(null);
     const chosenIds = chosen.map(exercise => exercise.id);
     const isTooMany = chosen.length > room;
 
@@ -36,32 +31,15 @@ const ExercisePicker = ({ title, room, exceptId, onPick, onClose }) => {
         );
 
     const choose = exercise => (room ? toggle(exercise) : finish([exercise]));
+    const creation = useNewExercise(choose);
 
-    const form = useSchemaForm({
-        schema: exerciseInput,
-        defaultValues: exerciseFormValues({}),
-        onSubmit: async values => {
-            choose(await writer.save({ ...values, id: creatingId }));
-            setCreatingId(null);
-        },
-    });
-
-    const startCreating = name => {
-        form.reset(exerciseFormValues({ name }));
-        setCreatingId(newId());
-    };
-
-    if (creatingId) {
+    if (creation.isOpen) {
+        const { form } = creation;
         const footer = (
             <>
                 <Notice message={form.problem} />
                 <Inline wrap>
-                    <Button
-                        grow
-                        variant="tinted"
-                        label={t('common.cancel')}
-                        onPress={() => setCreatingId(null)}
-                    />
+                    <Button grow variant="tinted" label={t('common.cancel')} onPress={creation.close} />
                     <SubmitButton form={form} grow label={t('library.picker.create')} />
                 </Inline>
             </>
@@ -71,7 +49,7 @@ const ExercisePicker = ({ title, room, exceptId, onPick, onClose }) => {
                 ref={sheet}
                 title={t('library.exercises.add')}
                 footer={footer}
-                hasChanges
+                hasChanges={form.isDirty || chosen.length > 0}
                 onClose={onClose}
             >
                 <ExerciseFields form={form} />
@@ -103,7 +81,7 @@ const ExercisePicker = ({ title, room, exceptId, onPick, onClose }) => {
                 chosenIds={room ? chosenIds : null}
                 exceptId={exceptId}
                 onChoose={choose}
-                onCreate={startCreating}
+                onCreate={creation.open}
             />
         </Sheet>
     );

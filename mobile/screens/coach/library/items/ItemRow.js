@@ -1,29 +1,14 @@
-import { useTranslation } from 'react-i18next';
-
-import ExerciseThumbnail from '../../../../components/exercise/ExerciseThumbnail';
-import Row from '../../../../components/Row';
 import useUnits from '../../../../src/hooks/useUnits';
+import { joinDetails } from '../../../../src/i18n/details';
 import { describeTarget } from '../../../../src/i18n/targets';
-import { useTheme } from '../../../../src/theme';
+import ExerciseRow from '../../../common/training/ExerciseRow';
 
-const ItemRow = ({ item, exercise, ...props }) => {
-    const { t } = useTranslation();
-    const { isCramped } = useTheme();
+const ItemRow = ({ item, ...props }) => {
     const units = useUnits();
-    const target = describeTarget(item);
-    const withLoad =
-        item.suggestedKg == null
-            ? target
-            : t('library.target.withLoad', { target, load: units.format(item.suggestedKg, 'mass') });
+    const load = item.suggestedKg == null ? null : units.format(item.suggestedKg, 'mass');
+    const target = joinDetails(describeTarget(item), load);
 
-    return (
-        <Row
-            title={exercise.name}
-            detail={item.note ? `${withLoad}\n${item.note}` : withLoad}
-            leading={isCramped ? null : <ExerciseThumbnail exercise={exercise} />}
-            {...props}
-        />
-    );
+    return <ExerciseRow detail={item.note ? `${target}\n${item.note}` : target} {...props} />;
 };
 
 export default ItemRow;

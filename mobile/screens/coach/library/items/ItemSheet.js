@@ -21,6 +21,13 @@ const ItemSheet = ({ item, exercise, onChange, onSwap, onRemove, onClose }) => {
     const sheet = useRef(null);
     const typedLoad = units.toText(item.suggestedKg, 'mass');
 
+    const apply = ({ type, ...target }, then) => {
+        // The field shows a converted load rounded, which must not change one that she left alone.
+        const { suggestedKg } = form.getValues('suggestedKg') === typedLoad ? item : target;
+        onChange({ exerciseId: item.exerciseId, ...target, suggestedKg });
+        sheet.current.close(then);
+    };
+
     const form = useSchemaForm({
         schema: typedWorkoutItem(units.system),
         defaultValues: {
@@ -32,13 +39,9 @@ const ItemSheet = ({ item, exercise, onChange, onSwap, onRemove, onClose }) => {
             suggestedKg: typedLoad,
             note: item.note ?? '',
         },
-        onSubmit: ({ type, ...target }) => {
-            // The field shows a converted load rounded, which must not change one that she left alone.
-            const { suggestedKg } = form.getValues('suggestedKg') === typedLoad ? item : target;
-            onChange({ exerciseId: item.exerciseId, ...target, suggestedKg });
-            sheet.current.close();
-        },
+        onSubmit: values => apply(values),
     });
+    const swap = () => form.handleSubmit(values => apply(values, onSwap))();
 
     const stepper = (name, range, step) => (
         <FormField
@@ -94,7 +97,7 @@ const ItemSheet = ({ item, exercise, onChange, onSwap, onRemove, onClose }) => {
                     variant="tinted"
                     icon="swap-horizontal"
                     label={t('library.item.swap')}
-                    onPress={() => sheet.current.close(onSwap)}
+                    onPress={swap}
                 />
                 <Button
                     grow

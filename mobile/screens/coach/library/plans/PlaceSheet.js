@@ -12,6 +12,7 @@ import Sheet from '../../../../components/Sheet';
 import useSchemaForm from '../../../../src/hooks/useSchemaForm';
 import { nameWeekday } from '../../../../src/i18n/dates';
 import RangeStepper from '../RangeStepper';
+import { nameWorkout } from './wording';
 
 const DaysField = ({ label, several, value, error, onChange }) => {
     const toggled = day => (value.includes(day) ? value.filter(other => other !== day) : [...value, day]);
@@ -49,7 +50,7 @@ const PlaceSheet = ({ mode, plan, workout, onPlace, onClose }) => {
     return (
         <Sheet
             ref={sheet}
-            title={t(`library.workout.${mode}.title`, { title: workout.title })}
+            title={t(`library.workout.${mode}.title`, { title: nameWorkout(workout) })}
             footer={<SubmitButton form={form} label={t(`library.workout.${mode}.confirm`)} />}
             onClose={onClose}
         >

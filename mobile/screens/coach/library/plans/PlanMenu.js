@@ -8,6 +8,7 @@ import { useConfirm, useConfirmDiscard } from '../../../../src/hooks/useConfirm'
 import { newId } from '../../../../src/ids';
 import { useAddPlanDraft, usePlanDraft } from '../../../../src/queries/planDrafts';
 import { usePlanWriter } from '../../../../src/queries/plans';
+import { namePlan } from './wording';
 
 const PlanMenu = ({ planId, onClose }) => {
     const { t } = useTranslation();
@@ -54,7 +55,7 @@ const PlanMenu = ({ planId, onClose }) => {
 
     return (
         <MenuSheet
-            title={plan.title.trim() || t('library.plan.untitled')}
+            title={namePlan(plan)}
             actions={[
                 saved && { icon: 'copy-outline', label: t('library.plan.duplicate'), onPress: duplicate },
                 hasDraft && {

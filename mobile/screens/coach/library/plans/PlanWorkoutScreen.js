@@ -11,7 +11,7 @@ import { nameWeekday } from '../../../../src/i18n/dates';
 import { usePlanDraft } from '../../../../src/queries/planDrafts';
 import { useTheme } from '../../../../src/theme';
 import { describeSize } from '../../../common/schedule/wording';
-import WorkoutItemsEditor from '../WorkoutItemsEditor';
+import ItemsField from '../items/ItemsField';
 
 /** One workout of a plan's draft. A new one joins the draft with its first change, so backing out leaves nothing. */
 const PlanWorkoutScreen = ({ navigation, route }) => {
@@ -44,8 +44,8 @@ const PlanWorkoutScreen = ({ navigation, route }) => {
                     error={faultIn('title')}
                     onChange={title => set({ title })}
                 />
-                <WorkoutItemsEditor
-                    items={workout.items}
+                <ItemsField
+                    value={workout.items}
                     error={faultIn('items')}
                     onChange={items => set({ items })}
                 />

@@ -11,8 +11,9 @@ import { useConfirm } from '../../../../src/hooks/useConfirm';
 import useTask from '../../../../src/hooks/useTask';
 import { usePlanDraft } from '../../../../src/queries/planDrafts';
 import { usePlans, usePlanWriter } from '../../../../src/queries/plans';
+import { questionAboutLength } from './wording';
 
-/** Saves the draft if `check()` passes, asking first about weeks that were cut and clients who are on it. */
+/** Saves the draft if `check()` passes, asking first about its length and the clients who are on it. */
 const SavePlanButton = ({ planId, check }) => {
     const { t } = useTranslation();
     const confirm = useConfirm();
@@ -27,22 +28,10 @@ const SavePlanButton = ({ planId, check }) => {
         showDone(t(updateUpcoming ? 'library.plan.savedAndUpdated' : 'library.plan.saved'));
     });
 
-    const mayCutWeeks = () => {
-        const count = plan.workouts.length - trimPlan(plan).workouts.length;
-        return (
-            count === 0 ||
-            confirm({
-                title: t('library.plan.cut.title'),
-                message: t('library.plan.cut.message', { count, week: plan.weeks }),
-                confirmLabel: t('library.plan.cut.confirm'),
-                destructive: true,
-            })
-        );
-    };
-
     const asking = useTask(async () => {
         Keyboard.dismiss();
-        if (check() && (await mayCutWeeks())) {
+        const question = questionAboutLength(plan);
+        if (check() && (!question || (await confirm(question)))) {
             const { data } = plans.data ? plans : await plans.refetch({ throwOnError: true });
             if (data.find(({ id }) => id === planId)?.clientCount > 0) {
                 setIsAsking(true);

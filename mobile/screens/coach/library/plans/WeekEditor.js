@@ -14,7 +14,8 @@ import { newId } from '../../../../src/ids';
 import { RestRow, WorkoutRow } from './dayRows';
 import PlaceSheet from './PlaceSheet';
 import RepeatSheet from './RepeatSheet';
-import WeekStrip from './WeekStrip';
+import WeekPicker from './WeekPicker';
+import { nameWorkout } from './wording';
 
 const LETTERS = [...'ABCDEFGHIJKLMNOPQRSTUVWXYZ'];
 
@@ -98,10 +99,14 @@ const WeekEditor = ({ plan, week, change, onWeekChange }) => {
             title={t('library.week.numbered', { number: week })}
             action={workouts.length > 0 && week < WEEKS.max ? repeat : null}
         >
-            <WeekStrip plan={plan} week={week} onChange={onWeekChange} />
+            <WeekPicker plan={plan} week={week} onChange={onWeekChange} />
             <RowGroup>{WEEKDAYS.flatMap(rowsOf)}</RowGroup>
             {open?.sheet === 'menu' ? (
-                <MenuSheet title={open.workout.title} actions={actionsOn(open.workout)} onClose={close} />
+                <MenuSheet
+                    title={nameWorkout(open.workout)}
+                    actions={actionsOn(open.workout)}
+                    onClose={close}
+                />
             ) : null}
             {['copy', 'move'].includes(open?.sheet) ? (
                 <PlaceSheet

@@ -3,13 +3,14 @@ import { View } from 'react-native';
 
 import Icon from '../../../../components/Icon';
 import IconButton from '../../../../components/IconButton';
-import { Column, Inline } from '../../../../components/layout';
 import Row from '../../../../components/Row';
+import RowWithButton from '../../../../components/RowWithButton';
 import Text from '../../../../components/Text';
 import { nameWeekday } from '../../../../src/i18n/dates';
 import { joinDetails } from '../../../../src/i18n/details';
 import { themedStyles, useTheme } from '../../../../src/theme';
 import { describeSize } from '../../../common/schedule/wording';
+import { nameWorkout } from './wording';
 
 const DayRow = ({ day, isRest, title, ...props }) => {
     const styles = useStyles();
@@ -52,33 +53,25 @@ export const RestRow = ({ day, onAdd }) => {
 };
 
 export const WorkoutRow = ({ workout, onOpen, onMenu }) => {
-    const styles = useStyles();
     const { t } = useTranslation();
-    const title = workout.title.trim() || t('library.workout.untitled');
+    const title = nameWorkout(workout);
+    const label = t('library.workout.options', { title, day: nameWeekday(workout.dayOfWeek) });
 
     return (
-        <Inline gap="xs" style={styles.withMenu}>
-            <Column grow>
-                <DayRow
-                    day={workout.dayOfWeek}
-                    title={title}
-                    detail={
-                        workout.items.length > 0 ? describeSize(workout) : t('library.workout.noExercises')
-                    }
-                    onPress={onOpen}
-                />
-            </Column>
-            <IconButton
-                icon="ellipsis-horizontal"
-                tone="soft"
-                label={t('library.workout.options', { title, day: nameWeekday(workout.dayOfWeek) })}
-                onPress={onMenu}
+        <RowWithButton
+            button={<IconButton icon="ellipsis-horizontal" tone="soft" label={label} onPress={onMenu} />}
+        >
+            <DayRow
+                day={workout.dayOfWeek}
+                title={title}
+                detail={workout.items.length > 0 ? describeSize(workout) : t('library.workout.noExercises')}
+                onPress={onOpen}
             />
-        </Inline>
+        </RowWithButton>
     );
 };
 
-const useStyles = themedStyles(({ colors, radius, scale, space }) => ({
+const useStyles = themedStyles(({ colors, radius, scale }) => ({
     tile: {
         width: 46 * scale,
         minHeight: 42,
@@ -87,5 +80,4 @@ const useStyles = themedStyles(({ colors, radius, scale, space }) => ({
         borderRadius: radius.control,
     },
     training: { backgroundColor: colors.primaryTint },
-    withMenu: { marginRight: -space.md },
 }));

@@ -3,18 +3,18 @@ import { MAX_ITEMS } from '@damson/domain/schemas/workoutItems';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import Button from '../../../components/Button';
-import Loadable from '../../../components/Loadable';
-import Notice from '../../../components/Notice';
-import RowGroup from '../../../components/RowGroup';
-import Section from '../../../components/Section';
-import Text from '../../../components/Text';
-import { useConfirm } from '../../../src/hooks/useConfirm';
-import { useLibraryExercises } from '../../../src/queries/exercises';
-import ExercisePicker from './exercises/ExercisePicker';
-import ItemRow from './items/ItemRow';
-import ItemSheet from './items/ItemSheet';
-import MoveButtons from './items/MoveButtons';
+import Button from '../../../../components/Button';
+import Loadable from '../../../../components/Loadable';
+import Notice from '../../../../components/Notice';
+import RowGroup from '../../../../components/RowGroup';
+import Section from '../../../../components/Section';
+import Text from '../../../../components/Text';
+import { useConfirm } from '../../../../src/hooks/useConfirm';
+import { useLibraryExercises } from '../../../../src/queries/exercises';
+import ExercisePicker from '../exercises/ExercisePicker';
+import ItemRow from './ItemRow';
+import ItemSheet from './ItemSheet';
+import MoveButtons from './MoveButtons';
 
 // A row keeps its key as it moves, and so the screen reader's focus. An exercise may come twice.
 const keyOf = (items, index) => {
@@ -23,7 +23,7 @@ const keyOf = (items, index) => {
 };
 
 /** A workout's exercises with their targets. It opens sheets, so it belongs on a screen and not in one. */
-const WorkoutItemsEditor = ({ items, error, onChange }) => {
+const ItemsField = ({ value: items, error, onChange }) => {
     const { t } = useTranslation();
     const confirm = useConfirm();
     const library = useLibraryExercises();
@@ -46,6 +46,7 @@ const WorkoutItemsEditor = ({ items, error, onChange }) => {
     const controlsAt = index =>
         showsArrows
             ? {
+                  detail: null,
                   trailing: (
                       <MoveButtons
                           name={exerciseAt(index).name}
@@ -123,4 +124,4 @@ const WorkoutItemsEditor = ({ items, error, onChange }) => {
     );
 };
 
-export default WorkoutItemsEditor;
+export default ItemsField;

@@ -1,16 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import Avatar from '../../../components/Avatar';
-import { Column, Inline } from '../../../components/layout';
-import Pill from '../../../components/Pill';
-import Text from '../../../components/Text';
-import Touchable from '../../../components/Touchable';
-import { formatDate, localDay, nameDay } from '../../../src/i18n/dates';
-import { localStateOf } from '../../../src/queries/messages';
-import { useIsTyping } from '../../../src/queries/threads';
-import { usePendingWrites } from '../../../src/queries/writes';
-import { themedStyles, useTheme } from '../../../src/theme';
+import Avatar from '../../components/Avatar';
+import { Column, Inline } from '../../components/layout';
+import Text from '../../components/Text';
+import Touchable from '../../components/Touchable';
+import { formatDate, localDay, nameDay } from '../../src/i18n/dates';
+import { localStateOf } from '../../src/queries/messages';
+import { useIsTyping } from '../../src/queries/threads';
+import { usePendingWrites } from '../../src/queries/writes';
+import { themedStyles, useTheme } from '../../src/theme';
+import UnreadPill from './UnreadPill';
 
 const whenSent = ({ sentAt }, today) => {
     const day = localDay(sentAt);
@@ -50,7 +50,7 @@ const ThreadRow = ({ thread, today }) => {
     const { isCramped } = useTheme();
     const preview = usePreview(thread);
     const { unread, lastMessage } = thread;
-    const name = thread.name ?? t('chat.unnamed');
+    const name = thread.name ?? t('coaching.unnamed');
 
     return (
         <Touchable onPress={() => navigation.navigate('Thread', { clientId: thread.id })} style={styles.row}>
@@ -70,13 +70,7 @@ const ThreadRow = ({ thread, today }) => {
                     <Text variant="detail" tone={preview.tone} numberOfLines={2}>
                         {preview.text}
                     </Text>
-                    {unread > 0 ? (
-                        <Pill
-                            icon="chatbubble"
-                            label={unread}
-                            spokenLabel={t('chat.unread', { count: unread })}
-                        />
-                    ) : null}
+                    <UnreadPill count={unread} />
                 </Inline>
             </Column>
         </Touchable>

@@ -8,7 +8,7 @@ import Touchable from '../../../../components/Touchable';
 import { themedStyles } from '../../../../src/theme';
 
 /** The plan's weeks by number. A dot marks each that has workouts. */
-const WeekStrip = ({ plan, week, onChange }) => {
+const WeekPicker = ({ plan, week, onChange }) => {
     const styles = useStyles();
     const { t } = useTranslation();
     const filled = new Set(plan.workouts.map(workout => workout.week));
@@ -84,4 +84,4 @@ const useStyles = themedStyles(({ colors, radius, size, space }) => ({
     dotOnChosen: { backgroundColor: colors.onPrimary },
 }));
 
-export default WeekStrip;
+export default WeekPicker;

@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import Button from '../../components/Button';
-import Card from '../../components/Card';
-import Notice from '../../components/Notice';
-import Text from '../../components/Text';
-import { useServices } from '../../src/context/ServicesContext';
-import useTask from '../../src/hooks/useTask';
-import { themedStyles, useTheme } from '../../src/theme';
+import Card from '../../../components/Card';
+import TaskButton from '../../../components/TaskButton';
+import Text from '../../../components/Text';
+import { useServices } from '../../../src/context/ServicesContext';
+import useTask from '../../../src/hooks/useTask';
+import { themedStyles, useTheme } from '../../../src/theme';
 
 const inHalves = code => `${code.slice(0, 4)} ${code.slice(4)}`;
 
@@ -31,8 +30,7 @@ const InviteCode = ({ code }) => {
                     {inHalves(code)}
                 </Text>
             </Card>
-            <Notice message={share.problem} />
-            <Button icon="share-outline" label={t('accounts.invite.share')} onPress={share.run} />
+            <TaskButton task={share} busy={false} icon="share-outline" label={t('accounts.invite.share')} />
         </>
     );
 };

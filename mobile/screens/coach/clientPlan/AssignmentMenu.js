@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
+
 import MenuSheet from '../../../components/MenuSheet';
 import { showDone, showProblem } from '../../../src/banners';
 import { useConfirm } from '../../../src/hooks/useConfirm';
 import { useAssignmentActions } from '../../../src/queries/assigning';
 
-const PlanMenu = ({ plan, onAssign, onClose }) => {
+const AssignmentMenu = ({ plan, onAssign, onClose }) => {
     const { t } = useTranslation();
     const confirm = useConfirm();
     const { setStatus, remove } = useAssignmentActions(plan);
@@ -43,4 +44,4 @@ const PlanMenu = ({ plan, onAssign, onClose }) => {
     return <MenuSheet title={plan.title} actions={actions} onClose={onClose} />;
 };
 
-export default PlanMenu;
+export default AssignmentMenu;
