@@ -15,7 +15,8 @@ const clients = [
     screen('photo', 'PhotoViewer', /^Front, /),
     screen('goals', 'ClientGoals', 'Back', 'Back', 'Goals'),
     screen('habits', 'ClientHabits', 'Back', 'Habits'),
-    screen('nutrition', 'ClientNutrition', 'Back', 'Nutrition', 'Previous day'),
+    screen('habit', 'Habit', /^Water/),
+    screen('nutrition', 'ClientNutrition', 'Back', 'Back', 'Nutrition', 'Previous day'),
     screen('meal', 'ClientMeal', /^Photo of/),
     screen('target', 'NutritionTarget', 'Back', /^Daily target/),
     screen('plan', 'ClientPlan', 'Back', 'Back', 'Whole plan'),
@@ -24,7 +25,10 @@ const clients = [
     sheet('plan-menu', 'Strong foundations', 'Back', 'Manage'),
     screen('assign', 'AssignPlan', /^Replace plan/, choose(/^Gym strength/)),
     sheet('assign-clients', 'Clients', /Add or remove clients/),
-    screen('chats', 'Chat', 'Close', 'Back', 'Back', 'Back', tab('Chat')),
+    screen('plan-ending', 'ClientDetail', 'Close', 'Back', 'Back', 'Back', /^Carol/),
+    screen('paused', 'ClientPlan', 'Whole plan', 'Manage', /^Pause plan/),
+    screen('chats', 'Chat', 'Resume plan', 'Back', 'Back', tab('Chat')),
+    screen('settings', 'Settings', 'Settings'),
 ];
 
 const library = [
@@ -39,6 +43,8 @@ const library = [
     sheet('copy', /^Copy/, 'Copy to other days'),
     screen('workout', 'PlanWorkout', 'Close', /^Mon\b/),
     sheet('target', /./, /rest \d/),
+    sheet('swap', 'Swap for', 'Swap'),
+    sheet('new-exercise', 'New exercise', 'Create an exercise'),
     sheet('picker', 'Add exercises', 'Close', 'Add exercises', tick(/./)),
     screen('reorder', 'PlanWorkout', 'Add 1 exercise', 'Reorder'),
     sheet('in-use', /on this plan$/, 'Done', 'Save plan'),

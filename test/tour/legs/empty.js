@@ -25,7 +25,11 @@ const loneClient = [
     screen('unsent', 'UnsentChanges', 'Close', /^Unsent changes/),
 ];
 
-const newCoach = [screen('clients', 'Clients'), screen('chats', 'Chat', tab('Chat'))];
+const newCoach = [
+    screen('clients', 'Clients'),
+    screen('chats', 'Chat', tab('Chat')),
+    screen('assign', 'AssignPlan', tab('Library'), choose('Plans'), /^Gentle start/, 'Assign'),
+];
 
 const coachWithNothing = [
     screen('exercises', 'Library', tab('Library')),
@@ -34,11 +38,16 @@ const coachWithNothing = [
     screen('new-plan', 'PlanBuilder', 'New plan'),
     screen('client', 'ClientDetail', 'Back', tab('Clients'), /^Helen/),
     screen('assign', 'AssignPlan', 'Assign a plan'),
+    screen('chat', 'Thread', 'Back', 'Message Helen'),
+    screen('history', 'History', 'Back', 'History'),
+    screen('goals', 'ClientGoals', 'Back', 'Goals'),
     screen('measurements', 'ClientMeasurements', 'Back', 'Measurements'),
     screen('photos', 'ClientPhotos', 'Back', 'Photos'),
     screen('habits', 'ClientHabits', 'Back', 'Habits'),
     screen('nutrition', 'ClientNutrition', 'Back', 'Nutrition'),
-    sheet('offline', 'Invite a client', 'Back', 'Back', LOSE_SIGNAL, 'Invite a client'),
+    screen('target', 'NutritionTarget', /^Set a daily target/),
+    screen('no-match', 'Clients', 'Back', 'Back', 'Back', type('Search clients', 'Zoë')),
+    sheet('offline', 'Invite a client', LOSE_SIGNAL, 'Invite a client'),
 ];
 
 const beginner = [
