@@ -23,6 +23,7 @@ const week = route('NutritionWeek', { clientId, date: TODAY }, /612/);
 const training = route('WorkoutPlayer', { workoutId, start: true }, /Only as deep/);
 
 const both = [
+    route('BestBadges', { clientId }, /Goblet squat/),
     route('ClientHabits', { clientId }, /A walk/),
     route('ComparePhotos', { clientId }, /75.4/),
     route('DeleteAccount'),
@@ -58,7 +59,6 @@ export const VISITS = {
 
     client: [
         ...both,
-        route('BestBadges', { clientId }, /Goblet squat/),
         route('Devices', {}, /Wristband/),
         route('GoalReached', { goalId: FULL_DIARY.goals[1].id }, /Full press-ups/),
         route('LineUpPhoto', { photo }),
