@@ -185,6 +185,7 @@ CREATE TABLE "uploads" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"owner_id" uuid NOT NULL,
 	"purpose" text NOT NULL,
+	"taken" boolean DEFAULT false NOT NULL,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
@@ -263,7 +264,9 @@ CREATE TABLE "exercise_results" (
 	"exercise_id" uuid NOT NULL,
 	"client_id" uuid NOT NULL,
 	"started_at" timestamp (3) with time zone NOT NULL,
-	"marks" jsonb NOT NULL,
+	"max_weight" double precision NOT NULL,
+	"max_reps" double precision NOT NULL,
+	"max_volume" double precision NOT NULL,
 	CONSTRAINT "exercise_results_log_id_exercise_id_pk" PRIMARY KEY("log_id","exercise_id")
 );
 --> statement-breakpoint
@@ -338,6 +341,7 @@ CREATE INDEX "badges_client_id_earned_at_index" ON "badges" USING btree ("client
 CREATE INDEX "badges_milestones_index" ON "badges" USING btree ("client_id","earned_at") WHERE kind <> 'personal_best';--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_thread_id_coach_id_sent_at_index" ON "messages" USING btree ("thread_id","coach_id","sent_at");--> statement-breakpoint
 CREATE INDEX "messages_unread_index" ON "messages" USING btree ("thread_id","coach_id","sender_id") WHERE "messages"."read_at" is null;--> statement-breakpoint
+CREATE INDEX "messages_coach_id_index" ON "messages" USING btree ("coach_id");--> statement-breakpoint
 CREATE INDEX "messages_image_path_index" ON "messages" USING btree ("image_path");--> statement-breakpoint
 CREATE UNIQUE INDEX "daily_stats_client_id_date_source_index" ON "daily_stats" USING btree ("client_id","date","source");--> statement-breakpoint
 CREATE UNIQUE INDEX "device_links_client_id_provider_index" ON "device_links" USING btree ("client_id","provider");--> statement-breakpoint
@@ -354,6 +358,7 @@ CREATE INDEX "plans_coach_id_index" ON "plans" USING btree ("coach_id");--> stat
 CREATE INDEX "measurements_client_id_site_date_index" ON "measurements" USING btree ("client_id","site","date");--> statement-breakpoint
 CREATE INDEX "measurements_client_id_date_index" ON "measurements" USING btree ("client_id","date");--> statement-breakpoint
 CREATE INDEX "uploads_owner_id_index" ON "uploads" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "uploads_untaken_index" ON "uploads" USING btree ("created_at") WHERE not taken;--> statement-breakpoint
 CREATE INDEX "meals_client_id_date_index" ON "meals" USING btree ("client_id","date");--> statement-breakpoint
 CREATE INDEX "meals_photo_path_index" ON "meals" USING btree ("photo_path");--> statement-breakpoint
 CREATE INDEX "nutrition_targets_client_id_start_date_index" ON "nutrition_targets" USING btree ("client_id","start_date");--> statement-breakpoint
@@ -364,9 +369,9 @@ CREATE INDEX "assignments_plan_id_index" ON "assignments" USING btree ("plan_id"
 CREATE UNIQUE INDEX "assignments_one_live_per_client" ON "assignments" USING btree ("client_id") WHERE status <> 'done';--> statement-breakpoint
 CREATE INDEX "scheduled_workouts_client_id_date_index" ON "scheduled_workouts" USING btree ("client_id","date");--> statement-breakpoint
 CREATE INDEX "scheduled_workouts_assignment_id_index" ON "scheduled_workouts" USING btree ("assignment_id");--> statement-breakpoint
-CREATE INDEX "exercise_results_client_id_exercise_id_started_at_index" ON "exercise_results" USING btree ("client_id","exercise_id","started_at");--> statement-breakpoint
+CREATE INDEX "exercise_results_in_order_index" ON "exercise_results" USING btree ("client_id","exercise_id","started_at","log_id","max_weight","max_reps","max_volume");--> statement-breakpoint
 CREATE INDEX "personal_bests_client_id_achieved_at_index" ON "personal_bests" USING btree ("client_id","achieved_at");--> statement-breakpoint
-CREATE INDEX "personal_bests_client_id_exercise_id_metric_value_index" ON "personal_bests" USING btree ("client_id","exercise_id","metric","value");--> statement-breakpoint
+CREATE INDEX "personal_bests_standing_index" ON "personal_bests" USING btree ("client_id","exercise_id","metric","value","achieved_at","id");--> statement-breakpoint
 CREATE INDEX "personal_bests_log_id_index" ON "personal_bests" USING btree ("log_id");--> statement-breakpoint
 CREATE INDEX "workout_logs_client_id_date_index" ON "workout_logs" USING btree ("client_id","date");--> statement-breakpoint
 CREATE INDEX "workout_logs_client_id_started_at_id_index" ON "workout_logs" USING btree ("client_id","started_at","id");--> statement-breakpoint
