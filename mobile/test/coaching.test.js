@@ -29,11 +29,19 @@ const bestOn = offset => ({
     detail: { exerciseName: SQUAT.name, bests: [{ metric: 'max_weight', value: 12, previousValue: 10 }] },
 });
 
-const renderCoach = ({ records, prepare } = {}) =>
+const threadOf = ({ id, displayName }, unread, offset) => ({
+    id,
+    coachId: JOANNA.id,
+    name: displayName,
+    unread,
+    lastMessage: { senderId: id, body: `From ${displayName}`, sentAt: `${day(offset)}T12:00:00.000Z` },
+});
+
+const renderCoach = ({ records, threads = [] } = {}) =>
     renderApp({
         user: JOANNA,
         records: { clients: [onRoster(HELEN)], exercises: [SQUAT, LUNGE], plans: [PLAN], ...records },
-        prepare,
+        prepare: api => api.on('GET /me/threads', () => ({ items: threads })),
     });
 
 const openPlan = async () => {
@@ -78,17 +86,9 @@ test('her new bests open as a list, and a page of them that fails is not asked f
 });
 
 test('unread chats come first, and a chat and its client’s page lead to each other', async () => {
-    const threadOf = ({ id, displayName }, unread, offset) => ({
-        id,
-        coachId: JOANNA.id,
-        name: displayName,
-        unread,
-        lastMessage: { senderId: id, body: `From ${displayName}`, sentAt: `${day(offset)}T12:00:00.000Z` },
-    });
     await renderCoach({
         records: { clients: [onRoster(HELEN), onRoster(ZOE)] },
-        prepare: api =>
-            api.on('GET /me/threads', () => ({ items: [threadOf(ZOE, 0, -1), threadOf(HELEN, 2, -4)] })),
+        threads: [threadOf(ZOE, 0, -1), threadOf(HELEN, 2, -4)],
     });
 
     await openTab('Chat');
@@ -100,6 +100,19 @@ test('unread chats come first, and a chat and its client’s page lead to each o
     await press(/2 unread messages/);
     await press('Back');
     expect(await control(/From Zoë Young/)).toBeOnTheScreen();
+});
+
+test('leaving a chat asks before it drops a photo that she has not sent', async () => {
+    const { services } = await renderCoach({ threads: [threadOf(HELEN, 0, -1)] });
+    await openTab('Chat');
+    services.confirm.mockResolvedValueOnce(false);
+
+    await pressEach(/From Helen Marsh/, 'Add a photo', 'Take photo');
+    await screen.findByLabelText('Photo to send');
+    await press('Back');
+    await pass(1000);
+
+    expect(screen.getByLabelText('Photo to send')).toBeOnTheScreen();
 });
 
 test('a plan that stops short of its length is saved only once she says so', async () => {

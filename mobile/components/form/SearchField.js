@@ -9,7 +9,7 @@ import useBoxStyles from './useBoxStyles';
 
 const SearchField = ({ label, value, onChange, ...inputProps }) => {
     const styles = useBoxStyles();
-    const { colors } = useTheme();
+    const { colors, isCramped } = useTheme();
     const { t } = useTranslation();
 
     return (
@@ -18,7 +18,7 @@ const SearchField = ({ label, value, onChange, ...inputProps }) => {
             <TextInput
                 role="searchbox"
                 aria-label={label}
-                placeholder={label}
+                placeholder={isCramped ? t('common.search') : label}
                 placeholderTextColor={colors.soft}
                 maxFontSizeMultiplier={MAX_TEXT_SCALE}
                 autoCorrect={false}

@@ -1,9 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import EmptyState from '../../../components/EmptyState';
-import Loadable from '../../../components/Loadable';
-import { ScrollBody } from '../../../components/screen/bodies';
-import Screen from '../../../components/screen/Screen';
+import EmptyScreen from '../../../components/screen/EmptyScreen';
 import { usePlans } from '../../../src/queries/plans';
 import { useRoster } from '../../../src/queries/roster';
 import AssignForm from './AssignForm';
@@ -29,17 +26,11 @@ const AssignPlanScreen = ({ navigation, route }) => {
     const { action: label, ...words } = t(`coaching.assign.${lacking}`, { returnObjects: true });
 
     return (
-        <Screen title={t('coaching.assign.title')}>
-            <ScrollBody>
-                <Loadable of={[roster, library]}>
-                    <EmptyState
-                        icon={icon}
-                        action={{ label, onPress: () => navigation.popTo('Tabs', tab) }}
-                        {...words}
-                    />
-                </Loadable>
-            </ScrollBody>
-        </Screen>
+        <EmptyScreen
+            title={t('coaching.assign.title')}
+            queries={[roster, library]}
+            empty={{ icon, ...words, action: { label, onPress: () => navigation.popTo('Tabs', tab) } }}
+        />
     );
 };
 

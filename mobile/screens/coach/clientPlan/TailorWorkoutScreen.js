@@ -3,13 +3,12 @@ import { tailoringInput } from '@damson/domain/schemas/schedule';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import EmptyState from '../../../components/EmptyState';
 import FormField from '../../../components/form/FormField';
 import SegmentsField from '../../../components/form/SegmentsField';
 import SubmitButton from '../../../components/form/SubmitButton';
-import Loadable from '../../../components/Loadable';
 import Notice from '../../../components/Notice';
 import { ScrollBody } from '../../../components/screen/bodies';
+import EmptyScreen from '../../../components/screen/EmptyScreen';
 import Screen from '../../../components/screen/Screen';
 import Text from '../../../components/Text';
 import { showDone } from '../../../src/banners';
@@ -94,17 +93,16 @@ const TailorWorkoutScreen = ({ route }) => {
             today={today}
         />
     ) : (
-        <Screen clientId={clientId} title={t('coaching.tailor.title')}>
-            <ScrollBody>
-                <Loadable of={queries}>
-                    <EmptyState
-                        icon="calendar-outline"
-                        title={t('coaching.tailor.gone')}
-                        message={t('coaching.tailor.goneDetail')}
-                    />
-                </Loadable>
-            </ScrollBody>
-        </Screen>
+        <EmptyScreen
+            clientId={clientId}
+            title={t('coaching.tailor.title')}
+            queries={queries}
+            empty={{
+                icon: 'calendar-outline',
+                title: t('coaching.tailor.gone'),
+                message: t('coaching.tailor.goneDetail'),
+            }}
+        />
     );
 };
 

@@ -5,6 +5,7 @@ import EmptyState from '../../../components/EmptyState';
 import IconButton from '../../../components/IconButton';
 import Loadable from '../../../components/Loadable';
 import { ScrollBody } from '../../../components/screen/bodies';
+import EmptyScreen from '../../../components/screen/EmptyScreen';
 import Screen from '../../../components/screen/Screen';
 import { useMe } from '../../../src/context/MeContext';
 import { useMessages } from '../../../src/queries/messages';
@@ -50,16 +51,11 @@ const ChatScreen = ({ navigation, route }) => {
 
     if (!thread) {
         return (
-            <Screen title={t('common.tab.Chat')}>
-                <ScrollBody>
-                    <Loadable of={threads}>
-                        <EmptyState
-                            icon="chatbubbles-outline"
-                            {...t('chat.ended', { returnObjects: true })}
-                        />
-                    </Loadable>
-                </ScrollBody>
-            </Screen>
+            <EmptyScreen
+                title={t('common.tab.Chat')}
+                queries={threads}
+                empty={{ icon: 'chatbubbles-outline', ...t('chat.ended', { returnObjects: true }) }}
+            />
         );
     }
 

@@ -12,6 +12,7 @@ import Touchable from '../../../components/Touchable';
 import { showProblem } from '../../../src/banners';
 import { useRealtime } from '../../../src/context/AccountContext';
 import { useServices } from '../../../src/context/ServicesContext';
+import useLeaveGuard from '../../../src/hooks/useLeaveGuard';
 import usePickImage from '../../../src/hooks/usePickImage';
 import { useSendMessage } from '../../../src/queries/messages';
 import { themedStyles } from '../../../src/theme';
@@ -28,6 +29,8 @@ const Composer = ({ thread, autoFocus }) => {
     const pickImage = usePickImage();
     const [image, setImage] = useState(null);
     const [isChoosingSource, setIsChoosingSource] = useState(false);
+    // Her words are kept as a draft, but a photo is not.
+    useLeaveGuard(image !== null);
 
     const { data: body, error } = note.safeParse(draft.text);
 

@@ -1,9 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import EmptyState from '../../../components/EmptyState';
-import Loadable from '../../../components/Loadable';
-import { ScrollBody } from '../../../components/screen/bodies';
-import Screen from '../../../components/screen/Screen';
+import EmptyScreen from '../../../components/screen/EmptyScreen';
 import { useMe } from '../../../src/context/MeContext';
 import { useScheduledWorkouts } from '../../../src/queries/schedule';
 import { useWorkoutLog } from '../../../src/queries/workoutLogs';
@@ -23,17 +20,16 @@ const WorkoutLogScreen = ({ route }) => {
     return found.log ? (
         <Log log={found.log} />
     ) : (
-        <Screen title={t('training.log.title')}>
-            <ScrollBody>
-                <Loadable of={logId ? found : [schedule, found]}>
-                    <EmptyState
-                        icon="barbell-outline"
-                        title={t('training.log.goneTitle')}
-                        message={t('training.log.goneMessage')}
-                    />
-                </Loadable>
-            </ScrollBody>
-        </Screen>
+        <EmptyScreen
+            clientId={clientId}
+            title={t('training.log.title')}
+            queries={logId ? found : [schedule, found]}
+            empty={{
+                icon: 'barbell-outline',
+                title: t('training.log.goneTitle'),
+                message: t('training.log.goneMessage'),
+            }}
+        />
     );
 };
 
