@@ -6,6 +6,7 @@ import net from 'node:net';
 import { REQUEST_TIMEOUT_MS } from '@damson/domain/timeLimits';
 
 import { features, household, sendAs } from './support/goodRequests.js';
+import { locksOf, until } from './support/locks.js';
 import { newPlan, workoutsOf } from './support/schedule.js';
 import { testServer, TODAY } from './support/testServer.js';
 import { itemsOf } from './support/training.js';
@@ -21,20 +22,7 @@ const server = testServer();
 
 const WEIGHT = { site: 'weight', date: TODAY, value: 70 };
 
-const countStalled = async () =>
-    (
-        await server.app.db.execute(
-            `select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`,
-        )
-    ).rowCount;
-
-const until = condition => vi.waitUntil(condition, { timeout: 30_000, interval: 5 });
-
-const whileHolding = (lock, work) =>
-    server.app.db.transaction(async tx => {
-        await tx.execute(lock);
-        await work(tx);
-    });
+const { countStalled, whileHolding } = locksOf(server);
 
 test('a deletion that the phone gave up on does not remove a record that she has since put back', async () => {
     const client = await server.newClient();

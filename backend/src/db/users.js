@@ -5,7 +5,7 @@ import { prepared } from './prepared.js';
 import { users } from './schema/accounts.js';
 
 // A user's row is the lock on all her records, held until the transaction ends. Where both are needed, a
-// coach's is taken before her client's.
+// coach's is taken before her client's, and both before any exercise or plan.
 
 /** A request that was under way when she deleted her account must not bring any of it back. */
 export const living = id => and(eq(users.id, id), isNull(users.deletedAt));

@@ -73,7 +73,8 @@ const ownerOf = async (app, email) => {
     const [user] = await app.db
         .insert(users)
         .values({ email, emailConfirmed: true, createdAt: app.now().toISOString() })
-        .onConflictDoUpdate({ target: users.email, set: { email } })
+        // Only to lock her row. Setting a unique column would also block a message to her, and deadlock.
+        .onConflictDoUpdate({ target: users.email, set: { role: users.role } })
         .returning();
     return user.emailConfirmed ? user : reclaim(app, user);
 };

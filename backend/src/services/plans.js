@@ -54,9 +54,9 @@ const bringUpToPlan = async (db, plan, { assignment, today }) => {
 
 /** With `updateUpcoming`, its edits reach all the clients who are on it, or none of them. */
 export const savePlan = async (app, { updateUpcoming, ...input }) => {
+    const followers = await followersOf(app, input, { lock: updateUpcoming });
     await requireOwnExercises(app, input.coachId, exerciseIdsIn(input.workouts));
     const plan = await saveRecord(app.db, plans, input);
-    const followers = await followersOf(app, plan, { lock: updateUpcoming });
 
     if (updateUpcoming) {
         for (const follower of followers) {
