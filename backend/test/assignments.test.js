@@ -178,6 +178,35 @@ test('an edited plan reaches only upcoming, unstarted, untailored workouts, and 
     expect(await assignmentsOf(client)).toMatchObject([{ title: 'Shorter', endDate: '2027-01-31' }]);
 });
 
+test('one edit of a plan reaches each of its clients on her own dates', async () => {
+    const coach = await server.newCoach();
+    const [early, late] = [await server.newClient({ coach }), await server.newClient({ coach })];
+    const plan = await newPlan(coach, { weeks: 2 });
+    await assign(coach, early, plan, '2027-01-04');
+    await assign(coach, late, plan, '2027-01-18');
+    const [, last] = await workoutsOf(late);
+    await late.patch(`${late.path}/scheduled-workouts/${last.id}`, { date: '2027-02-20' });
+    const { workouts } = await newPlan(coach, { weeks: 3 });
+    const { exerciseId } = workouts[0].items[0];
+
+    await coach.put(`/coach/plans/${plan.id}`, { title: 'Longer', weeks: 3, workouts, updateUpcoming: true });
+
+    const daysOfNewExercise = async client =>
+        (await workoutsOf(client))
+            .filter(({ items }) => items[0].exerciseId === exerciseId)
+            .map(({ date }) => date);
+    expect(await daysOfNewExercise(early)).toEqual(['2027-01-11', '2027-01-18']);
+    expect(await daysOfNewExercise(late)).toEqual(['2027-01-18', '2027-02-01', '2027-02-20']);
+    expect(await assignmentsOf(early)).toMatchObject([{ title: 'Longer', endDate: '2027-01-24' }]);
+    expect(await assignmentsOf(late)).toMatchObject([{ title: 'Longer', endDate: '2027-02-20' }]);
+    for (const client of [early, late]) {
+        await client.delete('/me/coach');
+        expect((await client.get(`${client.path}/exercises`)).items.map(({ id }) => id)).toContain(
+            exerciseId,
+        );
+    }
+});
+
 test('the snapshot holds all of her latest plan however old it is, and none long before it', async () => {
     server.setClock('2026-01-05T12:00:00Z');
     const { coach, client, plan } = await onPlan({ startDate: '2026-01-05' });

@@ -23,11 +23,14 @@ export const inserterOf = table => {
     return (db, rows) => rows.length > 0 && insert(db, { json: JSON.stringify(rows) });
 };
 
+export const deleteAll = (db, table, ids) =>
+    ids.length > 0 && db.delete(table).where(sql`${table.id} = any(${sql.param(ids)}::uuid[])`);
+
 export const recordsAmong = (table, clientId, ids) =>
     and(sql`${table.id} = any(${sql.param(ids)})`, eq(table.clientId, clientId));
 
 /**
- * Creates or updates one client's rows, which all have the same fields. `by` names the unique key, and with
+ * Creates or updates clients' rows, which all have the same fields. `by` names the unique key, and with
  * `keepsKnown` a null leaves the stored value alone.
  */
 export const saveRecords = async (db, table, rows, { by = ['id'], keepsKnown = false } = {}) => {

@@ -1,3 +1,5 @@
+import { groupBy } from '@damson/domain/lists';
+import { exerciseIdsIn } from '@damson/domain/schedule';
 import { and, eq, or, sql } from 'drizzle-orm';
 
 import { prepared, preparedList } from './prepared.js';
@@ -19,6 +21,18 @@ const keepWithEasier = (db, pairs) =>
 
 export const keepExercises = (db, clientId, ids) =>
     keepWithEasier(db, sql`select ${clientId}::uuid, unnest(${sql.param(ids)}::uuid[])`);
+
+export const keepExercisesIn = (db, workouts) => {
+    const lists = [...groupBy(workouts, workout => workout.clientId)].map(([client, own]) => ({
+        client,
+        ids: exerciseIdsIn(own),
+    }));
+    return keepWithEasier(
+        db,
+        sql`select client, unnest(ids)
+            from json_to_recordset(${JSON.stringify(lists)}) as lists (client uuid, ids uuid[])`,
+    );
+};
 
 /** Gives an exercise's easier alternative to those of its coach's clients who have the exercise. */
 export const keepEasierOf = (db, { id, coachId }) =>

@@ -1,22 +1,29 @@
 import { lastDayOf } from '@damson/domain/assignments';
-import { exerciseIdsIn } from '@damson/domain/schedule';
-import { eq, inArray } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 
-import { keepExercises } from './keptExercises.js';
+import { saveRecords } from './bulk.js';
+import { keepExercisesIn } from './keptExercises.js';
+import { preparedList } from './prepared.js';
 import { assignments, scheduledWorkouts } from './schema/schedule.js';
 
 export const workoutsOf = (db, assignment, fields) =>
     db.select(fields).from(scheduledWorkouts).where(eq(scheduledWorkouts.assignmentId, assignment.id));
 
-/** Stores whole rows in place of those with the same ids, in three queries however many there are. */
-export const replaceWorkouts = async (db, { id: assignmentId, clientId }, { removed = [], stored }) => {
-    const ids = [...removed, ...stored].flatMap(workout => workout.id ?? []);
-    await db.delete(scheduledWorkouts).where(inArray(scheduledWorkouts.id, ids));
-    if (stored.length > 0) {
-        await db
-            .insert(scheduledWorkouts)
-            .values(stored.map(workout => ({ ...workout, assignmentId, clientId })));
-        await keepExercises(db, clientId, exerciseIdsIn(stored));
+export const workoutsOfAll = preparedList((db, { assignmentIds }) =>
+    db
+        .select()
+        .from(scheduledWorkouts)
+        .where(sql`${scheduledWorkouts.assignmentId} = any(${assignmentIds})`),
+);
+
+export const asWorkoutsOf = ({ id: assignmentId, clientId }, placed) =>
+    placed.map(workout => ({ ...workout, assignmentId, clientId }));
+
+/** Takes either new workouts or whole rows, and two queries however many there are. */
+export const storeWorkouts = async (db, workouts) => {
+    if (workouts.length > 0) {
+        await saveRecords(db, scheduledWorkouts, workouts);
+        await keepExercisesIn(db, workouts);
     }
 };
 

@@ -4,7 +4,13 @@ import { placeWorkouts } from '@damson/domain/schedule';
 import { and, eq, gte, inArray, ne, or, sql } from 'drizzle-orm';
 
 import { findRecord, requireRecord } from '../db/records.js';
-import { replaceWorkouts, saveWithLastDay, updateAssignment, workoutsOf } from '../db/schedule.js';
+import {
+    asWorkoutsOf,
+    saveWithLastDay,
+    storeWorkouts,
+    updateAssignment,
+    workoutsOf,
+} from '../db/schedule.js';
 import { plans } from '../db/schema/library.js';
 import { assignments, scheduledWorkouts } from '../db/schema/schedule.js';
 import { invalid } from '../refusals.js';
@@ -49,7 +55,7 @@ const assign = async (db, { client, today }, { id, planId, startDate }) => {
         .insert(assignments)
         .values({ id, clientId: client.id, planId, title, weeks, startDate, endDate })
         .returning();
-    await replaceWorkouts(db, assignment, { stored: placeWorkouts(plan, assignment) });
+    await storeWorkouts(db, asWorkoutsOf(assignment, placeWorkouts(plan, assignment)));
     return assignment;
 };
 
@@ -60,7 +66,7 @@ const BECOMING = {
     },
     active: async (db, assignment, today) => {
         const { pauses, moved } = resume(assignment, await workoutsOf(db, assignment), today);
-        await replaceWorkouts(db, assignment, { stored: moved });
+        await storeWorkouts(db, moved);
         await saveWithLastDay(db, assignment, { status: 'active', pausedOn: null, pauses });
     },
     done: (db, assignment, today) => endPlansFrom(db, assignment.clientId, today),

@@ -11,7 +11,7 @@ import {
 import { and, eq, sql } from 'drizzle-orm';
 
 import { bestsInExercises, risingResults } from '../db/bestReaders.js';
-import { inserterOf } from '../db/bulk.js';
+import { deleteAll, inserterOf } from '../db/bulk.js';
 import { prepared } from '../db/prepared.js';
 import { badges } from '../db/schema/badges.js';
 import { exercises } from '../db/schema/library.js';
@@ -25,9 +25,6 @@ const exerciseNames = prepared((db, { ids }) =>
         .from(exercises)
         .where(sql`${exercises.id} = any(${ids})`),
 );
-
-const deleteAll = (db, table, ids) =>
-    ids.length > 0 && db.delete(table).where(sql`${table.id} = any(${sql.param(ids)}::uuid[])`);
 
 const fingerprint = best =>
     [best.logId, best.exerciseId, best.metric, best.value, best.previousValue, best.achievedAt].join();

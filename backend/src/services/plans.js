@@ -1,13 +1,17 @@
-import { followPlan, statusOn } from '@damson/domain/assignments';
+import { isDeepStrictEqual } from 'node:util';
+
+import { followPlan, lastDayOf, statusOn } from '@damson/domain/assignments';
 import { dayIn } from '@damson/domain/dates';
+import { groupBy } from '@damson/domain/lists';
 import { exerciseIdsIn } from '@damson/domain/schedule';
 import { and, desc, eq, ne } from 'drizzle-orm';
 
+import { deleteAll, saveRecords } from '../db/bulk.js';
 import { deleteRecord, saveRecord } from '../db/records.js';
-import { replaceWorkouts, saveWithLastDay, workoutsOf } from '../db/schedule.js';
+import { asWorkoutsOf, storeWorkouts, workoutsOfAll } from '../db/schedule.js';
 import { users } from '../db/schema/accounts.js';
 import { plans } from '../db/schema/library.js';
-import { assignments } from '../db/schema/schedule.js';
+import { assignments, scheduledWorkouts } from '../db/schema/schedule.js';
 import { requireOwnExercises } from './exercises.js';
 
 /** `{ assignment, today }` for each of her clients who is on a plan, or on the one with `id`. */
@@ -46,10 +50,33 @@ export const plansOf = async (app, coachId) => {
     return rows.map(plan => withClientCount(plan, followers));
 };
 
-const bringUpToPlan = async (db, plan, { assignment, today }) => {
-    const { added, changed, removed } = followPlan(plan, assignment, await workoutsOf(db, assignment), today);
-    await replaceWorkouts(db, assignment, { removed, stored: [...changed, ...added] });
-    await saveWithLastDay(db, assignment, { title: plan.title, weeks: plan.weeks });
+/** The rows to write so that one follower's `workouts` are up to the plan. */
+const editsFor = (plan, { assignment, today }, workouts = []) => {
+    const { added, changed, removed } = followPlan(plan, assignment, workouts, today);
+    const before = new Map(workouts.map(workout => [workout.id, workout]));
+    const replacedIds = new Set([...changed, ...removed].map(({ id }) => id));
+    const after = [...workouts.filter(({ id }) => !replacedIds.has(id)), ...changed, ...added];
+    const renamed = { ...assignment, title: plan.title, weeks: plan.weeks };
+
+    return {
+        added: asWorkoutsOf(assignment, added),
+        changed: changed.filter(workout => !isDeepStrictEqual(workout, before.get(workout.id))),
+        removedIds: removed.map(({ id }) => id),
+        assignment: { ...renamed, endDate: lastDayOf(renamed, after) },
+    };
+};
+
+// For all of them at once, since none can save anything until it is done.
+const bringUpToPlan = async (db, plan, followers) => {
+    const assignmentIds = followers.map(({ assignment }) => assignment.id);
+    const workouts = groupBy(await workoutsOfAll(db, { assignmentIds }), workout => workout.assignmentId);
+    const edits = followers.map(follower => editsFor(plan, follower, workouts.get(follower.assignment.id)));
+    const all = kind => edits.flatMap(edit => edit[kind]);
+
+    await deleteAll(db, scheduledWorkouts, all('removedIds'));
+    await storeWorkouts(db, all('changed'));
+    await storeWorkouts(db, all('added'));
+    await saveRecords(db, assignments, all('assignment'));
 };
 
 /** With `updateUpcoming`, its edits reach all the clients who are on it, or none of them. */
@@ -59,9 +86,7 @@ export const savePlan = async (app, { updateUpcoming, ...input }) => {
     const plan = await saveRecord(app.db, plans, input);
 
     if (updateUpcoming) {
-        for (const follower of followers) {
-            await bringUpToPlan(app.db, plan, follower);
-        }
+        await bringUpToPlan(app.db, plan, followers);
         tell(app, followers, plan);
     }
     return withClientCount(plan, followers);

@@ -1,7 +1,7 @@
 import { carryTailoring, exerciseIdsIn, isStarted, repeatsOf } from '@damson/domain/schedule';
 
 import { changeRecord, findRecord } from '../db/records.js';
-import { replaceWorkouts, saveWithLastDay, workoutsOf } from '../db/schedule.js';
+import { saveWithLastDay, storeWorkouts, workoutsOf } from '../db/schedule.js';
 import { assignments, scheduledWorkouts } from '../db/schema/schedule.js';
 import { Refusal } from '../refusals.js';
 import { putExercisesToUse } from './exercises.js';
@@ -18,7 +18,7 @@ const tailor = async (db, { workout, assignment, today }, { items, fromNowOn }) 
         items: carryTailoring({ before: workout.items, after: items }, repeat.items),
     }));
     const stored = [{ ...workout, items }, ...repeats].map(each => ({ ...each, tailored: true }));
-    await replaceWorkouts(db, assignment, { stored });
+    await storeWorkouts(db, stored);
 };
 
 /** A completed workout keeps its state and day, and a skipped one is back on when it is moved. */
