@@ -11,8 +11,6 @@ export default defineConfig({
     fullyParallel: true,
     forbidOnly: Boolean(process.env.CI),
     workers: Math.min(availableParallelism(), 3),
-    // One that passes only the second time is still listed, as flaky.
-    retries: process.env.CI ? 1 : 0,
     timeout: 120_000,
     expect: { timeout: 15_000 },
     reporter: 'list',

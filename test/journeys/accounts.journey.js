@@ -4,7 +4,7 @@ import { readFile } from 'node:fs/promises';
 import { unzip } from '../../backend/test/support/unzip.js';
 import { PASSWORD } from '../../dev/logins.js';
 import { confirmAddress, mailedCode, mailedLink } from '../../dev/server/letters.js';
-import { control, expect, fill, goOffline, goOnline, shown, tap, test } from '../support/journey.js';
+import { answer, control, expect, fill, goOffline, goOnline, shown, tap, test } from '../support/journey.js';
 
 const signUp = async (phone, role) => {
     const email = `${randomUUID()}@damson.example`;
@@ -80,7 +80,7 @@ test('she signs in by a mailed code, and by a link that a scanner has already fe
     await fill(phone, 'Six-digit code', mailedCode(server.mails, email, /^Sign in/));
     await tap(phone, 'Settings');
     await tap(phone, 'Sign out');
-    await tap(phone.getByRole('alertdialog'), 'Sign out');
+    await answer(phone, 'Sign out');
 
     await askForMail();
     const link = mailedLink(server.mails, email);
@@ -134,7 +134,7 @@ test('a tick on a habit that her coach has since removed is shown with its reaso
     await expect(shown(phone, 'This is no longer available.')).toBeVisible();
     await expect.poll(async () => (await helen.get('/me')).units).toBe('imperial');
     await tap(phone, 'Discard: Habit progress');
-    await tap(phone.getByRole('alertdialog'), 'Discard');
+    await answer(phone, 'Discard');
     await expect(shown(phone, 'Everything is sent')).toBeVisible();
 });
 
@@ -155,7 +155,7 @@ test('she exports her records, then deletes her account', async ({ server, openP
 
     await tap(phone, 'Delete account');
     await tap(phone, 'Delete my account');
-    await tap(phone.getByRole('alertdialog'), 'Delete');
+    await answer(phone, 'Delete');
     await expect(shown(phone, 'Your account is deleted.')).toBeVisible();
     await expect(shown(phone, /^You were signed out/)).toBeHidden();
     await phone.reload();

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { smallJpeg } from '../../backend/test/support/images.js';
 import {
+    chooseFile,
     control,
     expect,
     fill,
@@ -48,9 +49,7 @@ test('acceptance check 7: a message written offline is queued, then sent, receiv
     await expect(shown(helen, 'Joanna is typing…')).toBeVisible();
     await openTab(helen, 'Today');
     await tap(joanna, 'Add a photo');
-    const choosing = joanna.waitForEvent('filechooser');
-    await tap(joanna, 'Choose from library');
-    await (await choosing).setFiles({ name: 'form.jpg', mimeType: 'image/jpeg', buffer: await smallJpeg() });
+    await chooseFile(joanna, 'Choose from library', await smallJpeg());
     await expect(control(joanna, 'button', 'Remove photo')).toBeVisible();
     await tap(joanna, 'Send');
 

@@ -1,5 +1,5 @@
 import { assign, newPlan, workoutsOf } from '../../backend/test/support/schedule.js';
-import { expect, fill, shown, tap, test, TODAY } from '../support/journey.js';
+import { countTaps, expect, fill, shown, tap, test, TODAY } from '../support/journey.js';
 
 test('a new coach assigns a starter plan within ten taps of her client joining', async ({
     server,
@@ -8,10 +8,7 @@ test('a new coach assigns a starter plan within ten taps of her client joining',
     const coach = await server.newCoach();
     const phone = await openPhone(coach);
     await expect(shown(phone, /^\w{4} \w{4}$/)).toBeVisible();
-    await phone.evaluate(() => {
-        window.taps = 0;
-        addEventListener('pointerdown', () => (window.taps += 1), { capture: true });
-    });
+    const taps = await countTaps(phone);
 
     const herPhone = await openPhone(await server.newClient({ coach }));
     await expect(shown(herPhone, "Your coach hasn't assigned a plan yet.")).toBeVisible();
@@ -24,7 +21,7 @@ test('a new coach assigns a starter plan within ten taps of her client joining',
     await tap(phone, 'Assign to Helen');
 
     await expect(shown(phone, '0 of 36 workouts completed')).toBeVisible();
-    expect(await phone.evaluate(() => window.taps)).toBe(5);
+    expect(await taps()).toBe(5);
     await expect(shown(herPhone, 'Week 1 of 12')).toBeVisible();
 });
 

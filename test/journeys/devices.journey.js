@@ -1,11 +1,10 @@
 import { addDays } from '@damson/domain/dates';
 import { formatNumber } from '@damson/domain/numbers';
 
-import { control, expect, shown, tap, test, TODAY } from '../support/journey.js';
+import { itemsOf } from '../../backend/test/support/training.js';
+import { answer, control, expect, shown, tap, test, TODAY } from '../support/journey.js';
 
 const card = (phone, provider) => control(phone, 'group', provider);
-const answer = (phone, label) => tap(phone.getByRole('alertdialog'), label);
-const list = async (client, resource) => (await client.get(`${client.path}/${resource}`)).items;
 
 const connect = async (phone, provider) => {
     await tap(card(phone, provider), /^(Connect|Reconnect)/);
@@ -25,7 +24,7 @@ test('acceptance check 12: once a step source has synced, Today shows its steps 
 }) => {
     const client = await server.newClient();
     const phone = await openPhone(client);
-    const stepsToday = async () => (await list(client, `daily-stats?from=${TODAY}`))[0].steps;
+    const stepsToday = async () => (await itemsOf(client, `daily-stats?from=${TODAY}`))[0].steps;
 
     await tap(phone, /^See your steps and sleep/);
     await connect(phone, 'Wristband');
@@ -53,10 +52,10 @@ test('a device that she denies access reads as not connected, and brings nothing
     await answer(phone, 'Don’t allow');
 
     await expect(card(phone, 'Smart scale')).toContainText(/Not connected.*wasn’t given access/);
-    expect(await list(client, 'measurements')).toEqual([]);
+    expect(await itemsOf(client, 'measurements')).toEqual([]);
 
     await connect(phone, 'Smart scale');
-    expect((await list(client, `measurements?from=${TODAY}`)).map(({ site }) => site).sort()).toEqual([
+    expect((await itemsOf(client, `measurements?from=${TODAY}`)).map(({ site }) => site).sort()).toEqual([
         'body_fat',
         'weight',
     ]);
@@ -70,7 +69,7 @@ test('expired access offers Reconnect, which catches up, and disconnecting keeps
     const phone = await openPhone(client);
     await tap(phone, /^See your steps and sleep/);
     await connect(phone, 'Food diary');
-    expect(await list(client, 'meals')).toHaveLength(30);
+    expect(await itemsOf(client, 'meals')).toHaveLength(30);
 
     await reopenAt(server, phone, `${addDays(TODAY, 40)}T09:00:00Z`);
     await tap(phone, /^Food diary stopped syncing/);
@@ -80,5 +79,5 @@ test('expired access offers Reconnect, which catches up, and disconnecting keeps
     await tap(phone, 'Disconnect Food diary');
     await answer(phone, 'Disconnect');
     await expect(card(phone, 'Food diary')).toContainText('Not connected');
-    expect(await list(client, 'meals')).toHaveLength(70);
+    expect(await itemsOf(client, 'meals')).toHaveLength(70);
 });

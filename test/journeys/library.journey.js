@@ -1,7 +1,9 @@
 import { assign, newPlan, workoutsOf } from '../../backend/test/support/schedule.js';
 import { makeVideo } from '../../backend/test/support/videos.js';
 import {
+    chooseFile,
     control,
+    countTaps,
     expect,
     fill,
     goOffline,
@@ -13,11 +15,7 @@ import {
     TODAY,
 } from '../support/journey.js';
 
-const chooseVideo = async (phone, button, buffer) => {
-    const chooser = phone.waitForEvent('filechooser');
-    await tap(phone, button);
-    await (await chooser).setFiles({ name: 'clip.mov', mimeType: 'video/quicktime', buffer });
-};
+const chooseVideo = (phone, button, buffer) => chooseFile(phone, button, buffer, 'video/quicktime');
 
 const openPlans = async phone => {
     await openTab(phone, 'Library');
@@ -113,16 +111,14 @@ test('a draft survives a restart, and its first week becomes a 12-week plan with
     await tap(phone, /^Spring strength.*Draft/);
     await goOnline(phone);
 
-    await phone.evaluate(() =>
-        addEventListener('pointerdown', () => (window.taps = (window.taps ?? 0) + 1), true),
-    );
+    const taps = await countTaps(phone);
     await tap(phone, 'Repeat week');
     await tap(phone, 'Up to week 12', 'radio');
     await tap(phone, 'Repeat');
     await expect(control(phone, 'radio', 'Week 12')).toBeAttached();
     await tap(phone, 'Save plan');
     await expect(control(phone, 'button', 'Assign')).toBeVisible();
-    expect(await phone.evaluate(() => window.taps)).toBeLessThanOrEqual(5);
+    expect(await taps()).toBeLessThanOrEqual(5);
 
     const plan = await stored(coach, 'plans', 'Spring strength');
     expect([plan.weeks, plan.workouts.length]).toEqual([12, 24]);

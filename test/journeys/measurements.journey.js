@@ -5,6 +5,7 @@ import { addDays } from '@damson/domain/dates';
 import { measurements } from '../../backend/src/db/schema/measurements.js';
 import {
     control,
+    countTaps,
     expect,
     fill,
     goOffline,
@@ -38,16 +39,13 @@ test('acceptance check 6: 154 lb, added in two taps from Today, is stored as 69.
 }) => {
     const client = await server.newClient({ units: 'imperial' });
     const phone = await openPhone(client);
-    await phone.evaluate(() => {
-        window.taps = 0;
-        addEventListener('pointerdown', () => window.taps++, true);
-    });
+    const taps = await countTaps(phone);
 
     await tap(phone, 'Add weight');
     await expect(control(phone, 'textbox', 'Weight')).toBeFocused();
     await phone.keyboard.type('154');
     await save(phone, 'Weight saved');
-    expect(await phone.evaluate(() => window.taps)).toBe(2);
+    expect(await taps()).toBe(2);
     await expect.poll(() => stored(client)).toMatchObject([{ date: TODAY, value: expect.closeTo(69.85, 2) }]);
 
     await tap(phone, /^154 lb today/);

@@ -6,7 +6,10 @@ import { eq } from 'drizzle-orm';
 import { uploads } from '../../backend/src/db/schema/media.js';
 import { drawPlate } from '../../dev/samples/drawPlate.js';
 import {
+    answer,
+    chooseFile,
     control,
+    countTaps,
     expect,
     fill,
     goOffline,
@@ -94,8 +97,7 @@ test('a meal with a photo, logged and corrected offline, reaches the coach once,
     await fill(phone, 'Name', 'Salmon');
     await fill(phone, 'Calories', '60');
     await fill(phone, 'Note', 'Left over from Sunday');
-    const [chooser] = await Promise.all([phone.waitForEvent('filechooser'), tap(phone, 'Take photo')]);
-    await chooser.setFiles({ name: 'plate.jpg', mimeType: 'image/jpeg', buffer: await drawPlate() });
+    await chooseFile(phone, 'Take photo', await drawPlate());
     await expect(control(phone, 'button', 'Remove photo')).toBeVisible();
     await tap(phone, 'Save meal');
     await expect(shown(phone, 'Pending')).toBeVisible();
@@ -125,7 +127,7 @@ test('a meal with a photo, logged and corrected offline, reaches the coach once,
 
     await tap(phone, /^Salmon/);
     await tap(phone, 'Delete meal');
-    await tap(phone.getByRole('alertdialog'), 'Delete');
+    await answer(phone, 'Delete');
     await expect.poll(uploadCount).toBe(0);
 });
 
@@ -141,20 +143,16 @@ test('yesterday’s meal takes one tap and a recent meal two', async ({ server, 
     await addMeal(client, { date: addDays(TODAY, -9), slot: 'lunch', name: 'Soup', kcal: 250, proteinG: 14 });
     const phone = await openPhone(client);
     await openTab(phone, 'Nutrition');
-    await phone.evaluate(() => {
-        window.taps = [];
-        window.addEventListener('pointerdown', () => window.taps.push(1), true);
-    });
-    const tapsSinceLastAsked = () => phone.evaluate(() => window.taps.splice(0).length);
+    const taps = await countTaps(phone);
 
     await tap(phone, /^Same as yesterday/);
     await expectRing(phone, '300 kcal');
-    expect(await tapsSinceLastAsked()).toBe(1);
+    expect(await taps()).toBe(1);
 
     await tap(phone, 'Add lunch');
     await tap(phone, 'Log Soup');
     await expectRing(phone, '550 kcal');
-    expect(await tapsSinceLastAsked()).toBe(2);
+    expect(await taps()).toBe(1 + 2);
 
     await expect
         .poll(async () => (await mealsOf(client)).sort((a, b) => b.kcal - a.kcal))

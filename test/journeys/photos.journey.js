@@ -7,6 +7,7 @@ import { uploads } from '../../backend/src/db/schema/media.js';
 import { addPhoto } from '../../backend/test/support/media.js';
 import { drawFigure } from '../../dev/samples/drawFigure.js';
 import {
+    chooseFile,
     control,
     expect,
     goOffline,
@@ -30,11 +31,8 @@ const openHelensPhotos = async coachPhone => {
     await tap(coachPhone, /^Photos/);
 };
 
-const choosePhoto = async (phone, button, view) => {
-    const buffer = await drawFigure({ view, fullness: 0.5 });
-    const [chooser] = await Promise.all([phone.waitForEvent('filechooser'), tap(phone, button)]);
-    await chooser.setFiles({ name: `${view}.jpg`, mimeType: 'image/jpeg', buffer });
-};
+const choosePhoto = async (phone, button, view) =>
+    chooseFile(phone, button, await drawFigure({ view, fullness: 0.5 }));
 
 const expectPicture = tile =>
     expect

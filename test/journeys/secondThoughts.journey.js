@@ -2,9 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { assign, newPlan, workoutsOf } from '../../backend/test/support/schedule.js';
 import { itemsOf, newExercise } from '../../backend/test/support/training.js';
-import { control, expect, fill, openTab, shown, tap, test, TODAY } from '../support/journey.js';
-
-const answer = (phone, label) => tap(phone.getByRole('alertdialog'), label);
+import { answer, control, expect, fill, openTab, shown, tap, test, TODAY } from '../support/journey.js';
 
 test('a coach swaps, removes and moves in a plan, discards a later draft, and deletes the plan', async ({
     server,

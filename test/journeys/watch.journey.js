@@ -5,7 +5,7 @@ import { toMetric } from '@damson/domain/units';
 
 import { assign } from '../../backend/test/support/schedule.js';
 import { itemsOf, logOn, newExercise, saveLog, setsOf } from '../../backend/test/support/training.js';
-import { control, expect, shown, tap, test, TODAY } from '../support/journey.js';
+import { answer, control, expect, shown, tap, test, TODAY } from '../support/journey.js';
 
 const lb = pounds => toMetric(pounds, 'mass', 'imperial');
 
@@ -114,7 +114,7 @@ test('phone and watch take turns in one workout, and signing out clears the watc
     await tap(phone, 'Back');
     await tap(phone, 'Settings');
     await tap(phone, 'Sign out');
-    await tap(phone.getByRole('alertdialog'), /^Sign out/);
+    await answer(phone, /^Sign out/);
     await expect(shown(watch, 'Sign in on your phone to see your day.')).toBeVisible();
     expect(await watch.evaluate(() => JSON.stringify(localStorage))).not.toContain('Bench press');
 });

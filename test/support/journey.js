@@ -34,10 +34,28 @@ export const shown = (scope, text) =>
 
 export const openTab = (page, name) => tap(page, new RegExp(`^${name}`), 'tab');
 
+/** Answers the system's own alert. */
+export const answer = (page, name) => tap(page.getByRole('alertdialog'), name);
+
 /** Answers the date or time picker. */
 export const pick = async (page, value) => {
     await page.getByRole('alertdialog').locator('input').fill(value);
-    await tap(page.getByRole('alertdialog'), 'Done');
+    await answer(page, 'Done');
+};
+
+/** Taps the `button` that opens the camera or the library, and hands over a file of those bytes. */
+export const chooseFile = async (page, button, buffer, mimeType = 'image/jpeg') => {
+    const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tap(page, button)]);
+    await chooser.setFiles({ name: 'chosen', mimeType, buffer });
+};
+
+/** Gives the way to ask how often the screen has been touched since then. */
+export const countTaps = async page => {
+    await page.evaluate(() => {
+        window.taps = 0;
+        addEventListener('pointerdown', () => (window.taps += 1), { capture: true });
+    });
+    return () => page.evaluate(() => window.taps);
 };
 
 export const signIn = async (page, { email }) => {
