@@ -25,6 +25,7 @@ const health = {
 const openPhone = who =>
     renderApp({
         ...PHONES[who],
+        preparesTabs: true,
         records: { ...FULL_DIARY },
         services: { billing: localBilling, health, push: fakePush() },
         prepare: api => {

@@ -161,7 +161,7 @@ test('her coach sees the same measurements without adding any, and can set a goa
 });
 
 test('Progress fetches nothing until she opens it, and then shows at once what she added meanwhile', async () => {
-    const { api } = await renderApp({ records: records() });
+    const { api } = await renderApp({ preparesTabs: true, records: records() });
     const historyFetches = () => api.requests.filter(({ params }) => params?.site === 'weight');
     await press('Add weight');
     await type('Weight', '74.5');

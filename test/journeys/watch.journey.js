@@ -103,6 +103,8 @@ test('phone and watch take turns in one workout, and signing out clears the watc
     await tap(phone, 'Log set 1');
     await expect(shown(watch, 'Set 2 of 2 is next')).toBeVisible();
     await tap(watch, 'Skip rest');
+    // Two pages' clocks can differ by more than these taps take, and only the later set starts a rest.
+    await watch.clock.fastForward(30_000);
     await tap(watch, 'Log set');
     await expect(shown(phone, 'Exercise 2 of 2')).toBeVisible();
     await tap(watch, 'Skip rest');

@@ -3,13 +3,14 @@ import { render, screen } from '@testing-library/react-native';
 import App from '../../App';
 import deviceStorage from '../../src/offline/deviceStorage';
 import { settle } from './clock';
+import { idleTime } from './fakeActivity';
 import { installFakeApi } from './fakeApi';
 import { fakeServices } from './fakeServices';
 import { HELEN } from './people';
 
 /**
  * The whole app on a clean phone, signed in as `user` unless `signedIn` is false. `prepare(api)` runs
- * before it starts. Gives `{ api, services, restart }`.
+ * before it starts. Unless it `preparesTabs`, each is rendered only once opened. Gives `{ api, services, restart }`.
  */
 export const renderApp = async ({
     user = HELEN,
@@ -17,7 +18,9 @@ export const renderApp = async ({
     records,
     services: extra,
     prepare,
+    preparesTabs = false,
 } = {}) => {
+    idleTime.comes = preparesTabs;
     const api = installFakeApi({ user, records });
     const services = { ...fakeServices(), ...extra };
 

@@ -18,18 +18,7 @@ jest.mock(
     () => require('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('socket.io-client', () => require('./fakeSocket'));
-
-// The test renderer leaves no mark on what an Activity hides. A phone gives it `display: 'none'`.
-jest.mock('react', () => {
-    const actual = jest.requireActual('react');
-    const Activity = props =>
-        actual.createElement(
-            'View',
-            { style: { display: props.mode === 'hidden' ? 'none' : 'contents' } },
-            actual.createElement(actual.Activity, props),
-        );
-    return { ...actual, Activity };
-});
+jest.mock('react', () => ({ ...jest.requireActual('react'), Activity: require('./fakeActivity').Activity }));
 
 configure({ asyncUtilTimeout: 20_000 });
 
