@@ -131,3 +131,18 @@ test('signing out warns a coach of a plan that exists only as a draft on her pho
     await screen.findByLabelText('Password');
     expect(services.confirm.mock.lastCall[0].message).toBe('Your unsaved draft of a plan will be lost.');
 });
+
+test.each([
+    ['warns of a message that she has begun', 'My knee is', /^A message that you have not sent will be lost/],
+    ['does not count a stray space as a message', ' ', /^Your records stay/],
+])('signing out %s', async (_, typed, warning) => {
+    const { services } = await renderApp();
+    await openTab('Chat');
+    await type('Message', typed);
+
+    await press('Settings');
+    await press('Sign out');
+
+    await screen.findByLabelText('Password');
+    expect(services.confirm.mock.lastCall[0].message).toMatch(warning);
+});

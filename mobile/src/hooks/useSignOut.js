@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { showProblem } from '../banners';
+import { useMessageDraftCount } from '../queries/messageDrafts';
 import { useOpenWorkout } from '../queries/openWorkout';
 import { usePlanDrafts } from '../queries/planDrafts';
 import { useAccountActions } from '../queries/profile';
@@ -16,6 +17,7 @@ const useSignOut = () => {
     const count = useUnsentWrites().length;
     const { workout } = useOpenWorkout();
     const planCount = usePlanDrafts().length;
+    const messageCount = useMessageDraftCount();
     const hasUnsavedFromWatch = useHasUnsavedFromWatch();
 
     return async () => {
@@ -23,6 +25,7 @@ const useSignOut = () => {
             count > 0 && t('settings.signOut.unsent', { count }),
             workout && t('settings.signOut.openWorkout'),
             planCount > 0 && t('settings.signOut.planDrafts', { count: planCount }),
+            messageCount > 0 && t('settings.signOut.messageDrafts', { count: messageCount }),
             (await hasUnsavedFromWatch()) && t('settings.signOut.watch'),
         ].filter(Boolean);
         const destructive = losses.length > 0;

@@ -17,7 +17,7 @@ import usePickImage from '../../../src/hooks/usePickImage';
 import { useSendMessage } from '../../../src/queries/messages';
 import { themedStyles } from '../../../src/theme';
 import MessageInput from './MessageInput';
-import useMessageDraft from './useMessageDraft';
+import { useMessageDraft } from '../../../src/queries/messageDrafts';
 
 const Composer = ({ thread, autoFocus }) => {
     const styles = useStyles();

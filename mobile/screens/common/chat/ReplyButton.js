@@ -5,7 +5,7 @@ import Button from '../../../components/Button';
 import IconButton from '../../../components/IconButton';
 import { useMe } from '../../../src/context/MeContext';
 import { useTheme } from '../../../src/theme';
-import useMessageDraft from './useMessageDraft';
+import { useMessageDraft } from '../../../src/queries/messageDrafts';
 
 /** For the coach alone: opens the chat with a draft that names `subject`. */
 const ReplyButton = ({ clientId, subject }) => {
