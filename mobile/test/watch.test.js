@@ -172,13 +172,53 @@ test('signing out blanks the watch, and a workout that was still on it is saved 
     await waitFor(() => expect(api.records['workout-logs']).toMatchObject([{ sets: [{ reps: 10 }] }]));
 });
 
+const joannasEvents = () =>
+    [training('finish', 10), event('swim', { version: 2 })].map(each => ({ ...each, userId: JOANNA.id }));
+
+const deleteHere = async ({ api }) => {
+    api.on('DELETE /me', () => null);
+    await press('Settings');
+    await press('Delete account');
+    await press('Delete my account');
+};
+
+const deleteElsewhere = ({ api, restart }) => {
+    api.expireAccessToken();
+    api.fail(/refresh/, 401, { body: { code: 'account_deleted' } });
+    return restart();
+};
+
+test.each([
+    ['this phone', deleteHere],
+    ['another phone', deleteElsewhere],
+])(
+    'events that come after she deleted her account on %s are dropped, and nobody else’s',
+    async (_, erase) => {
+        const watch = fakeWatch();
+        const others = joannasEvents();
+        const onlyOthersWait = () =>
+            waitFor(() => expect([...watch.waiting.values()].map(JSON.parse)).toEqual(others));
+        const app = await open(watch);
+        await erase(app);
+        await screen.findByLabelText('Password');
+        await settle();
+
+        watch.send(training('finish', 10), event('swim', { version: 2 }), ...others);
+        await onlyOthersWait();
+
+        watch.waiting.set('while closed', JSON.stringify(event('steps', { steps: 6500 })));
+        await app.restart();
+        await onlyOthersWait();
+    },
+);
+
 test.each([
     ['an event that the phone has not taken', () => event('swim', { version: 2 })],
     ['steps that the server has not had', () => event('steps', { steps: 6500 })],
 ])('signing out warns of %s, and clears only her own', async (_, hers) => {
     const watch = fakeWatch();
-    const others = { ...training('finish', 10), userId: JOANNA.id };
-    watch.send(hers(), others);
+    const others = joannasEvents();
+    watch.send(hers(), ...others);
     const { services } = await open(watch, { prepare: api => api.fail(/imports/, 0) });
     await waitFor(() => expect(watch.face?.userId).toBe(HELEN.id));
 
@@ -186,5 +226,5 @@ test.each([
         message: 'Some of what you did on your watch has not been saved, and will be lost.',
         destructive: true,
     });
-    await waitFor(() => expect([...watch.waiting.values()].map(JSON.parse)).toEqual([others]));
+    await waitFor(() => expect([...watch.waiting.values()].map(JSON.parse)).toEqual(others));
 });

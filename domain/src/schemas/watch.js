@@ -62,4 +62,6 @@ export const watchEvent = fromJson.pipe(
 );
 
 /** From a watch app that was updated before the phone's. */
-export const newerWatchEvent = fromJson.pipe(z.object({ version: z.int().gt(WATCH_VERSION) }));
+export const newerWatchEvent = fromJson.pipe(
+    z.object({ version: z.int().gt(WATCH_VERSION), userId: id.optional().catch(undefined) }),
+);

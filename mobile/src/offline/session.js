@@ -3,7 +3,7 @@ import { createPublicHttp, createSignedInHttp } from '../api/http';
 import { observable } from '../observable';
 import { cacheFolderIn, openAccount } from './account';
 import { clearPrivateImages } from './privateImages';
-import { blankWatch, dropWatchEvents } from './watchInbox';
+import { blankWatch, dropEventsOfDeleted, dropWatchEvents, noteDeleted } from './watchInbox';
 
 const CURRENT_USER = 'currentUser';
 const BEING_WIPED = 'beingWiped';
@@ -42,9 +42,13 @@ export const openSession = async ({ services, storage, retryDelay }) => {
         await storage.remove(BEING_WIPED);
     };
 
-    const leaveAndWipe = async account => {
-        // A disk too full for the note can still be cleared.
-        const noting = storage.write(BEING_WIPED, { id: account.user.id }).catch(() => {});
+    const leaveAndWipe = async (account, { isDeleted }) => {
+        const { id } = account.user;
+        // A disk too full for these notes can still be cleared.
+        const noting = Promise.allSettled([
+            storage.write(BEING_WIPED, { id }),
+            isDeleted && watch && noteDeleted(storage, id),
+        ]);
         await Promise.all([noting, leave(account, { wasEnded: false })]);
         await wipe(account.user);
     };
@@ -52,7 +56,7 @@ export const openSession = async ({ services, storage, retryDelay }) => {
     // While her account exists her folder stays, so that her outbox is sent when she next signs in.
     const endSignIn = (account, { code }) =>
         code === 'account_deleted'
-            ? leaveAndWipe(account)
+            ? leaveAndWipe(account, { isDeleted: true })
             : leave(account, { wasEnded: true }).then(forgetSignIn);
 
     // A sign-out can be cut short by a failing disk, or by the app being killed.
@@ -88,6 +92,8 @@ export const openSession = async ({ services, storage, retryDelay }) => {
     if (!state.get().account) {
         blankWatch(watch);
     }
+    dropEventsOfDeleted(watch, storage);
+    const stopListening = watch?.onEvent(() => dropEventsOfDeleted(watch, storage));
 
     return {
         get: state.get,
@@ -105,13 +111,16 @@ export const openSession = async ({ services, storage, retryDelay }) => {
         },
 
         /** Clears the phone of her records and photos, unsent ones included, even if her sign-in just ended. */
-        signOut: async account => {
+        signOut: async (account, { isDeleted = false } = {}) => {
             const { refreshToken } = account.http.getTokens();
             // Without signal the server is not told, and the token, which nobody holds any more, expires.
             publicHttp.post('/auth/logout', { refreshToken }).catch(() => {});
-            await leaveAndWipe(account);
+            await leaveAndWipe(account, { isDeleted });
         },
 
-        close: () => state.get().account?.close(),
+        close: () => {
+            stopListening?.();
+            return state.get().account?.close();
+        },
     };
 };

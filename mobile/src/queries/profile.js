@@ -50,7 +50,8 @@ export const useAccountActions = () => {
         await cache.absorb({ resource, clientId: user.id, recordId: user.id, action: 'patch' }, profile);
         return profile;
     };
-    const signOut = () => Promise.all([session.signOut(account), services.shareDownload.clear()]);
+    const signOut = options =>
+        Promise.all([session.signOut(account, options), services.shareDownload.clear()]);
 
     return {
         saveProfile: changingProfile(api.saveProfile),
@@ -61,6 +62,6 @@ export const useAccountActions = () => {
         mailConfirmationCode: () => api.mailConfirmationCode(http),
         shareExport: () => api.shareExport(http, services),
         signOut,
-        deleteAccount: () => api.deleteAccount(http).then(signOut),
+        deleteAccount: () => api.deleteAccount(http).then(() => signOut({ isDeleted: true })),
     };
 };
