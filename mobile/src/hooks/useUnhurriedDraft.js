@@ -2,18 +2,23 @@ import { startTransition, useEffect, useState } from 'react';
 
 import { useAccount } from '../context/AccountContext';
 
-/** A draft, for what may follow a moment later, so that the tap that changed it need not wait for this render. */
-const useUnhurriedDraft = name => {
+const whole = draft => draft;
+
+/**
+ * A draft, or what a stable `select` picks from it. It follows a change a moment later, so that the tap that
+ * made the change need not wait for this render.
+ */
+const useUnhurriedDraft = (name, select = whole) => {
     const { drafts } = useAccount();
-    const [draft, setDraft] = useState(drafts.get()[name]);
+    const [picked, setPicked] = useState(select(drafts.get()[name] ?? null));
 
     useEffect(() => {
-        const follow = () => startTransition(() => setDraft(drafts.get()[name]));
+        const follow = () => startTransition(() => setPicked(select(drafts.get()[name] ?? null)));
         follow();
         return drafts.subscribe(follow);
-    }, [drafts, name]);
+    }, [drafts, name, select]);
 
-    return draft ?? null;
+    return picked;
 };
 
 export default useUnhurriedDraft;

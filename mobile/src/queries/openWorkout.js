@@ -59,7 +59,7 @@ export const useOpenWorkout = () => {
     return { workout, ...useOpenWorkoutActions() };
 };
 
-export const useUnhurriedWorkout = () => useUnhurriedDraft(OPEN_WORKOUT);
+export const useUnhurriedWorkout = select => useUnhurriedDraft(OPEN_WORKOUT, select);
 
 /** The scheduled workout that is open, or null, for what need not render with each set. */
 export const useOpenWorkoutId = () =>

@@ -17,6 +17,8 @@ import useEndWorkout from '../useEndWorkout';
 import Controls from './Controls';
 import StepPage from './StepPage';
 
+const currentIndexOf = workout => workout?.current;
+
 const useKeepAwake = () => {
     const { keepAwake } = useServices();
     useFocusEffect(
@@ -33,7 +35,7 @@ const Player = () => {
     const navigation = useNavigation();
     const { isCramped } = useTheme();
     const clientId = useMe().id;
-    const workout = useUnhurriedWorkout();
+    const current = useUnhurriedWorkout(currentIndexOf);
     const { latest, change } = useOpenWorkoutActions();
     const exercises = useClientExercises(clientId).byId;
     const logs = useRecentLogs(clientId).items;
@@ -56,8 +58,8 @@ const Player = () => {
     return (
         <Screen
             title={t(isCramped ? 'training.player.shortPosition' : 'training.player.position', {
-                number: workout.current + 1,
-                count: workout.steps.length,
+                number: current + 1,
+                count: latest().steps.length,
             })}
             leading={
                 <IconButton
@@ -70,7 +72,6 @@ const Player = () => {
             footer={isCramped ? null : controls}
         >
             <StepPage
-                workout={workout}
                 exercises={exercises}
                 logs={logs}
                 bests={bests}

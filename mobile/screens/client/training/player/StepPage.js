@@ -11,6 +11,7 @@ import RowGroup from '../../../../components/RowGroup';
 import { ScrollBody } from '../../../../components/screen/bodies';
 import Section from '../../../../components/Section';
 import Text from '../../../../components/Text';
+import { useUnhurriedWorkout } from '../../../../src/queries/openWorkout';
 import GentleNextStep from './GentleNextStep';
 import SetList from './SetList';
 import StepHeading from './StepHeading';
@@ -20,8 +21,9 @@ import StepsSheet, { StepRow } from './StepsSheet';
 const Media = memo(ExerciseMedia);
 
 /** The exercise that she is on, and the way to the others. */
-const StepPage = ({ workout, exercises, logs, bests, change, controls }) => {
+const StepPage = ({ exercises, logs, bests, change, controls }) => {
     const { t } = useTranslation();
+    const workout = useUnhurriedWorkout();
     const [isListOpen, setIsListOpen] = useState(false);
 
     const step = currentStep(workout);
