@@ -38,7 +38,7 @@ const reactCode = [...appCode, 'mobile/test/**', 'dev/{browser,phone,services}/*
 
 // Hermes lacks crypto, structuredClone and most of Intl, which Node and Chromium would hide.
 const hermesGlobals = Object.fromEntries(
-    'AbortController FormData URL URLSearchParams cancelAnimationFrame clearInterval clearTimeout console requestAnimationFrame setInterval setTimeout'
+    'AbortController FormData URL URLSearchParams cancelAnimationFrame cancelIdleCallback clearInterval clearTimeout console requestAnimationFrame requestIdleCallback setInterval setTimeout'
         .split(' ')
         .map(name => [name, 'readonly']),
 );

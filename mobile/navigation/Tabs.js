@@ -1,26 +1,16 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
-import { Activity, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import Icon from '../components/Icon';
+import { Prepared, PrepareInTurn } from '../components/Prepared';
 import { useTheme } from '../src/theme';
 import { faces } from '../src/theme/tokens';
 
 const Tab = createBottomTabNavigator();
 
-/** A tab that she has not opened is rendered in idle time, but runs no effects, and so fetches nothing. */
-const Prepared = ({ children }) => {
-    const isFocused = useIsFocused();
-    const [wasOpened, setWasOpened] = useState(isFocused);
-    if (isFocused && !wasOpened) {
-        setWasOpened(true);
-    }
-    return <Activity mode={wasOpened ? 'visible' : 'hidden'}>{children}</Activity>;
-};
-
-const screenLayout = ({ children }) => <Prepared>{children}</Prepared>;
+const PreparedTab = props => <Prepared staysLive isShown={useIsFocused()} {...props} />;
 
 /** `tabs` are `{ name, icon, component, unread? }`; false ones are left out. */
 const Tabs = ({ tabs }) => {
@@ -64,16 +54,19 @@ const Tabs = ({ tabs }) => {
     };
 
     return (
-        <Tab.Navigator screenOptions={screenOptions} screenLayout={screenLayout}>
-            {tabs.filter(Boolean).map(tab => (
-                <Tab.Screen
-                    key={tab.name}
-                    name={tab.name}
-                    component={tab.component}
-                    options={optionsFor(tab)}
-                />
-            ))}
-        </Tab.Navigator>
+        <PrepareInTurn count={tabs.length}>
+            <Tab.Navigator screenOptions={screenOptions}>
+                {tabs.filter(Boolean).map((tab, turn) => (
+                    <Tab.Screen
+                        key={tab.name}
+                        name={tab.name}
+                        component={tab.component}
+                        options={optionsFor(tab)}
+                        layout={({ children }) => <PreparedTab turn={turn}>{children}</PreparedTab>}
+                    />
+                ))}
+            </Tab.Navigator>
+        </PrepareInTurn>
     );
 };
 

@@ -1,6 +1,8 @@
-import { Activity, memo } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
+import { Prepared, PrepareInTurn } from '../../components/Prepared';
 import { PinnedHeader } from '../../components/screen/bodies';
 import Screen from '../../components/screen/Screen';
 import Segments from '../../components/Segments';
@@ -42,13 +44,19 @@ const ProgressScreen = ({ navigation, route }) => {
                     onChange={chosen => navigation.setParams({ segment: chosen })}
                 />
             </PinnedHeader>
-            {Object.entries(SEGMENTS).map(([name, { Panel }]) => (
-                <Activity key={name} mode={name === segment ? 'visible' : 'hidden'}>
-                    <Panel clientId={clientId} />
-                </Activity>
-            ))}
+            <PrepareInTurn count={Object.keys(SEGMENTS).length}>
+                {Object.entries(SEGMENTS).map(([name, { Panel }], turn) => (
+                    <View key={name} style={name === segment ? styles.shown : styles.hidden}>
+                        <Prepared turn={turn} isShown={name === segment}>
+                            <Panel clientId={clientId} />
+                        </Prepared>
+                    </View>
+                ))}
+            </PrepareInTurn>
         </Screen>
     );
 };
+
+const styles = StyleSheet.create({ shown: { flex: 1 }, hidden: { display: 'none' } });
 
 export default ProgressScreen;

@@ -11,9 +11,19 @@ export const resetClock = () => {
     // Fake timers that are replaced take whatever they had pending with them.
     jest.useFakeTimers({
         now: new Date(`${TODAY}T09:00`),
-        doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate', 'clearImmediate'],
+        doNotFake: [
+            'nextTick',
+            'queueMicrotask',
+            'setImmediate',
+            'clearImmediate',
+            'requestIdleCallback',
+            'cancelIdleCallback',
+        ],
     });
 };
+
+/** With idle time, the app prepares the tabs that she has not opened. That nearly doubles the work of a test. */
+export const idleTime = { comes: false };
 
 export const pass = milliseconds => act(() => jest.advanceTimersByTimeAsync(milliseconds));
 

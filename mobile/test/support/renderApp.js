@@ -2,8 +2,7 @@ import { render, screen } from '@testing-library/react-native';
 
 import App from '../../App';
 import deviceStorage from '../../src/offline/deviceStorage';
-import { settle } from './clock';
-import { idleTime } from './fakeActivity';
+import { idleTime, settle } from './clock';
 import { installFakeApi } from './fakeApi';
 import { fakeServices } from './fakeServices';
 import { HELEN } from './people';

@@ -4,7 +4,7 @@ import { format } from 'node:util';
 
 import { configure } from '@testing-library/react-native';
 
-import { resetClock } from './clock';
+import { idleTime, resetClock } from './clock';
 import { socketServer } from './fakeSocket';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -18,7 +18,10 @@ jest.mock(
     () => require('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('socket.io-client', () => require('./fakeSocket'));
-jest.mock('react', () => ({ ...jest.requireActual('react'), Activity: require('./fakeActivity').Activity }));
+
+// A phone has these, and its Jest preset does not.
+globalThis.requestIdleCallback = callback => idleTime.comes && setTimeout(callback);
+globalThis.cancelIdleCallback = timer => clearTimeout(timer);
 
 configure({ asyncUtilTimeout: 20_000 });
 
