@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { addSeconds } from '@damson/domain/workoutLogs';
 import sharp from 'sharp';
 
 import { messages } from '../src/db/schema/chat.js';
@@ -20,13 +21,16 @@ const exportOf = async ({ tokens }) => {
     return { files, sheet: name => String(files.get(`${name}.csv`)), everything: [...files.values()].join() };
 };
 
+let saidCount = 0;
+
+// No two messages of a thread may share an instant.
 const say = (sender, body, client, coach) =>
     server.app.db.insert(messages).values({
         threadId: client.id,
         coachId: coach.id,
         senderId: sender.id,
         body,
-        sentAt: new Date().toISOString(),
+        sentAt: addSeconds(`${TODAY}T09:00:00.000Z`, ++saidCount),
     });
 
 test('her export holds her sets by exercise name, and her photos under the names that their sheet gives', async () => {
