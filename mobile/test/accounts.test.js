@@ -7,8 +7,7 @@ import { HELEN, JOANNA, NEWCOMER } from './support/people';
 import { renderApp } from './support/renderApp';
 import { press, sees, type } from './support/user';
 
-const bodiesSentTo = (api, route) =>
-    api.requests.filter(request => request.route === route).map(({ body }) => body);
+const bodiesSentTo = (api, route) => api.sent(route).map(({ body }) => body);
 
 const signingInAt = route => api => api.on(route, () => ({ ...api.issueTokens(), user: HELEN }));
 

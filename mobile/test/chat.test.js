@@ -114,7 +114,7 @@ test('a queued message and a draft outlive a restart, and the message never goes
 
     expect(await screen.findByText(/· Sent$/)).toBeOnTheScreen();
     expect(messages).toMatchObject([{ body: 'On my way' }]);
-    expect(api.requests.filter(({ route }) => /^PUT .*messages/.test(route))).toEqual([]);
+    expect(api.sent(/^PUT .*messages/)).toEqual([]);
 });
 
 test('a message that waits for the socket holds up no other write', async () => {
@@ -127,11 +127,7 @@ test('a message that waits for the socket holds up no other write', async () => 
     await openTab('Today');
     await press('A walk', 'checkbox');
 
-    await waitFor(() =>
-        expect(api.requests.map(({ route }) => route)).toContainEqual(
-            expect.stringMatching(/^PUT .*entries/),
-        ),
-    );
+    await waitFor(() => expect(api.sent(/^PUT .*entries/)).not.toEqual([]));
 });
 
 test('a message refused three times shows why, and Retry sends it under the same id', async () => {

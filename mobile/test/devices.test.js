@@ -102,7 +102,7 @@ test('more records than one import holds all arrive', async () => {
     const { api } = await withRing({ read: async () => records });
     await screen.findByText('6,240');
 
-    const batches = api.requests.filter(({ route }) => route === IMPORTS).map(({ body }) => body.records);
+    const batches = api.sent(IMPORTS).map(({ body }) => body.records);
     expect(batches.flat()).toEqual(records);
     expect(batches[0].length).toBeLessThanOrEqual(1000);
 });

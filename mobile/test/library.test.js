@@ -113,7 +113,7 @@ test('a slow upload shows its progress, and a failed save keeps her words and th
         cues: 'Sit back slowly.',
         videoPath: expect.stringMatching('/media/'),
     });
-    expect(api.requests.filter(({ route }) => route === 'POST /media')).toHaveLength(1);
+    expect(api.sent('POST /media')).toHaveLength(1);
 });
 
 test('a video past the limit is refused before it is sent', async () => {

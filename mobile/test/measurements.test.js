@@ -88,7 +88,7 @@ test('a weight shows at once while the server fails, and a double tap adds it on
     expect(await screen.findByText('74.6 kg today')).toBeOnTheScreen();
     await settle();
 
-    expect(new Set(api.requests.filter(({ method }) => method === 'PUT').map(({ url }) => url)).size).toBe(1);
+    expect(new Set(api.sent(/^PUT/).map(({ url }) => url)).size).toBe(1);
 });
 
 test('a slow start shows a skeleton, and a failed one offers Retry', async () => {

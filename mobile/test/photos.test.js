@@ -25,8 +25,6 @@ const ALBUM = [
     photoOf(3, '2025-05-26', 'side'),
 ];
 
-const sent = (api, pattern) => api.requests.filter(({ route }) => pattern.test(route));
-
 const fullCopies = ({ files }) => [...files.stored].filter(name => name.includes('.full.'));
 
 const serveMedia = api => {
@@ -85,7 +83,7 @@ describe('a photo on its way', () => {
         await restart();
         await waitFor(() => expect(fullCopies(services)).toEqual([]));
         expect(api.records.photos).toHaveLength(1);
-        expect(new Set(sent(api, /^POST \/media/).map(({ params }) => params.id)).size).toBe(1);
+        expect(new Set(api.sent(/^POST \/media/).map(({ params }) => params.id)).size).toBe(1);
     });
 
     test('is never stored as shared when she hides it during the upload', async () => {
@@ -98,8 +96,8 @@ describe('a photo on its way', () => {
         await finishUpload();
 
         await waitFor(() => expect(api.records.photos).toHaveLength(1));
-        expect(sent(api, /^PUT .*photos/).map(({ body }) => body.onlyMe)).toEqual([true]);
-        expect(sent(api, /^POST \/media/)).toHaveLength(1);
+        expect(api.sent(/^PUT .*photos/).map(({ body }) => body.onlyMe)).toEqual([true]);
+        expect(api.sent(/^POST \/media/)).toHaveLength(1);
     });
 
     test('is never stored, and leaves no file, when she deletes it during the upload', async () => {
@@ -111,7 +109,7 @@ describe('a photo on its way', () => {
         await finishUpload();
 
         expect(await screen.findByText('See what the scales can’t show')).toBeOnTheScreen();
-        expect(sent(api, /^PUT .*photos/)).toEqual([]);
+        expect(api.sent(/^PUT .*photos/)).toEqual([]);
         expect([...services.files.stored]).toEqual([]);
     });
 
@@ -121,7 +119,7 @@ describe('a photo on its way', () => {
         await takeFrontPhoto();
 
         await waitFor(() => expect(api.records.photos).toHaveLength(1));
-        expect(sent(api, /^POST \/media/)).toHaveLength(2);
+        expect(api.sent(/^POST \/media/)).toHaveLength(2);
     });
 
     test('shows why it was refused, can be retried, and leaves no file when removed', async () => {
@@ -133,7 +131,7 @@ describe('a photo on its way', () => {
         ).toBeOnTheScreen();
 
         await press('Retry');
-        await waitFor(() => expect(sent(api, /^POST \/media/)).toHaveLength(2));
+        await waitFor(() => expect(api.sent(/^POST \/media/)).toHaveLength(2));
         await press('Remove');
         await waitFor(() => expect([...services.files.stored]).toEqual([]));
     });
@@ -163,7 +161,7 @@ test('a retake asks first, and then leaves no file of the photo that it replaced
 
     services.confirm.mockResolvedValueOnce(false);
     await press('Use photo');
-    expect(sent(api, /^POST \/media/)).toEqual([]);
+    expect(api.sent(/^POST \/media/)).toEqual([]);
     expect(services.files.stored).toContain(oldThumbnail);
 
     await press('Use photo');

@@ -7,9 +7,6 @@ import { renderApp } from './support/renderApp';
 import { onRoster } from './support/roster';
 import { openTab, pick, press, sees, type } from './support/user';
 
-const writesTo = (api, path) =>
-    api.requests.filter(({ method, url }) => method !== 'GET' && url.includes(path));
-
 const SQUAT = {
     id: '00000000-0000-4000-8000-0000000000e1',
     name: 'Box squat',
@@ -177,7 +174,7 @@ describe('a coach', () => {
 
         await press('Save');
         await sees('Tailored for Helen');
-        expect(writesTo(api, 'scheduled-workouts').at(-1).body).toEqual({ items, fromNowOn: true });
+        expect(api.sent(/^PATCH .*scheduled-workouts/).at(-1).body).toEqual({ items, fromNowOn: true });
     });
 
     test('is told whom an assignment failed for, and tries again for her alone', async () => {
@@ -195,7 +192,7 @@ describe('a coach', () => {
         await press('Assign to Zoë');
         await sees('Gym strength assigned to Zoë');
 
-        const [, failed, retried, ...more] = writesTo(api, 'assignments');
+        const [, failed, retried, ...more] = api.sent(/^PUT .*assignments/);
         expect([retried.url, more]).toEqual([failed.url, []]);
     });
 
@@ -203,7 +200,6 @@ describe('a coach', () => {
         const { api } = await renderApp({
             user: JOANNA,
             records: { clients: [entry()] },
-            prepare: fake => fake.on('GET /coach/invite', () => ({ code: 'PLUM2345' })),
         });
         await press(/Helen Marsh/);
         await press('Remove client');

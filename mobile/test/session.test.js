@@ -8,7 +8,7 @@ test('an expired token is refreshed once for all the requests that met it', asyn
     const { api } = await renderApp({ prepare: fake => fake.expireAccessToken() });
 
     expect(await screen.findByText(greeting)).toBeOnTheScreen();
-    expect(api.requests.filter(({ url }) => url === '/auth/refresh')).toHaveLength(1);
+    expect(api.sent('POST /auth/refresh')).toHaveLength(1);
 });
 
 test.each([0, 500])('she stays signed in when the refresh is answered with %i', async status => {

@@ -1,28 +1,14 @@
 import { randomUUID } from 'node:crypto';
 
-import { addDays, WEEKDAYS } from '@damson/domain/dates';
-import { toMetric } from '@damson/domain/units';
+import { WEEKDAYS } from '@damson/domain/dates';
 
-import { assign } from '../../backend/test/support/schedule.js';
-import { itemsOf, logOn, newExercise, saveLog, setsOf } from '../../backend/test/support/training.js';
+import { itemsOf } from '../../backend/test/support/training.js';
 import { answer, control, expect, shown, tap, test, TODAY } from '../support/journey.js';
-
-const lb = pounds => toMetric(pounds, 'mass', 'imperial');
+import { lb, trainee } from '../support/trainee.js';
 
 /** She has a workout and two habits today, and benched 60 lb last week. */
-const trainee = async server => {
-    const coach = await server.newCoach();
-    const client = await server.newClient({ coach, units: 'imperial' });
-    const bench = await newExercise(coach, 'Bench press');
-    const plank = await newExercise(coach, 'Long plank', { type: 'time', loadKind: 'bodyweight' });
-    const items = [
-        { exerciseId: bench.id, sets: 2, reps: 8, restSec: 90 },
-        { exerciseId: plank.id, sets: 1, seconds: 30, restSec: 30 },
-    ];
-    const workouts = [{ id: randomUUID(), week: 1, dayOfWeek: 1, title: 'Push', items }];
-    const plan = await coach.put(`/coach/plans/${randomUUID()}`, { title: 'One week', weeks: 1, workouts });
-    await assign(coach, client, plan, TODAY);
-    await saveLog(client, logOn(addDays(TODAY, -7), setsOf(bench, lb(60), 8, 8)));
+const wearer = async server => {
+    const { client } = await trainee(server, { units: 'imperial', lastKg: lb(60) });
     for (const habit of [
         { title: 'A walk', kind: 'check' },
         { title: 'Water', kind: 'count', targetCount: 8 },
@@ -49,7 +35,7 @@ test('a workout, habits and steps logged on the watch, with the phone app closed
     server,
     openPhone,
 }) => {
-    const client = await trainee(server);
+    const client = await wearer(server);
     const phone = await openPhone(client);
     const watch = await openWatch(phone, server);
     await expect(shown(watch, '2 exercises')).toBeVisible();
@@ -86,8 +72,8 @@ test('a workout, habits and steps logged on the watch, with the phone app closed
             },
         ]);
     expect((await itemsOf(client, 'badges')).map(badge => badge.kind)).toContain('personal_best');
-    expect(await itemsOf(client, 'scheduled-workouts')).toMatchObject([{ state: 'completed' }]);
-    expect(await itemsOf(client, 'daily-stats')).toMatchObject([{ steps: 2500, source: 'Watch' }]);
+    expect(await itemsOf(client, `scheduled-workouts?to=${TODAY}`)).toMatchObject([{ state: 'completed' }]);
+    await expect.poll(() => itemsOf(client, 'daily-stats')).toMatchObject([{ steps: 2500, source: 'Watch' }]);
     await expect.poll(() => habitValues(client)).toEqual([1, 2]);
 });
 
@@ -95,7 +81,7 @@ test('phone and watch take turns in one workout, and signing out clears the watc
     server,
     openPhone,
 }) => {
-    const client = await trainee(server);
+    const client = await wearer(server);
     const phone = await openPhone(client);
     const watch = await openWatch(phone, server);
 

@@ -94,6 +94,8 @@ export const installFakeApi = ({ user: firstUser, records = {} }) => {
     return {
         records,
         requests,
+        /** The requests so far to this route, or to those that match this pattern. */
+        sent: wanted => requests.filter(({ route }) => wanted.test?.(route) ?? route === wanted),
         issueTokens,
         on: (route, reply) => {
             routes[route] = reply;
