@@ -25,10 +25,10 @@ const clients = [
     sheet('plan-menu', 'Strong foundations', 'Back', 'Manage'),
     screen('assign', 'AssignPlan', /^Replace plan/, choose(/^Gym strength/)),
     sheet('assign-clients', 'Clients', /Add or remove clients/),
-    screen('plan-ending', 'ClientDetail', 'Close', 'Back', 'Back', 'Back', /^Carol/),
-    screen('paused', 'ClientPlan', 'Whole plan', 'Manage', /^Pause plan/),
-    screen('chats', 'Chat', 'Resume plan', 'Back', 'Back', tab('Chat')),
+    screen('chats', 'Chat', 'Close', 'Back', 'Back', 'Back', tab('Chat')),
     screen('settings', 'Settings', 'Settings'),
+    screen('plan-ending', 'ClientDetail', 'Back', tab('Clients'), /^Carol/),
+    screen('paused', 'ClientPlan', 'Whole plan', 'Manage', /^Pause plan/),
 ];
 
 const library = [

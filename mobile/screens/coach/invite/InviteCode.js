@@ -35,8 +35,8 @@ const InviteCode = ({ code }) => {
     );
 };
 
-const useStyles = themedStyles(({ space }) => ({
-    code: { paddingVertical: space.md, letterSpacing: 3 },
+const useStyles = themedStyles(({ isCramped, space }) => ({
+    code: { paddingVertical: space.md, letterSpacing: isCramped ? 0 : 3 },
 }));
 
 export default InviteCode;

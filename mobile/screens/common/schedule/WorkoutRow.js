@@ -8,6 +8,7 @@ import Row from '../../../components/Row';
 import RowWithButton from '../../../components/RowWithButton';
 import { useMe } from '../../../src/context/MeContext';
 import { useServices } from '../../../src/context/ServicesContext';
+import useIsNarrow from '../../../src/hooks/useIsNarrow';
 import { nameDay } from '../../../src/i18n/dates';
 import { joinDetails } from '../../../src/i18n/details';
 import { describeLength } from '../training/wording';
@@ -30,6 +31,7 @@ const WorkoutRow = ({ workout, today }) => {
     const { t } = useTranslation();
     const { push } = useServices();
     const me = useMe();
+    const isNarrow = useIsNarrow();
 
     const { id: workoutId, clientId, log } = workout;
     const isHers = me.id === clientId;
@@ -42,6 +44,7 @@ const WorkoutRow = ({ workout, today }) => {
     return (
         <RowWithButton button={hasMenu ? <WorkoutMenuButton workout={workout} today={today} /> : null}>
             <Row
+                stacked={isNarrow}
                 title={workout.title}
                 detail={joinDetails(
                     nameDay(day, today, mondayOf(day) === mondayOf(today) ? 'weekday' : 'withWeekday'),

@@ -11,10 +11,10 @@ import Screen from '../../../components/screen/Screen';
 import Section from '../../../components/Section';
 import { useMe } from '../../../src/context/MeContext';
 import { useServices } from '../../../src/context/ServicesContext';
+import useIsNarrow from '../../../src/hooks/useIsNarrow';
 import useSignOut from '../../../src/hooks/useSignOut';
 import { useMembership } from '../../../src/queries/membership';
 import { useUnsentWrites } from '../../../src/queries/writes';
-import { useTheme } from '../../../src/theme';
 import CoachSection from './CoachSection';
 import ConfirmEmailSheet from './ConfirmEmailSheet';
 import ExportRow from './ExportRow';
@@ -49,7 +49,7 @@ const UnsentRow = ({ onPress }) => {
 
 const SettingsScreen = ({ navigation }) => {
     const { t } = useTranslation();
-    const { isCramped } = useTheme();
+    const isNarrow = useIsNarrow();
     const me = useMe();
     const { billing } = useServices();
     const signOut = useSignOut();
@@ -64,7 +64,7 @@ const SettingsScreen = ({ navigation }) => {
                 <RowGroup>
                     <Row
                         label={t('settings.profile.open', { name: me.displayName, email: me.email })}
-                        leading={isCramped ? null : <Avatar name={me.displayName} size={56} />}
+                        leading={isNarrow ? null : <Avatar name={me.displayName} size={56} />}
                         title={me.displayName}
                         detail={me.email}
                         onPress={opening('Profile')}
