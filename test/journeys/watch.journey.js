@@ -85,8 +85,11 @@ test('phone and watch take turns in one workout, and signing out clears the watc
     const phone = await openPhone(client);
     const watch = await openWatch(phone, server);
 
+    // A page behind another is drawn once a second, and each tap on it would wait for that.
+    await phone.bringToFront();
     await tap(phone, 'Start workout');
     await tap(phone, 'Log set 1');
+    await watch.bringToFront();
     await expect(shown(watch, 'Set 2 of 2 is next')).toBeVisible();
     await tap(watch, 'Skip rest');
     // Two pages' clocks can differ by more than these taps take, and only the later set starts a rest.
@@ -99,6 +102,7 @@ test('phone and watch take turns in one workout, and signing out clears the watc
     await expect(control(phone, 'button', 'See what you logged')).toBeVisible();
     await expect.poll(() => todaysLogs(client)).toMatchObject([{ sets: [{ setNo: 1 }, { setNo: 2 }] }]);
 
+    await phone.bringToFront();
     await tap(phone, 'Back');
     await tap(phone, 'Settings');
     await tap(phone, 'Sign out');
