@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { MailedCodeField, PasswordField } from '../../components/account/credentialFields';
 import ResendCode from '../../components/account/ResendCode';
 import FormField from '../../components/form/FormField';
-import SubmitButton from '../../components/form/SubmitButton';
-import Notice from '../../components/Notice';
+import FormFooter from '../../components/form/FormFooter';
 import useSchemaForm from '../../src/hooks/useSchemaForm';
 import { useAuth } from '../../src/queries/auth';
 import AuthFrame from './AuthFrame';
@@ -24,7 +23,7 @@ const ResetPasswordScreen = ({ route }) => {
         <AuthFrame
             title={t('accounts.reset.title')}
             lead={t('accounts.reset.lead', { email })}
-            footer={<SubmitButton form={form} label={t('accounts.reset.action')} />}
+            footer={<FormFooter form={form} label={t('accounts.reset.action')} />}
         >
             <FormField
                 autoFocus
@@ -41,7 +40,6 @@ const ResetPasswordScreen = ({ route }) => {
                 label={t('accounts.field.newPassword')}
                 onSubmitEditing={form.submit}
             />
-            <Notice message={form.problem} />
             <ResendCode form={form} send={() => auth.mailResetCode(email)} />
         </AuthFrame>
     );

@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { MailedCodeField } from '../../components/account/credentialFields';
 import ResendCode from '../../components/account/ResendCode';
 import FormField from '../../components/form/FormField';
-import SubmitButton from '../../components/form/SubmitButton';
-import Notice from '../../components/Notice';
+import FormFooter from '../../components/form/FormFooter';
 import useSchemaForm from '../../src/hooks/useSchemaForm';
 import { useAuth } from '../../src/queries/auth';
 import AuthFrame from './AuthFrame';
@@ -24,10 +23,9 @@ const SignInCodeScreen = ({ route }) => {
         <AuthFrame
             title={t('accounts.code.title')}
             lead={t('accounts.code.lead', { email })}
-            footer={<SubmitButton form={form} label={t('accounts.signIn.action')} />}
+            footer={<FormFooter form={form} label={t('accounts.signIn.action')} />}
         >
             <FormField autoFocus form={form} name="code" as={MailedCodeField} onComplete={form.submit} />
-            <Notice message={form.problem} />
             <ResendCode form={form} send={() => auth.mailSignInCode(email)} />
         </AuthFrame>
     );

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { EmailField, PasswordField } from '../../components/account/credentialFields';
 import Button from '../../components/Button';
 import FormField from '../../components/form/FormField';
-import SubmitButton from '../../components/form/SubmitButton';
+import FormFooter from '../../components/form/FormFooter';
 import { Column, Inline } from '../../components/layout';
 import Mark from '../../components/Mark';
 import Notice from '../../components/Notice';
@@ -94,8 +94,7 @@ const SignInScreen = ({ navigation }) => {
                         onSent={email => navigation.navigate('ResetPassword', { email })}
                     />
                 </View>
-                <Notice message={form.problem} />
-                <SubmitButton form={form} label={t('accounts.signIn.action')} />
+                <FormFooter form={form} label={t('accounts.signIn.action')} />
                 <MailButton
                     variant="tinted"
                     icon="mail-outline"

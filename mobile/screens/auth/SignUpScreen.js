@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { EmailField, PasswordField } from '../../components/account/credentialFields';
 import { ProfileChoice } from '../../components/account/profileFields';
 import FormField from '../../components/form/FormField';
-import SubmitButton from '../../components/form/SubmitButton';
-import Notice from '../../components/Notice';
+import FormFooter from '../../components/form/FormFooter';
 import useSchemaForm from '../../src/hooks/useSchemaForm';
 import { useAuth } from '../../src/queries/auth';
 import AuthFrame from './AuthFrame';
@@ -22,12 +21,7 @@ const SignUpScreen = ({ route }) => {
         <AuthFrame
             title={t('accounts.signUp.title')}
             lead={t('accounts.signUp.lead')}
-            footer={
-                <>
-                    <Notice message={form.problem} />
-                    <SubmitButton form={form} label={t('accounts.signUp.action')} />
-                </>
-            }
+            footer={<FormFooter form={form} label={t('accounts.signUp.action')} />}
         >
             <ProfileChoice form={form} name="role" />
             <FormField

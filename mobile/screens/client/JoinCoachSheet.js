@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { InviteCodeField } from '../../components/account/credentialFields';
 import FormField from '../../components/form/FormField';
-import SubmitButton from '../../components/form/SubmitButton';
-import Notice from '../../components/Notice';
+import FormFooter from '../../components/form/FormFooter';
 import Sheet from '../../components/Sheet';
 import { showDone } from '../../src/banners';
 import useSchemaForm from '../../src/hooks/useSchemaForm';
@@ -29,7 +28,7 @@ const JoinCoachSheet = ({ onClose }) => {
             ref={sheet}
             title={t('accounts.join.title')}
             hasChanges={form.isDirty}
-            footer={<SubmitButton form={form} label={t('accounts.join.action')} />}
+            footer={<FormFooter form={form} label={t('accounts.join.action')} />}
             onClose={onClose}
         >
             <FormField
@@ -40,7 +39,6 @@ const JoinCoachSheet = ({ onClose }) => {
                 hint={t('accounts.join.privacy')}
                 onSubmitEditing={form.submit}
             />
-            <Notice message={form.problem} />
         </Sheet>
     );
 };

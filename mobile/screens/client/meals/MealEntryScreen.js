@@ -4,7 +4,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import SegmentsField from '../../../components/form/SegmentsField';
-import SubmitButton from '../../../components/form/SubmitButton';
+import FormFooter from '../../../components/form/FormFooter';
 import IconButton from '../../../components/IconButton';
 import { Column } from '../../../components/layout';
 import Notice from '../../../components/Notice';
@@ -38,13 +38,6 @@ const MealEntryScreen = ({ route }) => {
     const origin = meal && describeOrigin(meal);
     const refusal = meal?.pending?.refusal;
 
-    const footer = (
-        <>
-            <Notice message={form.problem} />
-            <SubmitButton form={form} label={t('nutrition.entry.save')} />
-        </>
-    );
-
     return (
         <Screen
             title={
@@ -62,7 +55,7 @@ const MealEntryScreen = ({ route }) => {
                     />
                 ) : null
             }
-            footer={footer}
+            footer={<FormFooter form={form} label={t('nutrition.entry.save')} />}
         >
             <ScrollBody>
                 <Column gap="lg">

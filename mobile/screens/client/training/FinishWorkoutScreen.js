@@ -6,9 +6,8 @@ import { useTranslation } from 'react-i18next';
 
 import Button from '../../../components/Button';
 import EmptyState from '../../../components/EmptyState';
-import SubmitButton from '../../../components/form/SubmitButton';
+import FormFooter from '../../../components/form/FormFooter';
 import { Column } from '../../../components/layout';
-import Notice from '../../../components/Notice';
 import { ScrollBody } from '../../../components/screen/bodies';
 import Screen from '../../../components/screen/Screen';
 import Text from '../../../components/Text';
@@ -36,15 +35,11 @@ const FinishForm = ({ workout, change }) => {
         [subscribe, change],
     );
 
-    const footer = (
-        <>
-            <Notice message={form.problem} />
-            <SubmitButton form={form} icon="checkmark" label={t('training.finish.save')} />
-        </>
-    );
-
     return (
-        <Screen title={t('training.finish.title')} footer={footer}>
+        <Screen
+            title={t('training.finish.title')}
+            footer={<FormFooter form={form} icon="checkmark" label={t('training.finish.save')} />}
+        >
             <ScrollBody>
                 <Column gap="xl">
                     <Column gap="xs">

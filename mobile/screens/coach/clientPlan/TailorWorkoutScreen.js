@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import FormField from '../../../components/form/FormField';
 import SegmentsField from '../../../components/form/SegmentsField';
-import SubmitButton from '../../../components/form/SubmitButton';
+import FormFooter from '../../../components/form/FormFooter';
 import Notice from '../../../components/Notice';
 import { ScrollBody } from '../../../components/screen/bodies';
 import EmptyScreen from '../../../components/screen/EmptyScreen';
@@ -39,15 +39,12 @@ const TailoringForm = ({ workout, repeatCount, today }) => {
     const leave = useLeaveGuard(form.isDirty);
     const { items, fromNowOn } = form.watch();
 
-    const footer = (
-        <>
-            <Notice message={form.problem} />
-            <SubmitButton form={form} disabled={!form.isDirty} />
-        </>
-    );
-
     return (
-        <Screen clientId={workout.clientId} title={t('coaching.tailor.title')} footer={footer}>
+        <Screen
+            clientId={workout.clientId}
+            title={t('coaching.tailor.title')}
+            footer={<FormFooter form={form} disabled={!form.isDirty} />}
+        >
             <ScrollBody>
                 <View>
                     <Text role="heading" variant="title">

@@ -8,8 +8,9 @@ import { useBestBadges } from '../../../src/queries/badges';
 import BestBadgeRow from './BestBadgeRow';
 
 const BestBadgesScreen = ({ route }) => {
+    const { clientId } = route.params;
     const { t } = useTranslation();
-    const { items, error, refetch, loadMore } = useBestBadges(route.params.clientId);
+    const { items, error, refetch, loadMore } = useBestBadges(clientId);
 
     const olderMissing = (
         <Notice
@@ -21,7 +22,7 @@ const BestBadgesScreen = ({ route }) => {
     );
 
     return (
-        <Screen title={t('badges.bests')}>
+        <Screen clientId={clientId} title={t('badges.bests')}>
             <ListBody
                 joined
                 data={items}

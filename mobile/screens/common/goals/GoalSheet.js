@@ -5,11 +5,10 @@ import { useTranslation } from 'react-i18next';
 import Chip from '../../../components/Chip';
 import FieldFrame from '../../../components/form/FieldFrame';
 import FormField from '../../../components/form/FormField';
+import FormFooter from '../../../components/form/FormFooter';
 import NumberField from '../../../components/form/NumberField';
 import { DateField } from '../../../components/form/pickerFields';
-import SubmitButton from '../../../components/form/SubmitButton';
 import { Inline } from '../../../components/layout';
-import Notice from '../../../components/Notice';
 import Sheet from '../../../components/Sheet';
 import useToday from '../../../src/hooks/useToday';
 import useUnits from '../../../src/hooks/useUnits';
@@ -59,12 +58,7 @@ const GoalSheet = ({ clientId, goal, after, isUpdating, onClose }) => {
             title={goal ? nameGoal(goal) : t('goals.add')}
             hasChanges={form.isDirty}
             onClose={onClose}
-            footer={
-                <>
-                    <Notice message={form.problem} />
-                    <SubmitButton form={form} />
-                </>
-            }
+            footer={<FormFooter form={form} />}
         >
             {goal ? null : <MetricChoice value={metric} onChange={chooseMetric} />}
             {goal?.metric === 'custom' ? (

@@ -4,12 +4,11 @@ import { useTranslation } from 'react-i18next';
 import Chip from '../../../components/Chip';
 import FieldFrame from '../../../components/form/FieldFrame';
 import FormField from '../../../components/form/FormField';
+import FormFooter from '../../../components/form/FormFooter';
 import NumberField from '../../../components/form/NumberField';
 import { TimeField } from '../../../components/form/pickerFields';
 import SegmentsField from '../../../components/form/SegmentsField';
-import SubmitButton from '../../../components/form/SubmitButton';
 import { Column, Inline } from '../../../components/layout';
-import Notice from '../../../components/Notice';
 import { ScrollBody } from '../../../components/screen/bodies';
 import Screen from '../../../components/screen/Screen';
 import { useMe } from '../../../src/context/MeContext';
@@ -51,18 +50,11 @@ const HabitEditorScreen = ({ route }) => {
     });
     const leave = useLeaveGuard(form.isDirty);
 
-    const footer = (
-        <>
-            <Notice message={form.problem} />
-            <SubmitButton form={form} label={t('habits.editor.save')} />
-        </>
-    );
-
     return (
         <Screen
             clientId={clientId}
             title={t(habit ? 'habits.editor.edit' : 'habits.editor.new')}
-            footer={footer}
+            footer={<FormFooter form={form} label={t('habits.editor.save')} />}
         >
             <ScrollBody>
                 <Column gap="xl">

@@ -7,9 +7,8 @@ import { z } from 'zod';
 
 import Button from '../../../components/Button';
 import FormField from '../../../components/form/FormField';
+import FormFooter from '../../../components/form/FormFooter';
 import { DateField } from '../../../components/form/pickerFields';
-import SubmitButton from '../../../components/form/SubmitButton';
-import Notice from '../../../components/Notice';
 import Sheet from '../../../components/Sheet';
 import { showUndo } from '../../../src/banners';
 import useSchemaForm from '../../../src/hooks/useSchemaForm';
@@ -63,12 +62,7 @@ const AddReadingsSheet = ({ clientId, site: firstSite, onClose }) => {
             title={t(`measurements.add.${sites.length === 1 ? firstSite : 'any'}`)}
             hasChanges={form.isDirty}
             onClose={onClose}
-            footer={
-                <>
-                    <Notice message={form.problem} />
-                    <SubmitButton form={form} />
-                </>
-            }
+            footer={<FormFooter form={form} />}
         >
             <FormField
                 form={form}

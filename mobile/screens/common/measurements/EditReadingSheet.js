@@ -10,8 +10,7 @@ import Button from '../../../components/Button';
 import FormField from '../../../components/form/FormField';
 import NumberField from '../../../components/form/NumberField';
 import { DateField } from '../../../components/form/pickerFields';
-import SubmitButton from '../../../components/form/SubmitButton';
-import { Inline } from '../../../components/layout';
+import FormFooter from '../../../components/form/FormFooter';
 import Notice from '../../../components/Notice';
 import Sheet from '../../../components/Sheet';
 import { showProblem, showUndo } from '../../../src/banners';
@@ -64,18 +63,17 @@ const EditReadingSheet = ({ clientId, reading, onClose }) => {
             hasChanges={form.isDirty}
             onClose={onClose}
             footer={
-                <>
-                    <Notice message={form.problem} />
-                    <Inline wrap gap="md">
+                <FormFooter
+                    form={form}
+                    beside={
                         <Button
                             grow
                             variant="danger"
                             label={t('common.delete')}
                             onPress={() => sheet.current.close(removeReading)}
                         />
-                        <SubmitButton form={form} grow />
-                    </Inline>
-                </>
+                    }
+                />
             }
         >
             <Notice message={reading.pending?.refusal?.message} />

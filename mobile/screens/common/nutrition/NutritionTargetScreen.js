@@ -2,9 +2,8 @@ import { energyOf } from '@damson/domain/nutritionTargets';
 import { targetForm } from '@damson/domain/schemas/nutrition';
 import { useTranslation } from 'react-i18next';
 
-import SubmitButton from '../../../components/form/SubmitButton';
+import FormFooter from '../../../components/form/FormFooter';
 import { Column } from '../../../components/layout';
-import Notice from '../../../components/Notice';
 import { ScrollBody } from '../../../components/screen/bodies';
 import Screen from '../../../components/screen/Screen';
 import Text from '../../../components/Text';
@@ -38,15 +37,12 @@ const NutritionTargetScreen = ({ route }) => {
     const leave = useLeaveGuard(form.isDirty);
     const energy = energyOf(figuresFromText(form.watch()));
 
-    const footer = (
-        <>
-            <Notice message={form.problem} />
-            <SubmitButton form={form} label={t('nutrition.target.save')} />
-        </>
-    );
-
     return (
-        <Screen clientId={clientId} title={t('nutrition.target.title')} footer={footer}>
+        <Screen
+            clientId={clientId}
+            title={t('nutrition.target.title')}
+            footer={<FormFooter form={form} label={t('nutrition.target.save')} />}
+        >
             <ScrollBody>
                 <Column gap="lg">
                     {readings.isLoading || readings.error ? null : (

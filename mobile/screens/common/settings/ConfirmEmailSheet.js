@@ -5,8 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { MailedCodeField } from '../../../components/account/credentialFields';
 import ResendCode from '../../../components/account/ResendCode';
 import FormField from '../../../components/form/FormField';
-import SubmitButton from '../../../components/form/SubmitButton';
-import Notice from '../../../components/Notice';
+import FormFooter from '../../../components/form/FormFooter';
 import Sheet from '../../../components/Sheet';
 import Text from '../../../components/Text';
 import { showDone } from '../../../src/banners';
@@ -39,12 +38,11 @@ const ConfirmEmailSheet = ({ onClose }) => {
         <Sheet
             ref={sheet}
             title={t('accounts.confirm.title')}
-            footer={<SubmitButton form={form} label={t('accounts.confirm.action')} />}
+            footer={<FormFooter form={form} label={t('accounts.confirm.action')} />}
             onClose={onClose}
         >
             <Text tone="soft">{t('accounts.confirm.sending', { email })}</Text>
             <FormField autoFocus form={form} name="code" as={MailedCodeField} onComplete={form.submit} />
-            <Notice message={form.problem} />
             <ResendCode form={form} send={mailConfirmationCode} />
         </Sheet>
     );

@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { PasswordField } from '../../../components/account/credentialFields';
 import FormField from '../../../components/form/FormField';
-import SubmitButton from '../../../components/form/SubmitButton';
-import Notice from '../../../components/Notice';
+import FormFooter from '../../../components/form/FormFooter';
 import Sheet from '../../../components/Sheet';
 import Text from '../../../components/Text';
 import { showDone } from '../../../src/banners';
@@ -32,7 +31,7 @@ const PasswordSheet = ({ onClose }) => {
             ref={sheet}
             title={t(hadPassword ? 'settings.password.change' : 'settings.password.set')}
             hasChanges={form.isDirty}
-            footer={<SubmitButton form={form} />}
+            footer={<FormFooter form={form} />}
             onClose={onClose}
         >
             <Text tone="soft">{t('settings.password.lead')}</Text>
@@ -54,7 +53,6 @@ const PasswordSheet = ({ onClose }) => {
                 label={t('accounts.field.newPassword')}
                 onSubmitEditing={form.submit}
             />
-            <Notice message={form.problem} />
         </Sheet>
     );
 };

@@ -11,8 +11,7 @@ import {
 } from '../../../components/account/profileFields';
 import FieldFrame from '../../../components/form/FieldFrame';
 import FormField from '../../../components/form/FormField';
-import SubmitButton from '../../../components/form/SubmitButton';
-import Notice from '../../../components/Notice';
+import FormFooter from '../../../components/form/FormFooter';
 import { ScrollBody } from '../../../components/screen/bodies';
 import Screen from '../../../components/screen/Screen';
 import { useMe } from '../../../src/context/MeContext';
@@ -52,15 +51,7 @@ const ProfileScreen = () => {
     const leave = useLeaveGuard(form.isDirty);
 
     return (
-        <Screen
-            title={t('settings.profile.title')}
-            footer={
-                <>
-                    <Notice message={form.problem} />
-                    <SubmitButton form={form} />
-                </>
-            }
-        >
+        <Screen title={t('settings.profile.title')} footer={<FormFooter form={form} />}>
             <ScrollBody>
                 <FormField
                     form={form}

@@ -8,9 +8,8 @@ import Chip from '../../../components/Chip';
 import FormField from '../../../components/form/FormField';
 import NumberField from '../../../components/form/NumberField';
 import { DateField, TimeField } from '../../../components/form/pickerFields';
-import SubmitButton from '../../../components/form/SubmitButton';
+import FormFooter from '../../../components/form/FormFooter';
 import { Inline } from '../../../components/layout';
-import Notice from '../../../components/Notice';
 import Sheet from '../../../components/Sheet';
 import { useMe } from '../../../src/context/MeContext';
 import useSchemaForm from '../../../src/hooks/useSchemaForm';
@@ -59,15 +58,14 @@ const LogDetailsSheet = ({ title, log, onSave, onSaved, onClose }) => {
         },
     });
 
-    const footer = (
-        <>
-            <Notice message={form.problem} />
-            <SubmitButton form={form} />
-        </>
-    );
-
     return (
-        <Sheet ref={sheet} title={title} hasChanges={form.isDirty} footer={footer} onClose={onClose}>
+        <Sheet
+            ref={sheet}
+            title={title}
+            hasChanges={form.isDirty}
+            footer={<FormFooter form={form} />}
+            onClose={onClose}
+        >
             {log ? null : <FormField form={form} name="title" as={UsualActivities} />}
             <Inline wrap gap="md" align="flex-start">
                 <FormField form={form} name="title" grow label={t('training.activity.name')} />

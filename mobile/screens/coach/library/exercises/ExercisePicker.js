@@ -2,8 +2,7 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import Button from '../../../../components/Button';
-import SubmitButton from '../../../../components/form/SubmitButton';
-import { Inline } from '../../../../components/layout';
+import FormFooter from '../../../../components/form/FormFooter';
 import Notice from '../../../../components/Notice';
 import Sheet from '../../../../components/Sheet';
 import ExerciseFields from './ExerciseFields';
@@ -36,13 +35,11 @@ const ExercisePicker = ({ title, room, exceptId, onPick, onClose }) => {
     if (creation.isOpen) {
         const { form } = creation;
         const footer = (
-            <>
-                <Notice message={form.problem} />
-                <Inline wrap>
-                    <Button grow variant="tinted" label={t('common.cancel')} onPress={creation.close} />
-                    <SubmitButton form={form} grow label={t('library.picker.create')} />
-                </Inline>
-            </>
+            <FormFooter
+                form={form}
+                label={t('library.picker.create')}
+                beside={<Button grow variant="tinted" label={t('common.cancel')} onPress={creation.close} />}
+            />
         );
         return (
             <Sheet

@@ -2,8 +2,7 @@ import { exerciseInput } from '@damson/domain/schemas/exercises';
 import { useTranslation } from 'react-i18next';
 
 import FormField from '../../../../components/form/FormField';
-import SubmitButton from '../../../../components/form/SubmitButton';
-import Notice from '../../../../components/Notice';
+import FormFooter from '../../../../components/form/FormFooter';
 import { ScrollBody } from '../../../../components/screen/bodies';
 import Screen from '../../../../components/screen/Screen';
 import { showDone } from '../../../../src/banners';
@@ -52,10 +51,7 @@ const ExerciseScreen = ({ route }) => {
 
     const footer =
         video.fraction === null ? (
-            <>
-                <Notice message={form.problem} />
-                <SubmitButton form={form} />
-            </>
+            <FormFooter form={form} />
         ) : (
             <UploadProgress fraction={video.fraction} onCancel={video.cancel} />
         );

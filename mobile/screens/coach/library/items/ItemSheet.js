@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import Button from '../../../../components/Button';
 import FormField from '../../../../components/form/FormField';
 import NumberField from '../../../../components/form/NumberField';
-import SubmitButton from '../../../../components/form/SubmitButton';
+import FormFooter from '../../../../components/form/FormFooter';
 import { Inline } from '../../../../components/layout';
 import Segments from '../../../../components/Segments';
 import Sheet from '../../../../components/Sheet';
@@ -61,7 +61,7 @@ const ItemSheet = ({ item, exercise, onChange, onSwap, onRemove, onClose }) => {
             ref={sheet}
             title={exercise.name}
             hasChanges={form.isDirty}
-            footer={<SubmitButton form={form} label={t('library.item.apply')} />}
+            footer={<FormFooter form={form} label={t('library.item.apply')} />}
             onClose={onClose}
         >
             <FormField

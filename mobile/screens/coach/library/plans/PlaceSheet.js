@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import Chip from '../../../../components/Chip';
 import FieldFrame from '../../../../components/form/FieldFrame';
 import FormField from '../../../../components/form/FormField';
-import SubmitButton from '../../../../components/form/SubmitButton';
+import FormFooter from '../../../../components/form/FormFooter';
 import { Inline } from '../../../../components/layout';
 import Sheet from '../../../../components/Sheet';
 import useSchemaForm from '../../../../src/hooks/useSchemaForm';
@@ -51,7 +51,7 @@ const PlaceSheet = ({ mode, plan, workout, onPlace, onClose }) => {
         <Sheet
             ref={sheet}
             title={t(`library.workout.${mode}.title`, { title: nameWorkout(workout) })}
-            footer={<SubmitButton form={form} label={t(`library.workout.${mode}.confirm`)} />}
+            footer={<FormFooter form={form} label={t(`library.workout.${mode}.confirm`)} />}
             onClose={onClose}
         >
             <FormField

@@ -7,7 +7,7 @@ import { z } from 'zod';
 
 import Chip from '../../../../components/Chip';
 import FormField from '../../../../components/form/FormField';
-import SubmitButton from '../../../../components/form/SubmitButton';
+import FormFooter from '../../../../components/form/FormFooter';
 import { Inline } from '../../../../components/layout';
 import Notice from '../../../../components/Notice';
 import Sheet from '../../../../components/Sheet';
@@ -37,7 +37,7 @@ const RepeatSheet = ({ plan, week, onRepeat, onClose }) => {
         <Sheet
             ref={sheet}
             title={t('library.repeat.title', { week })}
-            footer={<SubmitButton form={form} label={t('library.repeat.confirm')} />}
+            footer={<FormFooter form={form} label={t('library.repeat.confirm')} />}
             onClose={onClose}
         >
             <Text tone="soft">{t('library.repeat.explanation')}</Text>
