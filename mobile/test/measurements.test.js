@@ -85,7 +85,7 @@ test('a weight shows at once while the server fails, and a double tap adds it on
     const save = screen.getByRole('button', { name: 'Save' });
     fireEvent.press(save);
     fireEvent.press(save);
-    expect(await screen.findByText('74.6 kg today')).toBeOnTheScreen();
+    expect(await screen.findByText('74.6 kg, today')).toBeOnTheScreen();
     await settle();
 
     expect(new Set(api.sent(/^PUT/).map(({ url }) => url)).size).toBe(1);
