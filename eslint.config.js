@@ -2,6 +2,7 @@ import js from '@eslint/js';
 import react from 'eslint-plugin-react';
 import reactHooks from 'eslint-plugin-react-hooks';
 import reactNative from 'eslint-plugin-react-native';
+import importSort from 'eslint-plugin-simple-import-sort';
 import globals from 'globals';
 
 const folders = (names, message) => ({ regex: `^(\\.{1,2}/)+(src/)?(${names.join('|')})/`, message });
@@ -51,7 +52,9 @@ export default [
     { ignores: ['**/build/', '.data/', 'test-results/', 'mobile/{android,ios}/'] },
     js.configs.recommended,
     {
+        plugins: { 'import-sort': importSort },
         rules: {
+            'import-sort/imports': 'error',
             curly: 'error',
             eqeqeq: ['error', 'always', { null: 'ignore' }],
             'no-nested-ternary': 'error',

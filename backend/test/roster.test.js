@@ -1,5 +1,5 @@
-import { meals } from '../src/db/schema/nutrition.js';
 import { messages } from '../src/db/schema/chat.js';
+import { meals } from '../src/db/schema/nutrition.js';
 import { photos } from '../src/db/schema/photos.js';
 import { assign, complete, newPlan, workoutsOf } from './support/schedule.js';
 import { testServer, TODAY } from './support/testServer.js';

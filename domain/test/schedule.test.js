@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+
 import { followPlan, lastDayOf, plansOn, resume, weeksOf } from '../src/assignments.js';
 import { addDays, daysBetween, weekdayOf } from '../src/dates.js';
 import {

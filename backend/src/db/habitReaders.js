@@ -2,8 +2,8 @@ import { groupBy } from '@damson/domain/lists';
 import { countStreaks } from '@damson/domain/streaks';
 import { and, eq, gt, sql } from 'drizzle-orm';
 
-import { listRecords, requireRecord } from './records.js';
 import { prepared, preparedList } from './prepared.js';
+import { listRecords, requireRecord } from './records.js';
 import { habitEntries, habits } from './schema/habits.js';
 
 /** Each habit's unsettled entries, and a fortnight more, which fills this month's calendar. */

@@ -1,8 +1,8 @@
 import { addDays } from '@damson/domain/dates';
 import { and, eq, getTableColumns, gte, inArray, lt, sql } from 'drizzle-orm';
 
-import { listRecords } from './records.js';
 import { opaque, preparedList } from './prepared.js';
+import { listRecords } from './records.js';
 import { exerciseResults, workoutLogs } from './schema/training.js';
 
 const MOST_RECENT_LOGS = 50;

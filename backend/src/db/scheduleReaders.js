@@ -4,8 +4,8 @@ import { stateOn } from '@damson/domain/schedule';
 import { and, desc, eq, getTableColumns, gte, inArray, ne, or, sql } from 'drizzle-orm';
 
 import { toIsoInstant } from './columns.js';
-import { listRecords, recordOf } from './records.js';
 import { opaque, prepared, preparedList } from './prepared.js';
+import { listRecords, recordOf } from './records.js';
 import { assignments, scheduledWorkouts } from './schema/schedule.js';
 import { workoutLogs } from './schema/training.js';
 

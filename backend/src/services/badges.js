@@ -1,7 +1,7 @@
 import { and, desc, eq, ne, sql } from 'drizzle-orm';
 
-import { listRecords } from '../db/records.js';
 import { preparedList } from '../db/prepared.js';
+import { listRecords } from '../db/records.js';
 import { badges } from '../db/schema/badges.js';
 
 const RECENT_BESTS = 20;

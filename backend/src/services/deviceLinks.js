@@ -1,7 +1,7 @@
 import { and, eq, ne } from 'drizzle-orm';
 
-import { saveRecord } from '../db/records.js';
 import { prepared } from '../db/prepared.js';
+import { saveRecord } from '../db/records.js';
 import { deviceLinks } from '../db/schema/devices.js';
 
 export const deviceLinksOf = prepared((db, { clientId }) =>

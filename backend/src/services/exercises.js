@@ -1,7 +1,7 @@
 import { and, eq, inArray } from 'drizzle-orm';
 
-import { findRecord, saveRecord } from '../db/records.js';
 import { keepEasierOf, keepExercises, libraryAndKept, unkeptAmong } from '../db/keptExercises.js';
+import { findRecord, saveRecord } from '../db/records.js';
 import { exercises } from '../db/schema/library.js';
 import { clientsOf } from '../db/users.js';
 import { releaseUpload, takeUpload } from '../media/uploads.js';

@@ -3,9 +3,9 @@ import { freshStart, hasNewTarget, reaches, reviewGoal } from '@damson/domain/go
 import { groupBy } from '@damson/domain/lists';
 import { and, desc, eq } from 'drizzle-orm';
 
-import { changeRecord, findRecord, listRecords, saveRecord } from '../db/records.js';
 import { readGoalFacts } from '../db/goalFacts.js';
 import { prepared } from '../db/prepared.js';
+import { changeRecord, findRecord, listRecords, saveRecord } from '../db/records.js';
 import { goals } from '../db/schema/goals.js';
 
 const GOALS_IN_SNAPSHOT = 100;

@@ -1,8 +1,8 @@
 import { MAX_RECENT_MEALS } from '@damson/domain/meals';
 import { and, desc, eq, gte } from 'drizzle-orm';
 
-import { deleteRecord, findRecord, saveRecord } from '../db/records.js';
 import { preparedList } from '../db/prepared.js';
+import { deleteRecord, findRecord, saveRecord } from '../db/records.js';
 import { meals } from '../db/schema/nutrition.js';
 import { releaseUpload, takeUpload } from '../media/uploads.js';
 

@@ -3,8 +3,8 @@ import { SITES } from '@damson/domain/schemas/measurements';
 import { and, desc, eq } from 'drizzle-orm';
 import { unionAll } from 'drizzle-orm/pg-core';
 
-import { listRecords, saveRecord } from '../db/records.js';
 import { preparedList } from '../db/prepared.js';
+import { listRecords, saveRecord } from '../db/records.js';
 import { measurements } from '../db/schema/measurements.js';
 import { settleGoalsReachedBy } from './goals.js';
 

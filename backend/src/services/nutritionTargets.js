@@ -1,8 +1,8 @@
 import { NUTRIENTS } from '@damson/domain/schemas/nutrition';
 import { and, desc, eq, gte, lt } from 'drizzle-orm';
 
-import { findRecord, saveRecord } from '../db/records.js';
 import { prepared } from '../db/prepared.js';
+import { findRecord, saveRecord } from '../db/records.js';
 import { nutritionTargets } from '../db/schema/nutrition.js';
 
 const MAX_RECENT_TARGETS = 100;

@@ -1,8 +1,8 @@
 import { PHOTO_VIEWS } from '@damson/domain/photos';
 import { and, asc, desc, eq, ne, not, or } from 'drizzle-orm';
 
-import { changeRecord, deleteRecord, findRecord, listRecords, saveRecord } from '../db/records.js';
 import { preparedList } from '../db/prepared.js';
+import { changeRecord, deleteRecord, findRecord, listRecords, saveRecord } from '../db/records.js';
 import { photos } from '../db/schema/photos.js';
 import { releaseUpload, takeUpload } from '../media/uploads.js';
 

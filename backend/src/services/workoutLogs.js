@@ -2,9 +2,9 @@ import { dayIn } from '@damson/domain/dates';
 import { exerciseIdsOf } from '@damson/domain/workoutLogs';
 import { and, eq, notExists, sql } from 'drizzle-orm';
 
-import { changeRecord, deleteRecord, findRecord, recordOf, saveRecord } from '../db/records.js';
 import { listLogs } from '../db/logReaders.js';
 import { prepared } from '../db/prepared.js';
+import { changeRecord, deleteRecord, findRecord, recordOf, saveRecord } from '../db/records.js';
 import { scheduledWorkouts } from '../db/schema/schedule.js';
 import { workoutLogs } from '../db/schema/training.js';
 import { inFuture, notFound } from '../refusals.js';

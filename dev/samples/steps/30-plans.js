@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+
 import { addDays, mondayOf } from '@damson/domain/dates';
 
 // Each is a client, a starter plan, and the week of it that today falls in.

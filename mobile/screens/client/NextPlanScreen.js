@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+
 import Screen from '../../components/screen/Screen';
 import { useMe } from '../../src/context/MeContext';
 import { useSchedule } from '../../src/queries/schedule';

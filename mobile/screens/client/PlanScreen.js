@@ -1,6 +1,7 @@
 import { firstName } from '@damson/domain/text';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import Button from '../../components/Button';
 import Screen from '../../components/screen/Screen';
 import { useMe } from '../../src/context/MeContext';

@@ -1,5 +1,6 @@
 import { derivedId } from '@damson/domain/ids';
 import { useState } from 'react';
+
 import { putAssignment } from '../api/assignments';
 import { useAccount } from '../context/AccountContext';
 import { newId } from '../ids';

@@ -1,8 +1,8 @@
 import { day, id } from '@damson/domain/schemas/fields';
 import { habitEntryInput, habitEntryRecord, habitInput, habitRecord } from '@damson/domain/schemas/habits';
 
-import { deleteRecord } from '../../db/records.js';
 import { listHabitEntries, listHabits, recentHabitEntries } from '../../db/habitReaders.js';
+import { deleteRecord } from '../../db/records.js';
 import { habits } from '../../db/schema/habits.js';
 import { noFutureDate, onlyClient } from '../../http/guards.js';
 import { inTurn } from '../../http/inTurn.js';

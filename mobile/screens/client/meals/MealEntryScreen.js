@@ -3,8 +3,8 @@ import { MEAL_SLOTS } from '@damson/domain/schemas/nutrition';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import SegmentsField from '../../../components/form/SegmentsField';
 import FormFooter from '../../../components/form/FormFooter';
+import SegmentsField from '../../../components/form/SegmentsField';
 import IconButton from '../../../components/IconButton';
 import { Column } from '../../../components/layout';
 import Notice from '../../../components/Notice';

@@ -1,4 +1,5 @@
 import { agendaFor } from '@damson/domain/agenda';
+
 import Loadable from '../../../components/Loadable';
 import { useMe } from '../../../src/context/MeContext';
 import { useOpenWorkoutId } from '../../../src/queries/openWorkout';

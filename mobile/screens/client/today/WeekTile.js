@@ -1,5 +1,6 @@
 import { progressThisWeek } from '@damson/domain/agenda';
 import { useTranslation } from 'react-i18next';
+
 import StatTile from '../../../components/StatTile';
 import { useMe } from '../../../src/context/MeContext';
 import { useSchedule } from '../../../src/queries/schedule';

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import FormField from '../../../components/form/FormField';
-import SegmentsField from '../../../components/form/SegmentsField';
 import FormFooter from '../../../components/form/FormFooter';
+import SegmentsField from '../../../components/form/SegmentsField';
 import Notice from '../../../components/Notice';
 import { ScrollBody } from '../../../components/screen/bodies';
 import EmptyScreen from '../../../components/screen/EmptyScreen';

@@ -14,10 +14,10 @@ import { useRealtime } from '../../../src/context/AccountContext';
 import { useServices } from '../../../src/context/ServicesContext';
 import useLeaveGuard from '../../../src/hooks/useLeaveGuard';
 import usePickImage from '../../../src/hooks/usePickImage';
+import { useMessageDraft } from '../../../src/queries/messageDrafts';
 import { useSendMessage } from '../../../src/queries/messages';
 import { themedStyles } from '../../../src/theme';
 import MessageInput from './MessageInput';
-import { useMessageDraft } from '../../../src/queries/messageDrafts';
 
 const Composer = ({ thread, autoFocus }) => {
     const styles = useStyles();

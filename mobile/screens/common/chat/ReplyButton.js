@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import Button from '../../../components/Button';
 import IconButton from '../../../components/IconButton';
 import { useMe } from '../../../src/context/MeContext';
-import { useTheme } from '../../../src/theme';
 import { useMessageDraft } from '../../../src/queries/messageDrafts';
+import { useTheme } from '../../../src/theme';
 
 /** For the coach alone: opens the chat with a draft that names `subject`. */
 const ReplyButton = ({ clientId, subject }) => {

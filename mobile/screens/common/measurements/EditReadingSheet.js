@@ -8,9 +8,9 @@ import { z } from 'zod';
 
 import Button from '../../../components/Button';
 import FormField from '../../../components/form/FormField';
+import FormFooter from '../../../components/form/FormFooter';
 import NumberField from '../../../components/form/NumberField';
 import { DateField } from '../../../components/form/pickerFields';
-import FormFooter from '../../../components/form/FormFooter';
 import Notice from '../../../components/Notice';
 import Sheet from '../../../components/Sheet';
 import { showProblem, showUndo } from '../../../src/banners';

@@ -6,9 +6,9 @@ import { useTranslation } from 'react-i18next';
 
 import Chip from '../../../components/Chip';
 import FormField from '../../../components/form/FormField';
+import FormFooter from '../../../components/form/FormFooter';
 import NumberField from '../../../components/form/NumberField';
 import { DateField, TimeField } from '../../../components/form/pickerFields';
-import FormFooter from '../../../components/form/FormFooter';
 import { Inline } from '../../../components/layout';
 import Sheet from '../../../components/Sheet';
 import { useMe } from '../../../src/context/MeContext';

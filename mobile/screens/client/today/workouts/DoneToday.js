@@ -1,6 +1,7 @@
 import { minutesOf } from '@damson/domain/workoutLogs';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+
 import IconTile from '../../../../components/IconTile';
 import Row from '../../../../components/Row';
 import RowGroup from '../../../../components/RowGroup';

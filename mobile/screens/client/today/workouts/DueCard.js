@@ -1,6 +1,7 @@
 import { reminderTimeOf } from '@damson/domain/schedule';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+
 import Button from '../../../../components/Button';
 import Card from '../../../../components/Card';
 import Icon from '../../../../components/Icon';

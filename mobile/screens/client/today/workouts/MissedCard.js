@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+
 import Button from '../../../../components/Button';
 import { Inline } from '../../../../components/layout';
 import { showProblem, showUndo } from '../../../../src/banners';

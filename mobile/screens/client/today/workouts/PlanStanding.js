@@ -1,6 +1,7 @@
 import { dayIn } from '@damson/domain/dates';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+
 import Touchable from '../../../../components/Touchable';
 import { useMe } from '../../../../src/context/MeContext';
 import { nameDay } from '../../../../src/i18n/dates';

@@ -4,6 +4,7 @@ import { formatNumber } from '@damson/domain/numbers';
 import { minutesOf } from '@damson/domain/workoutLogs';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+
 import Card from '../../../../components/Card';
 import { Inline } from '../../../../components/layout';
 import Text from '../../../../components/Text';

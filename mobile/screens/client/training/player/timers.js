@@ -1,4 +1,4 @@
-import { endHold, EXTRA_REST_SEC, extendRest, stopTimers } from '@damson/domain/openWorkout';
+import { endHold, extendRest, EXTRA_REST_SEC, stopTimers } from '@damson/domain/openWorkout';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 

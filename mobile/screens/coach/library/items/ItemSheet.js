@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 
 import Button from '../../../../components/Button';
 import FormField from '../../../../components/form/FormField';
-import NumberField from '../../../../components/form/NumberField';
 import FormFooter from '../../../../components/form/FormFooter';
+import NumberField from '../../../../components/form/NumberField';
 import { Inline } from '../../../../components/layout';
 import Segments from '../../../../components/Segments';
 import Sheet from '../../../../components/Sheet';

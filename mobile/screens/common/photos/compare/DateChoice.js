@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import Icon from '../../../../components/Icon';
 import Row from '../../../../components/Row';
-import { SheetList } from '../../../../components/sheetBodies';
 import Sheet from '../../../../components/Sheet';
+import { SheetList } from '../../../../components/sheetBodies';
 import Text from '../../../../components/Text';
 import Touchable from '../../../../components/Touchable';
 import { formatDate } from '../../../../src/i18n/dates';
