@@ -15,6 +15,11 @@ const STEPS = {
     openLink: (phone, { path }, server) => phone.goto(server.previewUrl + path),
     loseSignal: goOffline,
 
+    answer: (phone, { method, reply }) =>
+        phone.route(/\/clients\b/, route =>
+            route.request().method() === method ? reply && route.fulfill(reply) : route.fallback(),
+        ),
+
     typeMailedCode: (phone, step, { mails }) =>
         STEPS.type(phone, { label: 'Six-digit code', text: mailedCode(mails, mails[0].to, /^Sign in/) }),
 
@@ -25,13 +30,13 @@ const STEPS = {
     },
 };
 
-const arrive = async (phone, { route, title }) => {
+const arrive = async (phone, { route, title, isLoading }) => {
     const landmark = route
         ? phone.getByTestId(route).last()
         : control(phone.getByRole('dialog'), 'heading', title).first();
     await expect(landmark).toBeVisible();
     await expect(phone.getByRole('dialog')).toHaveCount(route ? 0 : 1);
-    await expect(control(phone, 'progressbar', 'Loading')).toHaveCount(0);
+    await expect(control(phone, 'progressbar', 'Loading')).toHaveCount(isLoading ? 1 : 0);
 };
 
 /** Walks a leg on a new phone with those `options`, and calls `visit(phone, stop)` at each stop. */

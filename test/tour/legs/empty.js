@@ -1,4 +1,4 @@
-import { choose, LOSE_SIGNAL, screen, sheet, tab, type } from '../stops.js';
+import { choose, LOSE_SIGNAL, screen, SERVER_REFUSES, sheet, tab, takePhoto, type } from '../stops.js';
 
 const newClient = [
     screen('today', 'Today'),
@@ -15,6 +15,10 @@ const newClient = [
     sheet('log-activity', 'Log an activity', tab('Today'), 'Log an activity'),
     sheet('weigh-in', 'Add weight', 'Close', 'Add weight'),
     screen('first-weight', 'Progress', type('Weight', '72.4'), 'Save', tab('Progress')),
+    screen('first-check-in', 'PhotoCheckIn', choose('Photos'), 'Add photos'),
+    screen('first-photo', 'PhotoCheckIn', takePhoto('Take photo')),
+    screen('pending-photo', 'Progress', LOSE_SIGNAL, 'Use photo', 'Back'),
+    screen('one-date', 'ComparePhotos', 'Compare'),
 ];
 
 const loneClient = [
@@ -23,6 +27,15 @@ const loneClient = [
     screen('settings', 'Settings', 'Close', 'Settings'),
     sheet('confirm-email', 'Confirm your email', 'Confirm your email'),
     screen('unsent', 'UnsentChanges', 'Close', /^Unsent changes/),
+    screen('devices', 'Devices', 'Back', /^Connected devices/),
+    screen('target', 'NutritionTarget', 'Back', 'Back', tab('Nutrition'), /^Set a daily target/),
+    screen('meal-errors', 'MealEntry', 'Back', 'Add meal', type('Calories', '6000'), 'Save meal'),
+    screen('refused', 'Nutrition', SERVER_REFUSES, [
+        type('Name', 'Roasted butternut squash and red lentil soup with a seeded roll'),
+        type('Calories', '600'),
+        'Save meal',
+    ]),
+    screen('review', 'UnsentChanges', /^1 change was not sent/),
 ];
 
 const newCoach = [

@@ -1,4 +1,13 @@
-import { choose, openLink, screen, type, TYPE_MAILED_CODE } from '../stops.js';
+import {
+    choose,
+    loading,
+    openLink,
+    screen,
+    SERVER_FAILS,
+    SERVER_STALLS,
+    type,
+    TYPE_MAILED_CODE,
+} from '../stops.js';
 
 const welcome = [
     screen('sign-in', 'SignIn'),
@@ -25,6 +34,8 @@ const onboarding = [
     screen('coach', 'CoachStep', 'Continue'),
     screen('notifications', 'NotificationsStep', 'I don’t have a code'),
     screen('confirm', 'ConfirmStep', 'Not now'),
+    screen('failed', 'Today', SERVER_FAILS, 'Do this later'),
+    loading('loading', 'Today', SERVER_STALLS, 'Retry'),
 ];
 
 const spentLink = [screen('spent', 'SignInLink', openLink('/sign-in?token=spent'))];
