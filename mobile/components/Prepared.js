@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { Activity, createContext, useContext, useEffect, useState } from 'react';
+import { createContext, startTransition, useContext, useEffect, useState } from 'react';
 
 const LastTurn = createContext(null);
 
@@ -9,30 +9,27 @@ export const PrepareInTurn = ({ count, children }) => {
     const [turn, setTurn] = useState(0);
 
     useEffect(() => {
-        if (!isFocused || turn >= count) {
+        if (!isFocused || turn >= count - 1) {
             return undefined;
         }
-        const request = requestIdleCallback(() => setTurn(turn + 1));
+        const request = requestIdleCallback(() => startTransition(() => setTurn(turn + 1)));
         return () => cancelIdleCallback(request);
     }, [isFocused, turn, count]);
 
     // Beneath another screen an unfinished part is dropped, or each frame of a drawing there would restart it.
-    return <LastTurn value={isFocused ? turn : turn - 1}>{children}</LastTurn>;
+    return <LastTurn value={isFocused ? turn : 0}>{children}</LastTurn>;
 };
 
 /**
- * A tab or segment that is rendered ahead, so that it opens at once. Until it is first shown it runs no
- * effects, and so fetches nothing. From then on its parent hides it, since a FlatList does not survive having
- * its effects stopped.
+ * A tab or segment that is mounted ahead, so that it opens at once. Its parent hides it. React's Activity
+ * would not do: in 19.2 a hidden one misses changes of context, such as her units or the theme.
  */
 export const Prepared = ({ turn, isShown, children }) => {
-    const hasHadTurn = turn <= useContext(LastTurn);
-    const [wasShown, setWasShown] = useState(isShown);
-    if (isShown && !wasShown) {
-        setWasShown(true);
+    const isDue = turn <= useContext(LastTurn) || isShown;
+    const [isMounted, setIsMounted] = useState(isDue);
+    if (isDue && !isMounted) {
+        setIsMounted(true);
     }
 
-    return hasHadTurn || wasShown ? (
-        <Activity mode={wasShown ? 'visible' : 'hidden'}>{children}</Activity>
-    ) : null;
+    return isMounted ? children : null;
 };

@@ -10,7 +10,7 @@ import { faces } from '../src/theme/tokens';
 
 const Tab = createBottomTabNavigator();
 
-const PreparedTab = props => <Prepared staysLive isShown={useIsFocused()} {...props} />;
+const PreparedTab = props => <Prepared isShown={useIsFocused()} {...props} />;
 
 /** `tabs` are `{ name, icon, component, unread? }`; false ones are left out. */
 const Tabs = ({ tabs }) => {

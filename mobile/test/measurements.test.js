@@ -175,6 +175,18 @@ test('Progress fetches nothing until she opens it, and then shows at once what s
     expect(historyFetches()).toHaveLength(1);
 });
 
+test('a segment that was prepared before she changed her units opens in the new ones', async () => {
+    await renderApp({ preparesTabs: true, records: records() });
+    await openTab('Progress');
+    await screen.findByText('5 kg to go', { includeHiddenElements: true });
+    await press('Settings');
+    await press('Imperial (lb)', 'radio');
+    await press('Back');
+
+    await press('Goals', 'radio');
+    expect(screen.getByText('11 lb to go')).toBeOnTheScreen();
+});
+
 test('Fix on a refused goal opens Goals, whichever segment she left open', async () => {
     await renderApp({ records: records(), prepare: fake => fake.fail(/^PATCH .*goals/, 400) });
     await openTab('Progress');

@@ -46,7 +46,11 @@ const ProgressScreen = ({ navigation, route }) => {
             </PinnedHeader>
             <PrepareInTurn count={Object.keys(SEGMENTS).length}>
                 {Object.entries(SEGMENTS).map(([name, { Panel }], turn) => (
-                    <View key={name} style={name === segment ? styles.shown : styles.hidden}>
+                    <View
+                        key={name}
+                        aria-hidden={name !== segment}
+                        style={name === segment ? styles.shown : styles.hidden}
+                    >
                         <Prepared turn={turn} isShown={name === segment}>
                             <Panel clientId={clientId} />
                         </Prepared>

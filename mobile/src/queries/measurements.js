@@ -1,5 +1,6 @@
 import { isImported, newestPerSource, oneADay, recentCountOf } from '@damson/domain/measurements';
 import { SITES } from '@damson/domain/schemas/measurements';
+import { useIsFocused } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { weakMapMemoize } from 'reselect';
 
@@ -32,7 +33,8 @@ export const useRecentReadings = clientId => {
 const useSiteHistory = (clientId, site, arrange) => {
     const select = onlySite(site);
     const recent = useSnapshot({ clientId, resource, select });
-    const whole = useWholeList({ clientId, resource, params: { site }, select });
+    // Years of readings are not worth fetching for a screen that is out of sight.
+    const whole = useWholeList({ clientId, resource, params: { site }, select, subscribed: useIsFocused() });
     const hasWhole = !whole.isLoading && !whole.error;
 
     return {
