@@ -66,8 +66,9 @@ const useStyles = themedStyles(({ colors, radius, size, space }) => ({
         gap: space.md,
         borderRadius: radius.card,
         borderWidth: 1,
-        borderColor: colors.outline,
+        borderColor: colors.line,
         backgroundColor: colors.raised,
+        boxShadow: `0 6px 20px -6px ${colors.scrim}`,
     },
     message: { flex: 1, paddingVertical: space.md },
 }));

@@ -29,7 +29,7 @@ const WeighInCard = () => {
                         label={t('measurements.add.weight')}
                         icon="scale-outline"
                         title={t('measurements.weighIn.title')}
-                        detail={last ? describeLast(units, last, today) : t('measurements.weighIn.first')}
+                        detail={last ? describeLast(units, last, today) : t('measurements.weighIn.hint')}
                         prompt={t('common.add')}
                         onPress={() => setIsAdding(true)}
                     />

@@ -12,7 +12,7 @@ import { timeSince } from '../../../src/i18n/dates';
 import { useRecentReadings } from '../../../src/queries/measurements';
 import ChangePill from './ChangePill';
 
-/** Her latest weight, its trend and the weekly rate. It opens the chart. */
+/** Her weight's trend, the latest reading and the weekly rate. It opens the chart. */
 const WeightTrendRow = ({ clientId }) => {
     const navigation = useNavigation();
     const { t } = useTranslation();
@@ -31,12 +31,10 @@ const WeightTrendRow = ({ clientId }) => {
             <Row
                 stacked={isNarrow}
                 icon="scale-outline"
-                title={t('measurements.weighed', {
+                title={t('measurements.chart.trend', { amount: units.format(trend.at(-1).value, 'mass', 1) })}
+                detail={t('measurements.weighed', {
                     amount: units.format(latest.value, 'mass'),
                     when: timeSince(latest.date, today),
-                })}
-                detail={t('measurements.chart.trend', {
-                    amount: units.format(trend.at(-1).value, 'mass', 1),
                 })}
                 trailing={<ChangePill weekly clientId={clientId} site="weight" change={weeklyRate(trend)} />}
                 chevron={false}

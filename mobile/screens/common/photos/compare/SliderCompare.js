@@ -1,4 +1,5 @@
 import { clamp } from '@damson/domain/numbers';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
@@ -20,6 +21,8 @@ const SliderCompare = ({ before, after }) => {
     const frame = useLargeFrame();
     const { width } = frame;
     const divider = useSharedValue(width / 2);
+    // A tablet can be turned, and a phone unfolded.
+    useEffect(() => divider.set(width / 2), [divider, width]);
 
     const drag = usePanGesture({
         activeOffsetX: [-4, 4],
