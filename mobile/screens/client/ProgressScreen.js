@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -25,8 +25,17 @@ const SEGMENTS = {
 const ProgressScreen = ({ navigation, route }) => {
     const { t } = useTranslation();
     const clientId = useMe().id;
-    const segment = route.params?.segment ?? 'measurements';
+    const linked = route.params?.segment;
+    const [segment, setSegment] = useState(linked ?? 'measurements');
     const { AddButton } = SEGMENTS[segment];
+
+    // Her own choice stays out of the route, where each change would render both navigators.
+    useEffect(() => {
+        if (linked) {
+            setSegment(linked);
+            navigation.setParams({ segment: undefined });
+        }
+    }, [linked, navigation]);
 
     return (
         <Screen
@@ -41,7 +50,7 @@ const ProgressScreen = ({ navigation, route }) => {
                         label: t(`common.progress.${value}`),
                     }))}
                     value={segment}
-                    onChange={chosen => navigation.setParams({ segment: chosen })}
+                    onChange={setSegment}
                 />
             </PinnedHeader>
             <PrepareInTurn count={Object.keys(SEGMENTS).length}>

@@ -1,9 +1,9 @@
 import { isImported, newestPerSource, oneADay, recentCountOf } from '@damson/domain/measurements';
 import { SITES } from '@damson/domain/schemas/measurements';
-import { useIsFocused } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { weakMapMemoize } from 'reselect';
 
+import useWasOpened from '../hooks/useWasOpened';
 import { newId } from '../ids';
 import { useSnapshot, useWholeList } from './records';
 import { useWriter } from './writes';
@@ -33,8 +33,8 @@ export const useRecentReadings = clientId => {
 const useSiteHistory = (clientId, site, arrange) => {
     const select = onlySite(site);
     const recent = useSnapshot({ clientId, resource, select });
-    // Years of readings are not worth fetching for a screen that is out of sight.
-    const whole = useWholeList({ clientId, resource, params: { site }, select, subscribed: useIsFocused() });
+    // Years of readings are not worth fetching for a tab that she may never open.
+    const whole = useWholeList({ clientId, resource, params: { site }, select, subscribed: useWasOpened() });
     const hasWhole = !whole.isLoading && !whole.error;
 
     return {
