@@ -16,8 +16,7 @@ export const PrepareInTurn = ({ count, children }) => {
         return () => cancelIdleCallback(request);
     }, [isFocused, turn, count]);
 
-    // Beneath another screen an unfinished part is dropped, or each frame of a drawing there would restart it.
-    return <LastTurn value={isFocused ? turn : 0}>{children}</LastTurn>;
+    return <LastTurn value={turn}>{children}</LastTurn>;
 };
 
 /**

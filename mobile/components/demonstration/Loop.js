@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { startTransition, useCallback, useState } from 'react';
 
 import { stageFrame } from './drawing/framing';
 import { skeletonAt } from './drawing/timeline';
@@ -22,7 +22,8 @@ const useSecondsInFront = () => {
                 // React would render once more just to find that the frame is the same.
                 if (due !== shown) {
                     shown = due;
-                    setFrame(due);
+                    // An urgent frame would hold up her taps, and restart whatever else is rendering.
+                    startTransition(() => setFrame(due));
                 }
                 request = requestAnimationFrame(advance);
             };
