@@ -1,7 +1,6 @@
 import { sortBy } from '@damson/domain/lists';
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback } from 'react';
 
+import useFreshOnFocus from '../hooks/useFreshOnFocus';
 import { useShelf, useShelfWriter } from './library';
 
 const byTitle = plans => sortBy(plans, plan => plan.title.normalize('NFKD').toLowerCase());
@@ -9,16 +8,7 @@ const byTitle = plans => sortBy(plans, plan => plan.title.normalize('NFKD').toLo
 // In memory only: sixty plans are megabytes to write at each fetch and to read at each start.
 export const usePlans = () => useShelf('plans', { select: byTitle, meta: { persist: false } });
 
-/** Fetched again whenever the screen comes to the front, since who is on a plan changes elsewhere. */
-export const useFreshPlans = () => {
-    const plans = usePlans();
-    const { refetch } = plans;
-    useFocusEffect(
-        useCallback(() => {
-            refetch({ cancelRefetch: false });
-        }, [refetch]),
-    );
-    return plans;
-};
+/** For screens that say who is on a plan, which changes elsewhere. */
+export const useFreshPlans = () => useFreshOnFocus(usePlans());
 
 export const usePlanWriter = () => useShelfWriter('plans');

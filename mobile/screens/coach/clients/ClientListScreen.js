@@ -1,4 +1,3 @@
-import { useFocusEffect } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,16 +5,16 @@ import IconButton from '../../../components/IconButton';
 import Loadable from '../../../components/Loadable';
 import { ScrollBody } from '../../../components/screen/bodies';
 import Screen from '../../../components/screen/Screen';
-import { useRefreshRoster, useRoster } from '../../../src/queries/roster';
+import useFreshOnFocus from '../../../src/hooks/useFreshOnFocus';
+import { useRoster } from '../../../src/queries/roster';
 import InviteSheet from '../invite/InviteSheet';
 import NoClients from './NoClients';
 import Roster from './Roster';
 
 const ClientListScreen = () => {
     const { t } = useTranslation();
-    const roster = useRoster();
+    const roster = useFreshOnFocus(useRoster());
     const [isInviting, setIsInviting] = useState(false);
-    useFocusEffect(useRefreshRoster());
 
     return (
         <Screen
