@@ -78,13 +78,14 @@ test('a workout killed after 4 of 9 sets resumes next day, and is saved on its o
 });
 
 test('she edits, removes and adds sets and skips an exercise, and her note outlives a restart', async () => {
-    const { api, restart } = await open();
+    const { api, services, restart } = await open();
     await pressEach('Start workout', 'Log set 1', 'Decrease Reps', 'Log set 2', /^Set 2: 30 kg × 9/);
     fireEvent.changeText(screen.getAllByLabelText('Weight')[0], '35');
     await press('Save');
     await waitFor(() => expect(screen.queryByText('Remove set')).not.toBeOnTheScreen());
     await pressEach(/^Set 1: 30 kg × 10/, 'Remove set');
     await screen.findByLabelText(/^Set 1: 35 kg × 9/);
+    expect(services.confirm).toHaveBeenLastCalledWith(expect.objectContaining({ title: 'Remove set 1?' }));
 
     await pressEach('Options for Squat', 'Add a set');
     await waitFor(() => expect(screen.getAllByText('To do').length).toBe(2));

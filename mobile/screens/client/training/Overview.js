@@ -1,4 +1,3 @@
-import { estimateMinutes } from '@damson/domain/schedule';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -20,12 +19,12 @@ import { nameDay } from '../../../src/i18n/dates';
 import { joinDetails } from '../../../src/i18n/details';
 import { describeTarget } from '../../../src/i18n/targets';
 import { useClientExercises } from '../../../src/queries/exercises';
+import { describeSize } from '../../common/schedule/wording';
 import WorkoutMenuButton, { WorkoutMenuHost } from '../../common/schedule/WorkoutMenuButton';
 import ExerciseRow from '../../common/training/ExerciseRow';
 import OpenWorkoutCard from '../today/OpenWorkoutCard';
 
 const Outline = ({ scheduled: { title, date, items }, exercises, today }) => {
-    const { t } = useTranslation();
     const [previewed, setPreviewed] = useState(null);
 
     return (
@@ -37,12 +36,7 @@ const Outline = ({ scheduled: { title, date, items }, exercises, today }) => {
                 <Text role="heading" variant="title">
                     {title}
                 </Text>
-                <Text tone="soft">
-                    {joinDetails(
-                        t('training.exerciseCount', { count: items.length }),
-                        t('training.overview.about', { count: estimateMinutes(items) }),
-                    )}
-                </Text>
+                <Text tone="soft">{describeSize({ items })}</Text>
             </Column>
             <RowGroup>
                 {items.map((item, index) => (

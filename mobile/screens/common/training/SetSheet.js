@@ -2,8 +2,7 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import Button from '../../../components/Button';
-import { Inline } from '../../../components/layout';
-import Notice from '../../../components/Notice';
+import FormFooter from '../../../components/form/FormFooter';
 import Sheet from '../../../components/Sheet';
 import Text from '../../../components/Text';
 import useTask from '../../../src/hooks/useTask';
@@ -23,18 +22,13 @@ const SetSheet = ({ number, set, exercise, lastKg, onSave, onRemove, onClose }) 
         }),
     );
 
-    const footer = (
-        <Inline wrap>
-            {onRemove ? (
-                <Button
-                    grow
-                    variant="danger"
-                    label={t('training.set.remove')}
-                    onPress={() => sheet.current.close(onRemove)}
-                />
-            ) : null}
-            <Button grow label={t('common.save')} onPress={saving.run} />
-        </Inline>
+    const removeButton = (
+        <Button
+            grow
+            variant="danger"
+            label={t('training.set.remove')}
+            onPress={() => sheet.current.close(onRemove)}
+        />
     );
 
     return (
@@ -42,12 +36,16 @@ const SetSheet = ({ number, set, exercise, lastKg, onSave, onRemove, onClose }) 
             ref={sheet}
             title={t('training.set.name', { number })}
             hasChanges={form.isDirty}
-            footer={footer}
+            footer={
+                <FormFooter
+                    form={{ submit: saving.run, problem: saving.problem }}
+                    beside={onRemove ? removeButton : null}
+                />
+            }
             onClose={onClose}
         >
             <Text tone="soft">{nameExercise(exercise)}</Text>
             <SetSteppers {...form.steppers} />
-            <Notice message={saving.problem} />
         </Sheet>
     );
 };

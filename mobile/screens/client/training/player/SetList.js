@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import RowGroup from '../../../../components/RowGroup';
+import { useConfirm } from '../../../../src/hooks/useConfirm';
 import useUnits from '../../../../src/hooks/useUnits';
 import SetRow from '../../../common/training/SetRow';
 import SetSheet from '../../../common/training/SetSheet';
@@ -12,9 +13,20 @@ import { describeSet, nameExercise } from '../../../common/training/wording';
 const SetList = ({ workout, step, exercises, lastTime, bests, change }) => {
     const { t } = useTranslation();
     const units = useUnits();
+    const confirm = useConfirm();
     const [editedIndex, setEditedIndex] = useState(null);
     const edited = step.sets[editedIndex];
     const allSets = workout.steps.flatMap(({ sets }) => sets);
+
+    // An offer of Undo would lie over the controls.
+    const remove = async () => {
+        const words = { number: editedIndex + 1, set: describeSet(edited, units) };
+        const question = t('training.set.removeQuestion', { returnObjects: true, ...words });
+        if (await confirm({ ...question, destructive: true })) {
+            // Her watch may have moved on to another exercise meanwhile.
+            change(open => (open.current === workout.current ? removeSet(open, editedIndex) : open));
+        }
+    };
 
     const rowAt = index => {
         const [set, before] = [step.sets[index], lastTime?.sets[index]];
@@ -48,7 +60,7 @@ const SetList = ({ workout, step, exercises, lastTime, bests, change }) => {
                     exercise={exercises.get(edited.exerciseId)}
                     lastKg={lastLoadOf({ ...step, sets: step.sets.slice(0, editedIndex) }, lastTime)}
                     onSave={values => change(open => editSet(open, editedIndex, values))}
-                    onRemove={() => change(open => removeSet(open, editedIndex))}
+                    onRemove={remove}
                     onClose={() => setEditedIndex(null)}
                 />
             ) : null}
