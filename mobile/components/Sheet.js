@@ -1,4 +1,4 @@
-import { useEffect, useImperativeHandle, useRef } from 'react';
+import { useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import ActionSheet from 'react-native-actions-sheet';
@@ -21,6 +21,7 @@ const Sheet = ({ ref, title, footer, hasChanges, scrolls = true, onClose, childr
     const confirmDiscard = useConfirmDiscard();
     const sheet = useRef(null);
     const afterClosing = useRef(null);
+    const [isClosing, setIsClosing] = useState(false);
 
     // The library keeps the first callbacks that it is given.
     const latest = useRef(null);
@@ -37,6 +38,7 @@ const Sheet = ({ ref, title, footer, hasChanges, scrolls = true, onClose, childr
     useImperativeHandle(ref, () => ({
         close: then => {
             afterClosing.current = then;
+            setIsClosing(true);
             sheet.current.hide();
         },
     }));
@@ -82,7 +84,7 @@ const Sheet = ({ ref, title, footer, hasChanges, scrolls = true, onClose, childr
             ) : (
                 children
             )}
-            {footer ? <View style={styles.content}>{footer}</View> : null}
+            {footer ? <View style={[styles.content, isClosing && styles.spent]}>{footer}</View> : null}
         </ActionSheet>
     );
 };
@@ -110,6 +112,8 @@ const useStyles = themedStyles(({ colors, radius, size, space }) => ({
         paddingTop: space.sm,
         gap: space.md,
     },
+    // A second tap on Save, as the sheet slides away, would save again.
+    spent: { pointerEvents: 'box-only' },
 }));
 
 export default Sheet;

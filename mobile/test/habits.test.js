@@ -5,7 +5,7 @@ import { WALK } from './support/agenda';
 import { TODAY } from './support/clock';
 import { HELEN } from './support/people';
 import { renderApp } from './support/renderApp';
-import { press } from './support/user';
+import { press, pressEach } from './support/user';
 
 test('a tick shows while the server is slow and failing, and quick taps end in the right state', async () => {
     const { api } = await renderApp({ records: { habits: [WALK] } });
@@ -37,5 +37,18 @@ test('a habit can be edited, and retired with its history kept', async () => {
     expect(await screen.findByText('This habit is retired. Its history is kept.')).toBeOnTheScreen();
     await waitFor(() =>
         expect(api.records.habits).toMatchObject([{ active: false, days: WALK.days.slice(0, 6) }]),
+    );
+});
+
+test('an idea keeps the days that she chose, and drops the reminder of the idea before it', async () => {
+    const { api } = await renderApp();
+    await press(/^Start a small habit/);
+    await press('Sunday', 'checkbox');
+    await pressEach('Wind down by 22:00', 'Water', 'Save habit');
+
+    await waitFor(() =>
+        expect(api.records.habits).toMatchObject([
+            { title: 'Water', targetCount: 8, days: [1, 2, 3, 4, 5, 6], reminderTime: null },
+        ]),
     );
 });

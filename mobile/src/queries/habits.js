@@ -7,7 +7,6 @@ import { weakMapMemoize } from 'reselect';
 
 import { recordsPath } from '../api/records';
 import useToday from '../hooks/useToday';
-import { newId } from '../ids';
 import { useSnapshot, useWholeList } from './records';
 import { useWriter } from './writes';
 
@@ -26,7 +25,6 @@ const asOf = weakMapMemoize((habit, today, ...entries) => {
         ...habit,
         ...countStreaks(habit, entries, today),
         valueByDay,
-        todayValue,
         isDueToday: isDueOn(habit, today),
         isDoneToday: isDone(habit, { date: today, value: todayValue }),
     };
@@ -66,7 +64,7 @@ export const useHabitActions = clientId => {
 
     return useMemo(
         () => ({
-            save: ({ id = newId(), schedules = [], ...fields }) => {
+            save: ({ id, schedules = [], ...fields }) => {
                 const habit = { active: true, startDate: today, ...habitInput.parse(fields) };
                 return habits.put({ ...habit, id, schedules: reviseSchedules(schedules, habit, today) });
             },

@@ -1,4 +1,5 @@
 import { HABIT_KINDS } from '@damson/domain/schemas/habits';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import Chip from '../../../components/Chip';
@@ -15,6 +16,7 @@ import { useMe } from '../../../src/context/MeContext';
 import { useServices } from '../../../src/context/ServicesContext';
 import useLeaveGuard from '../../../src/hooks/useLeaveGuard';
 import useSchemaForm from '../../../src/hooks/useSchemaForm';
+import { newId } from '../../../src/ids';
 import { useHabitActions, useHabits } from '../../../src/queries/habits';
 import { habitFormSchema, READY_MADE, toFormValues } from './habitForm';
 import WeekdaysField from './WeekdaysField';
@@ -42,13 +44,23 @@ const HabitEditorScreen = ({ route }) => {
     const { save } = useHabitActions(clientId);
     const isHers = useMe().id === clientId;
     const canSetReminder = useServices().push && (isHers || !habit);
+    const [draftId] = useState(newId);
 
     const form = useSchemaForm({
         schema: habitFormSchema,
         defaultValues: toFormValues(habit),
-        onSubmit: values => save({ ...habit, ...values }).then(leave),
+        onSubmit: values => save({ id: draftId, ...habit, ...values }).then(leave),
     });
     const leave = useLeaveGuard(form.isDirty);
+
+    // She keeps the days and the time that she chose herself.
+    const suggestedTime = useRef(null);
+    const startFrom = idea => {
+        const { days, reminderTime } = form.getValues();
+        const herOwn = reminderTime === suggestedTime.current ? { days } : { days, reminderTime };
+        suggestedTime.current = idea.reminderTime ?? null;
+        form.reset(toFormValues({ ...idea, ...herOwn }), { keepDefaultValues: true });
+    };
 
     return (
         <Screen
@@ -58,7 +70,7 @@ const HabitEditorScreen = ({ route }) => {
         >
             <ScrollBody>
                 <Column gap="xl">
-                    {habit ? null : <ReadyMadeHabits onChoose={chosen => form.reset(toFormValues(chosen))} />}
+                    {habit ? null : <ReadyMadeHabits onChoose={startFrom} />}
                     <FormField form={form} name="title" label={t('habits.editor.name')} />
                     <FormField
                         form={form}
