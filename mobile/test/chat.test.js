@@ -240,7 +240,9 @@ test('a photo is shown to her first, and then waits as pending', async () => {
 });
 
 test('Reply opens the chat with a draft that names its subject, after what she had already written', async () => {
-    await renderChat({ user: JOANNA });
+    const { api } = await renderChat({ user: JOANNA });
+    const reading = { site: 'weight', value: 70, date: '2027-01-10', recordedAt: '2027-01-10T07:00:00.000Z' };
+    api.records.measurements = [{ id: 'weight', clientId: HELEN.id, source: 'app', ...reading }];
     await openTab('Chat');
     fireEvent.press(await screen.findByText('No messages yet'));
     await type('Message', 'Well done.');

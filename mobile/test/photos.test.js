@@ -68,6 +68,16 @@ const holdUploads = api => {
     return () => act(async () => release({}));
 };
 
+test('a check-in starts at the first view that today lacks, and goes back for a date that lacks more', async () => {
+    await openPhotos({ photos: [photoOf(1, '2027-01-11', 'front')] });
+    await press('Add photos');
+    expect(await screen.findByText('Side view')).toBeOnTheScreen();
+
+    await press(/^Taken on/);
+    await pick('2026-11-02T12:00');
+    expect(await screen.findByText('Front view')).toBeOnTheScreen();
+});
+
 describe('a photo on its way', () => {
     test('stays pending through restarts, and its copy goes only once the record is stored', async () => {
         const { api, services, restart } = await openPhotos();

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { uploadMedia } from '../api/media';
 import { useAccount } from '../context/AccountContext';
 import { useServices } from '../context/ServicesContext';
+import useReleaseAfter from '../hooks/useReleaseAfter';
 import { newId } from '../ids';
 
 /**
@@ -21,15 +22,8 @@ export const usePickedVideo = () => {
     const request = useRef(null);
     const uploaded = useRef(null);
 
-    useEffect(
-        () => () => {
-            request.current?.abort();
-            if (picked) {
-                mediaPicker.release(picked);
-            }
-        },
-        [picked, mediaPicker],
-    );
+    useEffect(() => () => request.current?.abort(), [picked]);
+    useReleaseAfter(picked);
 
     const pick = async () => {
         setProblem(null);

@@ -1,23 +1,14 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 
-import { useServices } from '../../../src/context/ServicesContext';
 import usePickImage from '../../../src/hooks/usePickImage';
+import useReleaseAfter from '../../../src/hooks/useReleaseAfter';
 
 /** The photo of a meal that is being entered: the `path` that it has, or one just `picked`, or neither. */
 const useMealPhoto = meal => {
-    const { mediaPicker } = useServices();
     const pick = usePickImage();
     const savedPath = meal?.photoPath ?? undefined;
     const [{ path, picked }, setPhoto] = useState({ path: savedPath });
-
-    useEffect(
-        () => () => {
-            if (picked) {
-                mediaPicker.release(picked);
-            }
-        },
-        [mediaPicker, picked],
-    );
+    useReleaseAfter(picked);
 
     return {
         path,

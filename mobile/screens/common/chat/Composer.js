@@ -1,5 +1,5 @@
 import { note } from '@damson/domain/schemas/fields';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image } from 'react-native';
 
@@ -56,6 +56,9 @@ const Composer = ({ thread, autoFocus }) => {
         }
         setImage(next);
     };
+
+    const dropImage = useEffectEvent(() => replaceImage(null));
+    useEffect(() => () => dropImage(), []);
 
     const pickFrom = source => () => pickImage(source).then(picked => picked && replaceImage(picked));
 

@@ -1,5 +1,4 @@
 import { PHOTO_VIEWS } from '@damson/domain/photos';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import Button from '../../../../components/Button';
@@ -19,10 +18,9 @@ import useCheckIn from './useCheckIn';
 const CheckInScreen = ({ route: { params } }) => {
     const { t } = useTranslation();
     const today = useToday(useMe().id);
-    const [date, setDate] = useState(params?.date ?? today);
     const views = params?.view ? [params.view] : PHOTO_VIEWS;
-    const checkIn = useCheckIn(views, date);
-    const { step, view, existing, ghost, shot, take, skip } = checkIn;
+    const checkIn = useCheckIn(views, params?.date);
+    const { date, chooseDate, step, view, existing, ghost, shot, take, skip } = checkIn;
 
     if (shot) {
         return <ShotReview checkIn={checkIn} />;
@@ -70,7 +68,7 @@ const CheckInScreen = ({ route: { params } }) => {
                     value={date}
                     today={today}
                     max={today}
-                    onChange={setDate}
+                    onChange={chooseDate}
                 />
             </ScrollBody>
         </Screen>

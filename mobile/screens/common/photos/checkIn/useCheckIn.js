@@ -1,37 +1,37 @@
 import { ghostFor, UNALIGNED } from '@damson/domain/photos';
 import { useRoute } from '@react-navigation/native';
-import { useEffect, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { showDone, showProblem } from '../../../../src/banners';
 import { useMe } from '../../../../src/context/MeContext';
-import { useServices } from '../../../../src/context/ServicesContext';
 import { useConfirm } from '../../../../src/hooks/useConfirm';
 import useLeaveGuard from '../../../../src/hooks/useLeaveGuard';
 import usePickImage from '../../../../src/hooks/usePickImage';
+import useReleaseAfter from '../../../../src/hooks/useReleaseAfter';
 import useToday from '../../../../src/hooks/useToday';
 import { formatDate } from '../../../../src/i18n/dates';
 import { useCheckIns, usePhotoActions } from '../../../../src/queries/photos';
 import { viewInSentence } from '../wording';
 
 /** Steps through `views`. Each photo is saved as she accepts it, so leaving early loses none. */
-const useCheckIn = (views, date) => {
+const useCheckIn = (views, firstDate) => {
     const { t } = useTranslation();
-    const { mediaPicker } = useServices();
     const confirm = useConfirm();
     const pick = usePickImage();
     const actions = usePhotoActions();
     const clientId = useMe().id;
     const today = useToday(clientId);
     const checkIns = useCheckIns(clientId).items;
-    const taken = checkIns.find(checkIn => checkIn.date === date);
-
-    const [step, setStep] = useState(() =>
+    const takenOn = day => checkIns.find(checkIn => checkIn.date === day);
+    const firstStepOn = day =>
         Math.max(
-            views.findIndex(view => !taken?.[view]),
+            views.findIndex(view => !takenOn(day)?.[view]),
             0,
-        ),
-    );
+        );
+
+    const [date, setDate] = useState(firstDate ?? today);
+    const [step, setStep] = useState(() => firstStepOn(date));
     const [shot, setShot] = useState(null);
     const [chosenOnlyMe, setOnlyMe] = useState(useRoute().params?.onlyMe || null);
     const savedCount = useRef(0);
@@ -39,20 +39,18 @@ const useCheckIn = (views, date) => {
     const leave = useLeaveGuard(shot !== null);
 
     const view = views[step];
-    const existing = taken?.[view];
+    const existing = takenOn(date)?.[view];
     const ghost = ghostFor(checkIns, view, date);
     // Someone who hid her last photo should not have to remember to hide the next.
     const onlyMe = chosenOnlyMe ?? (existing ?? ghost)?.onlyMe ?? false;
 
     const picked = shot?.picked;
-    useEffect(
-        () => () => {
-            if (picked) {
-                mediaPicker.release(picked);
-            }
-        },
-        [picked, mediaPicker],
-    );
+    useReleaseAfter(picked);
+
+    const chooseDate = day => {
+        setDate(day);
+        setStep(Math.min(step, firstStepOn(day)));
+    };
 
     const take = async source => {
         // If the app ends meanwhile, she may not be back until another day.
@@ -102,7 +100,21 @@ const useCheckIn = (views, date) => {
 
     const align = alignment => setShot(current => current && { ...current, alignment });
 
-    return { step, view, existing, ghost, shot, onlyMe, setOnlyMe, take, align, accept, skip: advance };
+    return {
+        date,
+        chooseDate,
+        step,
+        view,
+        existing,
+        ghost,
+        shot,
+        onlyMe,
+        setOnlyMe,
+        take,
+        align,
+        accept,
+        skip: advance,
+    };
 };
 
 export default useCheckIn;

@@ -9,6 +9,7 @@ import { SheetList } from '../../../../components/sheetBodies';
 import Text from '../../../../components/Text';
 import Touchable from '../../../../components/Touchable';
 import { formatDate } from '../../../../src/i18n/dates';
+import { joinDetails } from '../../../../src/i18n/details';
 import { themedStyles } from '../../../../src/theme';
 
 /** Shows one of the two dates, and lets her choose another from `checkIns`. */
@@ -29,9 +30,7 @@ const DateChoice = ({ label, value, checkIns, onChange }) => {
             role="radio"
             aria-checked={item.date === value}
             title={formatDate(item.date, 'withYear')}
-            detail={photosOf(item)
-                .map(photo => t(`photos.view.${photo.view}`))
-                .join(' · ')}
+            detail={joinDetails(...photosOf(item).map(photo => t(`photos.view.${photo.view}`)))}
             trailing={item.date === value ? <Icon name="checkmark-circle" tone="primary" /> : null}
             chevron={false}
             onPress={() => choose(item.date)}
