@@ -1,10 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { day, settle } from './support/clock';
+import { comeBackAfter, day, settle } from './support/clock';
 import { HELEN, JOANNA } from './support/people';
 import { renderApp } from './support/renderApp';
 import { onRoster } from './support/roster';
-import { openTab, press, type } from './support/user';
+import { openTab, press, pressEach, type } from './support/user';
 
 const daysAgo = count => day(-count);
 
@@ -158,6 +158,17 @@ test('her coach sees the same measurements without adding any, and can set a goa
     await press(/^Goals/);
     expect(await screen.findByText('5 kg to go')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Set a goal' })).toBeOnTheScreen();
+});
+
+test('a client who leaves while her bests are open does not crash her coach’s app', async () => {
+    const { api } = await renderApp({ user: JOANNA, records: { ...records(), badges: [best(1)] } });
+    await pressEach(/Helen/, /^1 new best/);
+    await screen.findByText(/^Heaviest 49 kg/);
+
+    api.records.clients = [];
+    await comeBackAfter(60);
+    expect(screen.getByText(/^Heaviest 49 kg/)).toBeOnTheScreen();
+    expect(screen.queryByText(HELEN.displayName)).toBeNull();
 });
 
 test('Progress fetches nothing until she opens it, and then shows at once what she added meanwhile', async () => {

@@ -1,5 +1,6 @@
 import { addDays } from '@damson/domain/dates';
 import { act } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 
 /** Each test starts at 09:00 on this Monday, in whatever zone the machine is in. */
 export const TODAY = '2027-01-11';
@@ -32,3 +33,17 @@ export const settle = () => pass(20);
 
 /** Moves the clock on without running a timer, as a locked phone does. */
 export const sleepFor = seconds => jest.setSystemTime(Date.now() + seconds * 1000);
+
+/** She puts the phone away, and then opens the app where she left it. */
+export const comeBackAfter = async seconds => {
+    const tell = state =>
+        act(() =>
+            AppState.addEventListener.mock.calls.forEach(
+                ([event, listener]) => event === 'change' && listener(state),
+            ),
+        );
+    tell('background');
+    sleepFor(seconds);
+    tell('active');
+    await settle();
+};

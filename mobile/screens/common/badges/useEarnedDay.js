@@ -5,6 +5,6 @@ import { useClient } from '../../../src/queries/roster';
 
 /** '7 Jan 2027', by her own calendar. */
 const useEarnedDay = ({ clientId, earnedAt }) =>
-    formatDate(dayIn(useClient(clientId).timeZone, earnedAt), 'withYear');
+    formatDate(dayIn(useClient(clientId)?.timeZone ?? 'UTC', earnedAt), 'withYear');
 
 export default useEarnedDay;
