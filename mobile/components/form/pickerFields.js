@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { useServices } from '../../src/context/ServicesContext';
-import { formatDate, nameDay } from '../../src/i18n/dates';
+import { formatTime, nameDay } from '../../src/i18n/dates';
 import Icon from '../Icon';
 import IconButton from '../IconButton';
 import { Column, Inline } from '../layout';
@@ -94,7 +94,7 @@ export const TimeField = props => (
     <PickerField
         mode="time"
         icon="time-outline"
-        shown={props.value ? formatDate(moment(props.value, STORED_AS.time), 'time') : null}
+        shown={props.value ? formatTime(props.value) : null}
         {...props}
     />
 );

@@ -1,5 +1,6 @@
 import moment from 'moment-timezone';
 
+import { localDay } from '../i18n/dates';
 import ApiError from './ApiError';
 
 export const saveProfile = (http, fields) => http.patch('/me', fields);
@@ -28,7 +29,7 @@ export const shareExport = async (http, { apiUrl, shareDownload }) => {
     const status = await shareDownload({
         url: `${apiUrl}/me/export`,
         headers: { Authorization: `Bearer ${http.getTokens().accessToken}` },
-        fileName: `damson-${moment().format('YYYY-MM-DD')}.zip`,
+        fileName: `damson-${localDay(Date.now())}.zip`,
         type: 'application/zip',
     });
     if (status !== 200) {

@@ -15,9 +15,14 @@ const toDate = date => {
 /** The day of an instant in the phone's zone. */
 export const localDay = instant => moment(toDate(instant)).format('YYYY-MM-DD');
 
+export const rightNow = () => ({ date: localDay(Date.now()), time: moment().format('HH:mm') });
+
 /** `style` is a key of `common.dateFormat`. Takes a day, or an instant to show in the phone's zone. */
 export const formatDate = (date, style = 'short') =>
     moment(toDate(date)).format(t(`common.dateFormat.${style}`));
+
+/** Takes a time of day as it is stored, such as '18:00'. */
+export const formatTime = time => formatDate(moment(time, 'HH:mm'), 'time');
 
 /** 'Today', 'Yesterday' or 'Tomorrow'; else the day in `style`, or with its year when it is far off. */
 export const nameDay = (day, today, style = 'withWeekday') => {

@@ -1,11 +1,11 @@
 import { firstDayToSync } from '@damson/domain/devices';
 import { derivedId } from '@damson/domain/ids';
 import { useQuery } from '@tanstack/react-query';
-import moment from 'moment';
 
 import { sendImports } from '../api/imports';
 import { useAccount } from '../context/AccountContext';
 import { useServices } from '../context/ServicesContext';
+import { localDay } from '../i18n/dates';
 import { recordsKey } from '../offline/resources';
 import { useSnapshot } from './records';
 import { useWriter } from './writes';
@@ -68,7 +68,7 @@ export const useSyncOptions = () => {
     const setStatus = useSetStatus();
 
     const sync = async ({ provider, lastSyncAt }, last) => {
-        const today = moment().format('YYYY-MM-DD');
+        const today = localDay(Date.now());
         const from = firstDayToSync({ ...last, lastSyncAt }, today);
         const records = await health.read(provider, { from });
         const { refused, unchanged, link } = await sendImports(http, {

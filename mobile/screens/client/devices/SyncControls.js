@@ -10,7 +10,7 @@ import { useMe } from '../../../src/context/MeContext';
 import { useConfirm } from '../../../src/hooks/useConfirm';
 import useTask from '../../../src/hooks/useTask';
 import useToday from '../../../src/hooks/useToday';
-import { formatDate, timeSince } from '../../../src/i18n/dates';
+import { formatDate, localDay, timeSince } from '../../../src/i18n/dates';
 import { joinDetails } from '../../../src/i18n/details';
 import { explain } from '../../../src/i18n/explain';
 import { useDeviceActions, useDeviceSync } from '../../../src/queries/devices';
@@ -18,7 +18,7 @@ import { useDeviceActions, useDeviceSync } from '../../../src/queries/devices';
 const describeLastSync = (at, today) =>
     at
         ? t('devices.lastSync', {
-              day: timeSince(moment(at).format('YYYY-MM-DD'), today),
+              day: timeSince(localDay(at), today),
               time: formatDate(at, 'time'),
           })
         : t('devices.notSynced');

@@ -9,12 +9,12 @@ import Text from '../../../components/Text';
 import Touchable from '../../../components/Touchable';
 import { showUndo } from '../../../src/banners';
 import useTask from '../../../src/hooks/useTask';
+import { rightNow } from '../../../src/i18n/dates';
 import { joinDetails } from '../../../src/i18n/details';
 import { useMealActions } from '../../../src/queries/nutrition';
 import { themedStyles } from '../../../src/theme';
 import MealRow from '../../common/nutrition/MealRow';
 import { formatAmount } from '../../common/nutrition/wording';
-import rightNow from './rightNow';
 
 const RepeatButton = ({ label, meals, place }) => {
     const styles = useStyles();

@@ -1,6 +1,6 @@
 import { suggestFood } from '@damson/domain/foodSuggestion';
-import { useFocusEffect, useNavigation } from '@react-navigation/native';
-import { useCallback, useRef, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import Icon from '../../../components/Icon';
@@ -11,24 +11,10 @@ import Sheet from '../../../components/Sheet';
 import Text from '../../../components/Text';
 import Touchable from '../../../components/Touchable';
 import { MEAL_IDEAS } from '../../../src/foods';
+import useTimeOfVisit from '../../../src/hooks/useTimeOfVisit';
 import { joinDetails } from '../../../src/i18n/details';
-import { onWaking } from '../../../src/offline/connectivity';
 import { themedStyles, useTheme } from '../../../src/theme';
 import { describeBriefly, formatAmount } from '../../common/nutrition/wording';
-import rightNow from './rightNow';
-
-/** The time at which she last came to this screen, so that the advice never changes under her finger. */
-const useTimeOfVisit = () => {
-    const [time, setTime] = useState(() => rightNow().time);
-    useFocusEffect(
-        useCallback(() => {
-            const update = () => setTime(rightNow().time);
-            update();
-            return onWaking(update);
-        }, []),
-    );
-    return time;
-};
 
 const IdeasSheet = ({ suggestion: { slot, ideas }, date, onClose }) => {
     const navigation = useNavigation();

@@ -9,11 +9,10 @@ import { useConfirm } from '../../../src/hooks/useConfirm';
 import useLeaveGuard from '../../../src/hooks/useLeaveGuard';
 import useSchemaForm from '../../../src/hooks/useSchemaForm';
 import { useTypedBefore } from '../../../src/hooks/useWayBack';
-import { formatDate } from '../../../src/i18n/dates';
+import { formatDate, rightNow } from '../../../src/i18n/dates';
 import { newId } from '../../../src/ids';
 import { useMealActions } from '../../../src/queries/nutrition';
 import { figuresFromText, figuresToText, fillIn } from '../../common/nutrition/figures';
-import rightNow from './rightNow';
 import useMealPhoto from './useMealPhoto';
 
 const newMeal = ({ date, slot = slotAt(rightNow().time), idea }) => ({

@@ -7,7 +7,7 @@ import { Column, Inline } from '../../../components/layout';
 import Pill from '../../../components/Pill';
 import Row from '../../../components/Row';
 import { showProblem } from '../../../src/banners';
-import { formatTime } from '../../common/schedule/wording';
+import { formatTime } from '../../../src/i18n/dates';
 
 /** A reminder's time, saved by `onSave(time | null)` as soon as she picks or clears it. */
 const TimeRow = ({ title, detail, time, onSave }) => {

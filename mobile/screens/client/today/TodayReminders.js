@@ -5,8 +5,8 @@ import Pill from '../../../components/Pill';
 import Row from '../../../components/Row';
 import RowGroup from '../../../components/RowGroup';
 import Section from '../../../components/Section';
+import { formatTime } from '../../../src/i18n/dates';
 import { useNotificationPermission, useTodaysReminders } from '../../../src/queries/reminders';
-import { formatTime } from '../../common/schedule/wording';
 
 const TodayReminders = () => {
     const navigation = useNavigation();

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import Row from '../../../components/Row';
 import { useServices } from '../../../src/context/ServicesContext';
+import { formatTime } from '../../../src/i18n/dates';
 import CountSheet from './CountSheet';
 import TickRing from './TickRing';
 import useDayValue from './useDayValue';
@@ -48,7 +49,9 @@ const HabitDayRow = ({ habit, date, today, title }) => {
             label={title}
             aria-checked={state === 'done'}
             detail={
-                willRemind ? t('habits.reminderAt', { time: habit.reminderTime }) : t(`habits.state.${state}`)
+                willRemind
+                    ? t('habits.reminderAt', { time: formatTime(habit.reminderTime) })
+                    : t(`habits.state.${state}`)
             }
             onPress={() => change(latest => (latest >= target ? 0 : target))}
         />

@@ -12,13 +12,13 @@ import RowGroup from '../../../components/RowGroup';
 import { ScrollBody } from '../../../components/screen/bodies';
 import Screen from '../../../components/screen/Screen';
 import Text from '../../../components/Text';
-import { formatDate } from '../../../src/i18n/dates';
+import { formatDate, formatTime } from '../../../src/i18n/dates';
 import { joinDetails } from '../../../src/i18n/details';
 import { describeOrigin } from '../../../src/i18n/readings';
 import { useNutrition } from '../../../src/queries/nutrition';
 import { themedStyles } from '../../../src/theme';
 import ReplyButton from '../chat/ReplyButton';
-import { formatAmount, formatMealTime } from './wording';
+import { formatAmount } from './wording';
 
 const Meal = ({ meal }) => {
     const styles = useStyles();
@@ -33,7 +33,11 @@ const Meal = ({ meal }) => {
                     {name}
                 </Text>
                 <Text tone="soft">
-                    {joinDetails(formatDate(meal.date, 'long'), formatMealTime(meal), describeOrigin(meal))}
+                    {joinDetails(
+                        formatDate(meal.date, 'long'),
+                        meal.time && formatTime(meal.time),
+                        describeOrigin(meal),
+                    )}
                 </Text>
             </Column>
             {path ? (

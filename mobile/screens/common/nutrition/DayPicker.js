@@ -9,6 +9,7 @@ import IconButton from '../../../components/IconButton';
 import { Inline } from '../../../components/layout';
 import Text from '../../../components/Text';
 import Touchable from '../../../components/Touchable';
+import useOnNewDay from '../../../src/hooks/useOnNewDay';
 import useToday from '../../../src/hooks/useToday';
 import { nameDay } from '../../../src/i18n/dates';
 import { themedStyles } from '../../../src/theme';
@@ -17,6 +18,8 @@ import { themedStyles } from '../../../src/theme';
 export const useChosenDay = clientId => {
     const navigation = useNavigation();
     const today = useToday(clientId);
+    useOnNewDay(today, () => navigation.setParams({ date: undefined }));
+
     return {
         today,
         date: useRoute().params?.date ?? today,

@@ -5,10 +5,11 @@ import PrivateImage from '../../../components/media/PrivateImage';
 import Row from '../../../components/Row';
 import Text from '../../../components/Text';
 import UnsentPill from '../../../components/UnsentPill';
+import { formatTime } from '../../../src/i18n/dates';
 import { joinDetails } from '../../../src/i18n/details';
 import { describeOrigin } from '../../../src/i18n/readings';
 import { themedStyles } from '../../../src/theme';
-import { describeMacro, formatAmount, formatMealTime } from './wording';
+import { describeMacro, formatAmount } from './wording';
 
 const MealRow = ({ meal, onPress }) => {
     const styles = useStyles();
@@ -30,7 +31,7 @@ const MealRow = ({ meal, onPress }) => {
                 <Row
                     title={meal.name}
                     detail={joinDetails(
-                        formatMealTime(meal),
+                        meal.time && formatTime(meal.time),
                         describeMacro(meal, 'proteinG'),
                         describeOrigin(meal),
                         meal.note && t('nutrition.hasNote'),

@@ -3,9 +3,7 @@ import { isBlank } from '@damson/domain/meals';
 import { formatNumber } from '@damson/domain/numbers';
 import { MACROS } from '@damson/domain/schemas/nutrition';
 import { t } from 'i18next';
-import moment from 'moment';
 
-import { formatDate } from '../../../src/i18n/dates';
 import { joinDetails } from '../../../src/i18n/details';
 
 export const NUTRIENT_TONES = { kcal: 'primary', proteinG: 'success', carbsG: 'accent', fatG: 'warning' };
@@ -27,8 +25,6 @@ export const describeMacros = figures => joinDetails(...MACROS.map(macro => desc
 /** '380 kcal · 30 g protein'. */
 export const describeBriefly = figures =>
     joinDetails(formatAmount(figures.kcal, 'kcal'), describeMacro(figures, 'proteinG'));
-
-export const formatMealTime = ({ time }) => time && formatDate(moment(time, 'HH:mm'), 'time');
 
 /** '2 × slice (72 g)', or '150 g' when she weighed it. */
 export const describeServing = serving =>

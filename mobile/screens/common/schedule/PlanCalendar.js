@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { ListBody } from '../../../components/screen/bodies';
 import Section from '../../../components/Section';
 import Text from '../../../components/Text';
+import useOnNewDay from '../../../src/hooks/useOnNewDay';
 import { useRefreshClient } from '../../../src/queries/records';
 import PlanSummary from './PlanSummary';
 import WeekStrip from './WeekStrip';
@@ -29,6 +30,7 @@ const LaterWeek = ({ week, today }) => {
 const PlanCalendar = ({ plan, today, children }) => {
     const { t } = useTranslation();
     const [chosenDay, setChosenDay] = useState(null);
+    useOnNewDay(today, () => setChosenDay(null));
 
     const weeks = weeksOf(plan, plan.calendar);
     const day = chosenDay ?? plan.pausedOn ?? today;

@@ -5,8 +5,8 @@ import { Picker, TimeField } from '../../../components/form/pickerFields';
 import SegmentsField from '../../../components/form/SegmentsField';
 import { useMe } from '../../../src/context/MeContext';
 import useTask from '../../../src/hooks/useTask';
+import { formatTime } from '../../../src/i18n/dates';
 import { useScheduledWorkouts, useWorkoutActions } from '../../../src/queries/schedule';
-import { formatTime } from './wording';
 
 const choiceOf = ({ reminderTime, reminderOff }, usualTime) => {
     if (reminderOff || !(reminderTime ?? usualTime)) {

@@ -9,11 +9,10 @@ import RowWithButton from '../../../components/RowWithButton';
 import { useMe } from '../../../src/context/MeContext';
 import { useServices } from '../../../src/context/ServicesContext';
 import useIsNarrow from '../../../src/hooks/useIsNarrow';
-import { nameDay } from '../../../src/i18n/dates';
+import { formatTime, nameDay } from '../../../src/i18n/dates';
 import { joinDetails } from '../../../src/i18n/details';
 import { describeLength } from '../training/wording';
 import { lookOf } from './stateLooks';
-import { formatTime } from './wording';
 import WorkoutMenuButton from './WorkoutMenuButton';
 
 const destinationOf = (workout, isHers) => {

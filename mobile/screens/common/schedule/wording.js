@@ -4,8 +4,6 @@ import moment from 'moment';
 
 import { formatDate } from '../../../src/i18n/dates';
 
-export const formatTime = time => formatDate(moment(time, 'HH:mm'), 'time');
-
 /** '5 exercises · about 35 min' */
 export const describeSize = ({ items }) =>
     t('schedule.size', { count: items.length, minutes: estimateMinutes(items) });

@@ -7,6 +7,7 @@ import Row from '../../../../components/Row';
 import RowGroup from '../../../../components/RowGroup';
 import { useMe } from '../../../../src/context/MeContext';
 import { useRecentLogs } from '../../../../src/queries/workoutLogs';
+import { nameLog } from '../../../common/training/wording';
 
 /** Everything she has logged today, planned or not. */
 const DoneToday = ({ today }) => {
@@ -20,7 +21,7 @@ const DoneToday = ({ today }) => {
             {logs.map(log => (
                 <Row
                     key={log.id}
-                    title={log.title ?? t('schedule.untitled')}
+                    title={nameLog(log)}
                     detail={t('schedule.today.done', { count: minutesOf(log) })}
                     leading={<IconTile round icon="checkmark" tone="success" size={48} />}
                     onPress={() => navigation.navigate('WorkoutLog', { clientId, logId: log.id })}

@@ -10,8 +10,9 @@ import Text from '../../../../components/Text';
 import Touchable from '../../../../components/Touchable';
 import { useMe } from '../../../../src/context/MeContext';
 import { useServices } from '../../../../src/context/ServicesContext';
+import { formatTime } from '../../../../src/i18n/dates';
 import { themedStyles } from '../../../../src/theme';
-import { describeSize, formatTime } from '../../../common/schedule/wording';
+import { describeSize } from '../../../common/schedule/wording';
 import WorkoutMenuButton from '../../../common/schedule/WorkoutMenuButton';
 
 const Reminder = ({ workout }) => {
