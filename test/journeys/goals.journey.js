@@ -105,7 +105,7 @@ test('goals set and reached without signal are celebrated once, and a correction
     const celebrated = { status: 'achieved', celebratedOn: TODAY };
     await expect.poll(() => storedGoals(client)).toMatchObject([celebrated, celebrated]);
     await phone.reload();
-    await tap(phone, /^69.9 kg, today/);
+    await tap(phone, /69.9 kg, today/);
     await expect(shown(phone, 'Goal reached')).toBeHidden();
 
     await tap(phone, /^Today.*69.9 kg/);

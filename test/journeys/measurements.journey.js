@@ -48,7 +48,7 @@ test('acceptance check 6: 154 lb, added in two taps from Today, is stored as 69.
     expect(await taps()).toBe(2);
     await expect.poll(() => stored(client)).toMatchObject([{ date: TODAY, value: expect.closeTo(69.85, 2) }]);
 
-    await tap(phone, /^154 lb today/);
+    await tap(phone, /154 lb, today/);
     const chart = control(phone, 'img', 'Weight chart. One reading: 154 lb on 11 Jan 2027.');
     await chart.click();
     await expect(chart.getByText('154 lb', { exact: true })).toBeVisible();
