@@ -94,6 +94,14 @@ describe('replacing', () => {
         expect(await calendarOf(client)).toEqual(['01-11 scheduled', '01-14 scheduled', '01-19 scheduled']);
     });
 
+    test('from a later day, and then ended, still lets her see out the days before it', async () => {
+        const { coach, client, plan } = await onPlan();
+        const next = await assign(coach, client, plan, '2027-01-25');
+        await coach.patch(`${client.path}/assignments/${next.id}`, { status: 'done' });
+
+        expect(await calendarOf(client)).toEqual(['01-11 scheduled', '01-18 scheduled']);
+    });
+
     test('leaves nothing of the old plan to be missed once the new one is paused', async () => {
         const { coach, client, workouts } = await onPlan();
         const next = await assign(coach, client, await newPlan(coach, { weeks: 1 }), '2027-01-18');

@@ -45,10 +45,12 @@ export const endPlansFrom = async (db, clientId, day, exceptId) => {
 
 const requirePlanFor = (db, { coachId }, id) => requireRecord(db, plans, { id, coachId });
 
+const notBefore = (today, day) => (day > today ? day : today);
+
 const assign = async (db, { client, today }, { id, planId, startDate }) => {
     const plan = await requirePlanFor(db, client, planId);
     const { title, weeks } = plan;
-    await endPlansFrom(db, client.id, startDate > today ? startDate : today);
+    await endPlansFrom(db, client.id, notBefore(today, startDate));
 
     const endDate = lastDayOf({ startDate, weeks });
     const [assignment] = await db
@@ -69,7 +71,8 @@ const BECOMING = {
         await storeWorkouts(db, moved);
         await saveWithLastDay(db, assignment, { status: 'active', pausedOn: null, pauses });
     },
-    done: (db, assignment, today) => endPlansFrom(db, assignment.clientId, today),
+    // Ending a plan that is still to come leaves her the rest of the one before it.
+    done: (db, { clientId, startDate }, today) => endPlansFrom(db, clientId, notBefore(today, startDate)),
 };
 
 /** A plan that is done stays done, so that a late replay cannot put it back in place of its successor. */

@@ -19,6 +19,10 @@ import ClientChoice from './ClientChoice';
 import PlanChoice from './PlanChoice';
 import StartChoice from './StartChoice';
 
+/** Next Monday, or the one after a plan that she has nearly finished. */
+const usualStart = (client, today) =>
+    nextMonday(client?.reasons.includes('plan_ending') ? client.plan.endDate : today);
+
 /** `planId` and `clientId` are chosen to begin with. */
 const AssignForm = ({ plans, clients, planId, clientId }) => {
     const navigation = useNavigation();
@@ -30,7 +34,10 @@ const AssignForm = ({ plans, clients, planId, clientId }) => {
     const [choices, setChoices] = useState({
         planId,
         clientIds: clientId ? [clientId] : [],
-        startDate: nextMonday(today),
+        startDate: usualStart(
+            clients.find(({ id }) => id === clientId),
+            today,
+        ),
     });
 
     const choose = name => value => {

@@ -5,7 +5,7 @@ import { showDone, showProblem } from '../../../src/banners';
 import { useConfirm } from '../../../src/hooks/useConfirm';
 import { useAssignmentActions } from '../../../src/queries/assigning';
 
-const AssignmentMenu = ({ plan, onAssign, onClose }) => {
+const AssignmentMenu = ({ plan, isNext, onAssign, onClose }) => {
     const { t } = useTranslation();
     const confirm = useConfirm();
     const { setStatus, remove } = useAssignmentActions(plan);
@@ -30,7 +30,8 @@ const AssignmentMenu = ({ plan, onAssign, onClose }) => {
     };
 
     const actions = [
-        plan.status === 'active' && action('pause', 'pause-outline', () => setStatus('paused')),
+        plan.status === 'active' &&
+            action(isNext ? 'pauseNext' : 'pause', 'pause-outline', () => setStatus('paused')),
         plan.status === 'paused' && action('resume', 'play-outline', () => setStatus('active')),
         {
             ...t(isLive ? 'coaching.plan.replace' : 'coaching.plan.follow', { returnObjects: true }),

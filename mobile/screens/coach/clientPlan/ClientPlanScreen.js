@@ -49,7 +49,12 @@ const ClientPlanScreen = ({ navigation, route }) => {
                 />
             )}
             {isManaging && plan ? (
-                <AssignmentMenu plan={plan} onAssign={assign} onClose={() => setIsManaging(false)} />
+                <AssignmentMenu
+                    plan={plan}
+                    isNext={plan === nextPlan}
+                    onAssign={assign}
+                    onClose={() => setIsManaging(false)}
+                />
             ) : null}
         </Screen>
     );
