@@ -1,6 +1,7 @@
 import { addDays, daysBetween } from './dates.js';
 import { sortBy } from './lists.js';
 import { isOnHold, stateOn, workoutsBetween } from './schedule.js';
+import { alphabetical } from './text.js';
 
 /** Most pressing first. */
 export const REASONS = ['pain', 'missed', 'quiet', 'plan_ending', 'no_plan'];
@@ -47,5 +48,5 @@ export const inRosterOrder = clients =>
     sortBy(
         clients,
         ({ reasons }) => (reasons.length > 0 ? REASONS.indexOf(reasons[0]) : REASONS.length),
-        ({ displayName }) => (displayName ?? '').normalize('NFKD').toLowerCase(),
+        ({ displayName }) => alphabetical(displayName ?? ''),
     );

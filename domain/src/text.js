@@ -1,11 +1,13 @@
 export const firstName = displayName => displayName?.split(/\s+/)[0] ?? '';
 
-const fold = text =>
+/** Sorts a name by its letters, whatever the case and accents. */
+export const alphabetical = text =>
     text
         .normalize('NFKD')
-        .replace(/[\u0300-\u036f'’]/g, '')
-        .replace(/-/g, ' ')
+        .replace(/[\u0300-\u036f]/g, '')
         .toLowerCase();
+
+const fold = text => alphabetical(text).replace(/['’]/g, '').replace(/-/g, ' ');
 
 /** Whether `text` holds every word of `search`, in any order, whatever the case and accents. */
 export const matchesSearch = (text, search) => {

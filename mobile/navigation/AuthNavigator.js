@@ -5,7 +5,7 @@ import SignInScreen from '../screens/auth/SignInScreen';
 import SignUpScreen from '../screens/auth/SignUpScreen';
 import ScreenStack from './ScreenStack';
 
-export const authRoutes = {
+const authRoutes = {
     SignIn: SignInScreen,
     SignUp: SignUpScreen,
     SignInCode: SignInCodeScreen,

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { planWithWorkoutsOn, WALK } from './support/agenda';
-import { day, pass } from './support/clock';
+import { comeBackAfter, day, pass } from './support/clock';
 import { HELEN, JOANNA } from './support/people';
 import { renderApp } from './support/renderApp';
 import { onRoster } from './support/roster';
@@ -135,6 +135,39 @@ test('her only client is already chosen when she assigns from the library', asyn
     await pressEach('Assign', 'Assign to Helen');
 
     await sees('Foundations assigned to Helen');
+});
+
+test('the next plan starts after the one that is ending, not in place of its last week', async () => {
+    const plan = { title: 'Gentle start', status: 'active', startDate: day(-20), endDate: day(7) };
+    await renderCoach({ records: { clients: [{ ...onRoster(HELEN), plan, reasons: ['plan_ending'] }] } });
+
+    await pressEach(/Helen/, 'Assign the next plan');
+    await press(/^Foundations/, 'radio');
+
+    expect(await control('Start date: Monday 25 Jan')).toBeOnTheScreen();
+});
+
+test('the client list’s words move on with the day', async () => {
+    await renderCoach({
+        records: { clients: [{ ...onRoster(HELEN), joinedOn: day(0), lastActivity: null }] },
+    });
+    await sees('Joined today');
+
+    await comeBackAfter(24 * 3600);
+    await sees('Joined yesterday');
+});
+
+test('an exercise that only a draft uses is archived, not deleted', async () => {
+    await renderCoach({ records: { exercises: [SQUAT, { ...LUNGE, deletable: true }] } });
+    await openTab('Library');
+    await press('Plans', 'radio');
+    await pressEach(/Foundations/, /^Mon/, /Box squat/, 'Swap', /Lunge/);
+    await pass(1000);
+    await pressEach('Done', 'Back');
+
+    await press('Exercises', 'radio');
+    await press(/Lunge/);
+    expect(await control('Archive exercise')).toBeOnTheScreen();
 });
 
 test('swapping an exercise keeps the sets that she has just changed', async () => {

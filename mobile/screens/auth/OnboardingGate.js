@@ -11,7 +11,7 @@ import { useIsOnboarding } from './onboarding/useOnboarding';
 
 const STEPS = { NameStep, UnitsStep, GoalStep, HealthStep, CoachStep, NotificationsStep, ConfirmStep };
 
-export const onboardingRoutes = { RoleStep, ...STEPS };
+const onboardingRoutes = { RoleStep, ...STEPS };
 
 const Onboarding = () => {
     const { role } = useMe();

@@ -1,10 +1,11 @@
 import { sortBy } from '@damson/domain/lists';
+import { alphabetical } from '@damson/domain/text';
 import { weakMapMemoize } from 'reselect';
 
 import { useShelf, useShelfWriter } from './library';
 import { useSnapshot } from './records';
 
-const byName = exercises => sortBy(exercises, exercise => exercise.name.normalize('NFKD').toLowerCase());
+const byName = exercises => sortBy(exercises, exercise => alphabetical(exercise.name));
 
 const mapById = weakMapMemoize(exercises => new Map(exercises?.map(exercise => [exercise.id, exercise])));
 

@@ -24,6 +24,8 @@ export const useShelfWriter = shelf => {
             list => list && [...records, ...list.filter(other => other.id !== id)],
         );
         queryClient.invalidateQueries({ queryKey });
+        // An exercise that a plan uses can no longer be deleted.
+        queryClient.invalidateQueries({ queryKey: shelfKey('exercises') }, { cancelRefetch: false });
         // Her clients' own lists of exercises follow from hers.
         queryClient.invalidateQueries({
             queryKey: ['clients'],

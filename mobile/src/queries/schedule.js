@@ -84,27 +84,29 @@ export const useSchedule = clientId => {
 
 export const useWorkoutActions = clientId => {
     const writer = useWriter(clientId, resource);
-    const isHers = useAccount().user.id === clientId;
+    const { user, cache } = useAccount();
+    const isHers = user.id === clientId;
 
-    return useMemo(
-        () => ({
-            start: ({ id }) => writer.patch(id, { state: 'in_progress' }),
+    return useMemo(() => {
+        // A coach's change can alter who needs her and which exercises are in use, and no event tells her so.
+        const patch = async (id, fields) => {
+            await writer.patch(id, fields);
+            cache.queryClient.invalidateQueries({ queryKey: ['coach'] });
+        };
+
+        return {
+            start: ({ id }) => patch(id, { state: 'in_progress' }),
             /** Also takes back a skip. */
-            unstart: ({ id }) => writer.patch(id, { state: 'scheduled' }),
-            skip: ({ id }) => writer.patch(id, { state: 'skipped' }),
+            unstart: ({ id }) => patch(id, { state: 'scheduled' }),
+            skip: ({ id }) => patch(id, { state: 'skipped' }),
             // Her own move names the state, to override a skip that is still waiting in the outbox.
             move: ({ id, state }, date) =>
-                writer.patch(id, isHers && state === 'skipped' ? { date, state: 'scheduled' } : { date }),
+                patch(id, isHers && state === 'skipped' ? { date, state: 'scheduled' } : { date }),
             /** Undoes a skip or a move, given the workout as it was before. */
             restore: ({ id, state, date }) =>
-                writer.patch(
-                    id,
-                    isHers ? { date, state: state === 'missed' ? 'scheduled' : state } : { date },
-                ),
-            setReminder: ({ id }, { reminderTime, reminderOff }) =>
-                writer.patch(id, { reminderTime, reminderOff }),
-            tailor: ({ id }, { items, fromNowOn }) => writer.patch(id, { items, fromNowOn }),
-        }),
-        [writer, isHers],
-    );
+                patch(id, isHers ? { date, state: state === 'missed' ? 'scheduled' : state } : { date }),
+            setReminder: ({ id }, { reminderTime, reminderOff }) => patch(id, { reminderTime, reminderOff }),
+            tailor: ({ id }, { items, fromNowOn }) => patch(id, { items, fromNowOn }),
+        };
+    }, [writer, cache, isHers]);
 };

@@ -1,5 +1,5 @@
 import { sortBy } from '@damson/domain/lists';
-import { matchesSearch } from '@damson/domain/text';
+import { alphabetical, matchesSearch } from '@damson/domain/text';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -48,7 +48,7 @@ const ClientPickerSheet = ({ clients, value, onChange, onClose }) => {
         client => !chosenAtFirst.includes(client.id),
         client => client.plan !== null,
         client => !client.reasons.includes('plan_ending'),
-        client => nameOf(client).toLowerCase(),
+        client => alphabetical(nameOf(client)),
     );
     const foundIds = found.map(({ id }) => id);
     const areChosen = ids => ids.length > 0 && ids.every(id => value.includes(id));

@@ -12,8 +12,8 @@ import { useRefreshClient } from '../../../src/queries/records';
 import { useClient, useRoster } from '../../../src/queries/roster';
 import { firstNameOf, nameOf } from '../clients/wording';
 import ClientHeader from './ClientHeader';
-import LastSevenDays from './LastSevenDays';
 import PainReport from './PainReport';
+import PastWeek from './PastWeek';
 import PlanPrompt from './PlanPrompt';
 import PlanThisWeek from './PlanThisWeek';
 import RecentNotes from './RecentNotes';
@@ -30,7 +30,7 @@ const Overview = ({ client, onChat }) => {
             <UnreadMessages clientId={client.id} onPress={onChat} />
             <PlanPrompt client={client} />
             <RecordLinks clientId={client.id} />
-            <LastSevenDays client={client} />
+            <PastWeek client={client} />
             <PlanThisWeek clientId={client.id} />
             <RecentNotes client={client} />
             <Section title={t('coaching.client.health')}>

@@ -4,6 +4,7 @@ import Avatar from '../../../components/Avatar';
 import { Column, Inline } from '../../../components/layout';
 import Text from '../../../components/Text';
 import { useMe } from '../../../src/context/MeContext';
+import useToday from '../../../src/hooks/useToday';
 import { joinDetails } from '../../../src/i18n/details';
 import { useTheme } from '../../../src/theme';
 import ReasonPill from '../clients/ReasonPill';
@@ -16,6 +17,7 @@ const ClientHeader = ({ client }) => {
     const { t } = useTranslation();
     const { isCramped } = useTheme();
     const { units } = useMe();
+    const today = useToday(client.id);
     const reasons = client.reasons.filter(reason => WITHOUT_A_CARD.includes(reason));
     const about = joinDetails(
         client.goal && t(`coaching.client.goal.${client.goal}`),
@@ -27,7 +29,7 @@ const ClientHeader = ({ client }) => {
         <Inline gap="md">
             {isCramped ? null : <Avatar name={nameOf(client)} size={56} />}
             <Column grow gap="xs">
-                <Text variant="strong">{describeActivity(client)}</Text>
+                <Text variant="strong">{describeActivity(client, today)}</Text>
                 <Text variant="detail" tone="soft">
                     {about}
                 </Text>

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import Avatar from '../../../components/Avatar';
 import Row from '../../../components/Row';
 import useIsNarrow from '../../../src/hooks/useIsNarrow';
+import useToday from '../../../src/hooks/useToday';
 import { themedStyles } from '../../../src/theme';
 import UnreadPill from '../UnreadPill';
 import ReasonPill from './ReasonPill';
@@ -14,12 +15,13 @@ const ClientRow = ({ client, unread }) => {
     const styles = useStyles();
     const navigation = useNavigation();
     const isNarrow = useIsNarrow();
+    const today = useToday(client.id);
     const [reason] = client.reasons;
 
     return (
         <Row
             title={nameOf(client)}
-            detail={describeActivity(client)}
+            detail={describeActivity(client, today)}
             leading={isNarrow ? null : <Avatar name={nameOf(client)} />}
             trailing={
                 <View style={styles.pills}>

@@ -6,6 +6,7 @@ import SearchField from '../../../components/form/SearchField';
 import GroupedRow from '../../../components/GroupedRow';
 import { ListBody } from '../../../components/screen/bodies';
 import { useUnreadCounts } from '../../../src/queries/threads';
+import UnconfirmedNotice from '../../common/settings/UnconfirmedNotice';
 import ClientRow from './ClientRow';
 import NoMatch from './NoMatch';
 import RosterTiles from './RosterTiles';
@@ -38,6 +39,7 @@ const Roster = ({ clients, onRefresh }) => {
             onRefresh={onRefresh}
             ListHeaderComponent={
                 <>
+                    <UnconfirmedNotice />
                     <RosterTiles clients={clients} unread={unread.total} />
                     <SearchField label={t('coaching.list.search')} value={search} onChange={setSearch} />
                 </>

@@ -1,4 +1,3 @@
-import { dayIn } from '@damson/domain/dates';
 import { firstName } from '@damson/domain/text';
 import { t } from 'i18next';
 
@@ -10,9 +9,9 @@ export const nameOf = client => client?.displayName ?? t('coaching.unnamed');
 export const firstNameOf = client => firstName(client?.displayName) || t('coaching.unnamed');
 
 /** 'Trained yesterday', counted in her own days. */
-export const describeActivity = ({ lastActivity, joinedOn, timeZone }) => {
+export const describeActivity = ({ lastActivity, joinedOn }, today) => {
     const { kind, date } = lastActivity?.date >= joinedOn ? lastActivity : { kind: 'joined', date: joinedOn };
-    return t(`coaching.activity.${kind}`, { when: timeSince(date, dayIn(timeZone, Date.now())) });
+    return t(`coaching.activity.${kind}`, { when: timeSince(date, today) });
 };
 
 const MAX_NAMED = 3;

@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import Avatar from '../../../components/Avatar';
-import Notice from '../../../components/Notice';
 import Pill from '../../../components/Pill';
 import Row from '../../../components/Row';
 import RowGroup from '../../../components/RowGroup';
@@ -16,10 +15,10 @@ import useSignOut from '../../../src/hooks/useSignOut';
 import { useMembership } from '../../../src/queries/membership';
 import { useUnsentWrites } from '../../../src/queries/writes';
 import CoachSection from './CoachSection';
-import ConfirmEmailSheet from './ConfirmEmailSheet';
 import ExportRow from './ExportRow';
 import PasswordSheet from './PasswordSheet';
 import PreferencesSection from './PreferencesSection';
+import UnconfirmedNotice from './UnconfirmedNotice';
 
 const MembershipRow = ({ onPress }) => {
     const { t } = useTranslation();
@@ -53,10 +52,9 @@ const SettingsScreen = ({ navigation }) => {
     const me = useMe();
     const { billing } = useServices();
     const signOut = useSignOut();
-    const [sheet, setSheet] = useState(null);
+    const [isChangingPassword, setIsChangingPassword] = useState(false);
 
     const opening = route => () => navigation.navigate(route);
-    const closeSheet = () => setSheet(null);
 
     return (
         <Screen title={t('common.settings')}>
@@ -70,14 +68,7 @@ const SettingsScreen = ({ navigation }) => {
                         onPress={opening('Profile')}
                     />
                 </RowGroup>
-                {me.emailConfirmed ? null : (
-                    <Notice
-                        tone="warning"
-                        icon="mail-unread-outline"
-                        message={t(`accounts.confirm.why.${me.role}`)}
-                        action={{ label: t('accounts.confirm.title'), onPress: () => setSheet('confirm') }}
-                    />
-                )}
+                <UnconfirmedNotice />
                 <PreferencesSection />
                 {me.role === 'client' ? <CoachSection /> : null}
                 <Section title={t('settings.data')}>
@@ -92,7 +83,7 @@ const SettingsScreen = ({ navigation }) => {
                         <Row
                             icon="key-outline"
                             title={t(me.hasPassword ? 'settings.password.change' : 'settings.password.set')}
-                            onPress={() => setSheet('password')}
+                            onPress={() => setIsChangingPassword(true)}
                         />
                         <Row
                             icon="log-out-outline"
@@ -109,8 +100,7 @@ const SettingsScreen = ({ navigation }) => {
                     </RowGroup>
                 </Section>
             </ScrollBody>
-            {sheet === 'confirm' ? <ConfirmEmailSheet onClose={closeSheet} /> : null}
-            {sheet === 'password' ? <PasswordSheet onClose={closeSheet} /> : null}
+            {isChangingPassword ? <PasswordSheet onClose={() => setIsChangingPassword(false)} /> : null}
         </Screen>
     );
 };

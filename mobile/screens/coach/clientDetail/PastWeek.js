@@ -1,9 +1,12 @@
 import { formatNumber } from '@damson/domain/numbers';
+import { lookBackFrom } from '@damson/domain/roster';
 import { useTranslation } from 'react-i18next';
 
 import { Inline } from '../../../components/layout';
 import Section from '../../../components/Section';
 import StatTile from '../../../components/StatTile';
+import useToday from '../../../src/hooks/useToday';
+import { formatDate } from '../../../src/i18n/dates';
 import WeightTrendRow from '../../common/measurements/WeightTrendRow';
 import NewBests from './NewBests';
 import useHabitTally from './useHabitTally';
@@ -27,12 +30,13 @@ const TallyTile = ({ of, tally, tone }) => {
     );
 };
 
-const LastSevenDays = ({ client }) => {
+const PastWeek = ({ client }) => {
     const { t } = useTranslation();
     const habits = useHabitTally(client.id);
+    const weekday = formatDate(lookBackFrom(useToday(client.id)), 'weekday');
 
     return (
-        <Section title={t('coaching.client.lastWeek')}>
+        <Section title={t('coaching.client.lastWeek', { weekday })}>
             <Inline wrap align="stretch" gap="md">
                 <TallyTile of="workouts" tally={client.week} />
                 <TallyTile of="habits" tally={habits} tone="accent" />
@@ -43,4 +47,4 @@ const LastSevenDays = ({ client }) => {
     );
 };
 
-export default LastSevenDays;
+export default PastWeek;
