@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import useIsNarrow from '../../src/hooks/useIsNarrow';
 import { themedStyles, useTheme } from '../../src/theme';
 import Icon from '../Icon';
 import Text from '../Text';
@@ -8,10 +9,12 @@ import Text from '../Text';
 const ImageBadge = ({ icon, label }) => {
     const styles = useStyles();
     const isIconOnly = useTheme().isCramped && Boolean(icon);
+    // A tile on a small phone has room for one or the other.
+    const isWordOnly = useIsNarrow() && !isIconOnly;
 
     return (
         <View style={styles.badge}>
-            {icon ? <Icon name={icon} size={isIconOnly ? 22 : 14} tone="onScrim" /> : null}
+            {icon && !isWordOnly ? <Icon name={icon} size={isIconOnly ? 22 : 14} tone="onScrim" /> : null}
             {isIconOnly ? null : (
                 <Text variant="caption" tone="onScrim" numberOfLines={1}>
                     {label}
