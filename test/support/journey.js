@@ -1,5 +1,5 @@
 import { SNAPSHOT_PARTS } from '@damson/domain/snapshot';
-import { expect,test as base } from '@playwright/test';
+import { expect, test as base } from '@playwright/test';
 import getPort from 'get-port';
 
 import { PASSWORD } from '../../dev/logins.js';

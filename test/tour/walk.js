@@ -12,7 +12,9 @@ const STEPS = {
     tap: (phone, { role = 'button', name }) => control(front(phone), role, name).first().click(),
     type: (phone, { label, text }) =>
         front(phone).getByLabel(label, { exact: true }).filter({ visible: true }).last().fill(text),
-    openLink: (phone, { path }, server) => phone.goto(server.previewUrl + path),
+    // The page's own query holds the size of its text.
+    openLink: (phone, { path }, server) =>
+        phone.goto(`${server.previewUrl}${path}&${new URL(phone.url()).searchParams}`),
     loseSignal: goOffline,
 
     answer: (phone, { method, reply }) =>
