@@ -4,6 +4,7 @@ import { Keyboard, View } from 'react-native';
 import ActionSheet from 'react-native-actions-sheet';
 
 import { useConfirmDiscard } from '../src/hooks/useConfirm';
+import useLatest from '../src/hooks/useLatest';
 import { themedStyles, useTheme } from '../src/theme';
 import IconButton from './IconButton';
 import { Inline } from './layout';
@@ -24,10 +25,7 @@ const Sheet = ({ ref, title, footer, hasChanges, scrolls = true, onClose, childr
     const [isClosing, setIsClosing] = useState(false);
 
     // The library keeps the first callbacks that it is given.
-    const latest = useRef(null);
-    useEffect(() => {
-        latest.current = { hasChanges, onClose };
-    });
+    const latest = useLatest({ hasChanges, onClose });
 
     useEffect(() => {
         // The library makes room only for a keyboard that opens after it has.

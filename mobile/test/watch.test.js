@@ -228,3 +228,28 @@ test.each([
     });
     await waitFor(() => expect([...watch.waiting.values()].map(JSON.parse)).toEqual(others));
 });
+
+test.each([
+    ['a set', () => training('set', 10), 'The workout that you have not finished will be lost.'],
+    ['a finished workout', () => training('finish', 10), '1 change has not been sent, and will be lost.'],
+    [
+        'a step count',
+        () => event('steps', { steps: 6500 }),
+        'Some of what you did on your watch has not been saved, and will be lost.',
+    ],
+])('%s that comes while she is asked about signing out makes it ask again', async (_, late, message) => {
+    const watch = fakeWatch();
+    const { services } = await open(watch, { prepare: api => api.fail(/imports|workout-logs/, 0) });
+    let answer;
+    services.confirm.mockReturnValueOnce(new Promise(resolve => (answer = resolve))).mockResolvedValue(false);
+    await press('Settings');
+    await press('Sign out');
+
+    watch.send(late());
+    await allConfirmed(watch);
+    answer(true);
+    await settle();
+
+    expect(services.confirm.mock.calls).toMatchObject([[{ destructive: false }], [{ message }]]);
+    expect(watch.face.userId).toBe(HELEN.id);
+});

@@ -1,9 +1,10 @@
-import { useEffect, useMemo, useRef } from 'react';
+import { useEffect, useMemo } from 'react';
 
 import { showProblem } from '../banners';
 import { useAccount } from '../context/AccountContext';
 import { useServices } from '../context/ServicesContext';
 import { useSession } from '../context/SessionContext';
+import useLatest from '../hooks/useLatest';
 import { onWaking } from '../offline/connectivity';
 import { createWatchInbox, showOnWatch } from '../offline/watchInbox';
 import { useOpenWorkoutId } from '../queries/openWorkout';
@@ -17,14 +18,9 @@ const useWatchSync = () => {
     const face = useWatchFace();
     const hasRecords = face !== null;
     const openId = useOpenWorkoutId();
-    const take = useTakeWatchEvent();
-    const latestTake = useRef(take);
+    const latestTake = useLatest(useTakeWatchEvent());
 
     useSendWatchSteps();
-
-    useEffect(() => {
-        latestTake.current = take;
-    });
 
     const link = useMemo(() => {
         // Asked of the session, because this hook outlives a sign-out by a render.
@@ -36,7 +32,7 @@ const useWatchSync = () => {
             take: event => latestTake.current(event),
         };
         return { collect: createWatchInbox(inbox), show: text => isSignedIn() && showOnWatch(watch, text) };
-    }, [watch, session, account]);
+    }, [watch, session, account, latestTake]);
 
     useEffect(() => {
         if (!watch || !face) {
