@@ -5,7 +5,7 @@ import deviceStorage from '../src/offline/deviceStorage';
 import { fakePush } from './support/fakePush';
 import { HELEN, JOANNA, NEWCOMER } from './support/people';
 import { renderApp } from './support/renderApp';
-import { press, sees, type } from './support/user';
+import { press, pressEach, sees, type } from './support/user';
 
 const bodiesSentTo = (api, route) => api.sent(route).map(({ body }) => body);
 
@@ -249,4 +249,16 @@ test('the phone is wiped only once the server has deleted her account', async ()
     expect(await services.tokenStore.read()).toBeNull();
     expect(await deviceStorage.readAll()).toEqual([]);
     expect(services.shareDownload.clear).toHaveBeenCalled();
+});
+
+test('a second tap on Save, as a sheet slides away, sends nothing more', async () => {
+    const { api } = await renderApp();
+    api.on('POST /me/password', () => HELEN);
+    await pressEach('Settings', 'Change password');
+    await type('Current password', 'ripe-plums');
+    await type('New password', 'riper-plums');
+    await pressEach('Save', 'Save');
+
+    await sees('Your new password is saved.');
+    expect(api.sent('POST /me/password')).toHaveLength(1);
 });

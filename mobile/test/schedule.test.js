@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { day, TODAY } from './support/clock';
+import { comeBackAfter, day, TODAY } from './support/clock';
 import { fakePush } from './support/fakePush';
 import { HELEN, JOANNA } from './support/people';
 import { renderApp } from './support/renderApp';
@@ -71,6 +71,18 @@ describe('a client', () => {
         for (const state of ['Completed', 'Skipped', 'In progress', 'Missed', 'Scheduled']) {
             await sees(state);
         }
+    });
+
+    test('finds Plan on the week that she turned to only until midnight', async () => {
+        await renderApp({ records: onPlan([workoutOn(0), workoutOn(7, { week: 2 })]) });
+        await openTab('Plan');
+        await press('Later week');
+
+        await comeBackAfter(3600);
+        expect(screen.getByRole('button', { name: 'Later week' })).toBeDisabled();
+
+        await comeBackAfter(24 * 3600);
+        expect(screen.getByRole('button', { name: 'Later week' })).toBeEnabled();
     });
 
     test('can retry when her plan fails to load', async () => {
