@@ -10,6 +10,7 @@ import {
     fill,
     goOffline,
     goOnline,
+    listsSaved,
     openTab,
     pick,
     shown,
@@ -126,9 +127,8 @@ test('five years of weights are all there without signal, though she never opene
         })),
     );
     const phone = await openPhone(client);
-    const history = phone.waitForResponse(/measurements\?site=weight/);
     await phone.clock.fastForward(5000);
-    await (await history).finished();
+    await listsSaved(phone, [['measurements', { whole: { site: 'weight' } }]]);
     await goOffline(phone);
 
     await openTab(phone, 'Progress');

@@ -65,14 +65,20 @@ export const signIn = async (page, { email }) => {
     await expect(page.getByRole('tablist')).toBeVisible();
 };
 
-/** Her snapshot shows a moment before it is all on disk, so wait for this before an early restart offline. */
-export const snapshotSaved = page =>
+/** Waits until the phone's disk holds each of these lists, given as `[resource, scope]`. */
+export const listsSaved = (page, lists) =>
     expect
         .poll(async () => {
-            const disk = JSON.stringify(await page.context().storageState({ indexedDB: true }));
-            return SNAPSHOT_PARTS.filter(part => !disk.includes(`\\"${part}\\",\\"snapshot\\"`));
+            const state = await page.context().storageState({ indexedDB: true });
+            const disk = JSON.stringify(state).replaceAll('\\', '');
+            return lists.filter(list => !disk.includes(JSON.stringify(list).slice(1)));
         })
         .toEqual([]);
+
+const SNAPSHOT_LISTS = SNAPSHOT_PARTS.map(part => [part, 'snapshot']);
+
+/** Her snapshot shows a moment before it is all on disk, so wait for this before an early restart offline. */
+export const snapshotSaved = page => listsSaved(page, SNAPSHOT_LISTS);
 
 const APP_FILES = /\/(assets\/[^/]+)?(\?textScale=.*)?$/;
 
