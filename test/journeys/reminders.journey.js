@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { WEEKDAYS } from '@damson/domain/dates';
 
 import { assign, newPlan } from '../../backend/test/support/schedule.js';
-import { control, expect, pick, shown, tap, test, TODAY } from '../support/journey.js';
+import { control, expect, pick, shown, tap, test, textsSaved, TODAY } from '../support/journey.js';
 
 const clientWithWorkout = async server => {
     const coach = await server.newCoach();
@@ -16,12 +16,7 @@ const notification = phone => control(phone, 'alert', 'Notification');
 const todaysReminders = phone => control(phone, 'list', 'Today’s reminders').getByRole('listitem');
 
 /** Today lists a reminder a moment before the phone has been handed it. */
-const remindersHeld = phone =>
-    expect
-        .poll(async () =>
-            JSON.stringify(await phone.context().storageState({ indexedDB: true })).includes('v1/reminders'),
-        )
-        .toBe(true);
+const remindersHeld = phone => textsSaved(phone, ['v1/reminders']);
 
 /** Skips ahead, but lives through the last moments, so that the jump overtakes nothing the app is doing. */
 const waitUntil = async (phone, time) => {

@@ -65,15 +65,21 @@ export const signIn = async (page, { email }) => {
     await expect(page.getByRole('tablist')).toBeVisible();
 };
 
-/** Waits until the phone's disk holds each of these lists, given as `[resource, scope]`. */
-export const listsSaved = (page, lists) =>
+/** Waits until each of these texts is somewhere on the phone's disk. */
+export const textsSaved = (page, texts) =>
     expect
         .poll(async () => {
             const state = await page.context().storageState({ indexedDB: true });
+            // What is stored is JSON already, so its quotes come out escaped.
             const disk = JSON.stringify(state).replaceAll('\\', '');
-            return lists.filter(list => !disk.includes(JSON.stringify(list).slice(1)));
+            return texts.filter(text => !disk.includes(text));
         })
         .toEqual([]);
+
+const endOfQueryKey = list => JSON.stringify(list).slice(1);
+
+/** The same for cached lists, each given as `[resource, scope]`. */
+export const listsSaved = (page, lists) => textsSaved(page, lists.map(endOfQueryKey));
 
 const SNAPSHOT_LISTS = SNAPSHOT_PARTS.map(part => [part, 'snapshot']);
 
