@@ -116,3 +116,5 @@ export const installFakeApi = ({ user: firstUser, records = {} }) => {
         },
     };
 };
+
+export const bodiesSentTo = (api, route) => api.sent(route).map(({ body }) => body);
